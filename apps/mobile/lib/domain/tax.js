@@ -202,14 +202,14 @@ export function extractTax(amountPaise, gstRatePct, isInterState = false) {
  * Splits an advance or credit note, which includes its tax, over the rates of a bill.
  * @param {number} amountPaise
  * @param {RateTax[]} lines The bill's calculated lines. Without any value, the rate is 18%.
- * @param {{ isInterState?: boolean, chargesGst?: boolean }} [treatment]
+ * @param {boolean} [isInterState]
  * @returns {RateTax[]} The rates whose share is above zero.
  */
-export function splitInclusiveAmount(amountPaise, lines, { isInterState, chargesGst = true } = {}) {
+export function splitInclusiveAmount(amountPaise, lines, isInterState = false) {
   const taxes = sumTaxesByRate(lines);
   const weights = taxes.map(getInclusivePaise);
   if (sumPaise(weights) === 0) {
-    return [extractTax(amountPaise, chargesGst ? STANDARD_RATE_PCT : 0, isInterState)];
+    return [extractTax(amountPaise, STANDARD_RATE_PCT, isInterState)];
   }
   return allocatePaise(amountPaise, weights)
     .map((sharePaise, index) => extractTax(sharePaise, taxes[index].gstRatePct, isInterState))

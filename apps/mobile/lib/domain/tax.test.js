@@ -94,14 +94,14 @@ describe('splitInclusiveAmount', () => {
   });
 
   test('uses 18% when there are no lines', () => {
-    expect(splitInclusiveAmount(5900000, [], { isInterState: true })).toEqual([
+    expect(splitInclusiveAmount(5900000, [], true)).toEqual([
       { gstRatePct: 18, taxablePaise: 5000000, cgst: 0, sgst: 0, igst: 900000 },
     ]);
   });
 
   test('returns parts that add up to the amount', () => {
     checkProperty(({ lines }, supply) => {
-      const taxes = splitInclusiveAmount(1234567, lines, supply);
+      const taxes = splitInclusiveAmount(1234567, lines, supply.isInterState);
       expect(sumPaise(taxes.map(getInclusivePaise))).toBe(1234567);
     });
   });

@@ -1,0 +1,120 @@
+import { calculateBalance, isBillCancelled } from './balance';
+import { calculateBillTotals } from './invoice';
+import { sumPaise } from './money';
+import { splitInclusiveAmount } from './tax';
+import { getDefaultPlaceOfSupply, getTaxTreatment } from './taxDefaults';
+
+/**
+ * @typedef {import('../api/schema').components['schemas']} Schemas
+ * @typedef {import('./balance').Bill} Bill
+ */
+
+export const PAYMENT_MODES = ['upi', 'cash', 'bank_transfer', 'card', 'cheque'];
+
+/** The Income-tax Act forbids receiving this much in cash, or more, for one event. */
+export const CASH_LIMIT_PAISE = 20000000;
+
+const INCOMING_KINDS = ['payment', 'deposit'];
+const OUTGOING_KINDS = ['refund', 'deposit_refund'];
+const TAXED_KINDS = ['payment', 'deposit_applied'];
+
+/**
+ * Tests whether a kind of payment returns money to the customer.
+ * @param {Schemas['Payment']['kind']} kind
+ * @returns {boolean}
+ */
+export function isRefundKind(kind) {
+  return OUTGOING_KINDS.includes(kind);
+}
+
+/**
+ * Returns a copy of `payments`, oldest first. One that has not synced is the last of its date.
+ * @param {Schemas['Payment'][]} payments
+ * @returns {Schemas['Payment'][]}
+ */
+export function sortPayments(payments) {
+  const getSortKey = ({ paidOn, createdAt, id }) => `${paidOn}${createdAt ?? '~'}${id}`;
+  return [...payments].sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
+}
+
+/**
+ * Returns the amount that a new payment of `kind` starts with, and above which it gets a warning.
+ * @param {Schemas['Payment']['kind']} kind
+ * @param {import('./balance').Balance} balance
+ * @returns {number | null} Null for a deposit, which has no expected amount.
+ */
+export function getExpectedPaise(kind, { balancePaise, depositHeldPaise }) {
+  const expectedByKind = {
+    payment: balancePaise,
+    refund: -balancePaise,
+    deposit_refund: depositHeldPaise,
+    deposit_applied: Math.min(depositHeldPaise, balancePaise),
+  };
+  return kind === 'deposit' ? null : Math.max(0, expectedByKind[kind]);
+}
+
+function isCashReceipt({ kind, mode, voidedAt }) {
+  return mode === 'cash' && INCOMING_KINDS.includes(kind) && !voidedAt;
+}
+
+/**
+ * Lists what is unusual about a new payment. A warning never prevents saving.
+ * @param {Bill} bill
+ * @param {Pick<Schemas['Payment'], 'kind' | 'mode' | 'amountPaise' | 'paidOn'>} payment
+ * @param {string} today
+ * @returns {{ code: 'excess' | 'cashLimit' | 'futureDate', amountPaise?: number }[]} `amountPaise` is
+ *   the excess, or the booking's cash total.
+ */
+export function listPaymentWarnings(bill, payment, today) {
+  const expectedPaise = getExpectedPaise(payment.kind, calculateBalance(bill)) ?? Infinity;
+  const cashReceipts = [...bill.payments, payment].filter(isCashReceipt);
+  const cashPaise = sumPaise(cashReceipts.map(({ amountPaise }) => amountPaise));
+  const excessPaise = payment.amountPaise - expectedPaise;
+  return [
+    excessPaise > 0 && { code: 'excess', amountPaise: excessPaise },
+    isCashReceipt(payment) &&
+      cashPaise >= CASH_LIMIT_PAISE && { code: 'cashLimit', amountPaise: cashPaise },
+    payment.paidOn > today && { code: 'futureDate' },
+  ].filter(Boolean);
+}
+
+function findTaxBasis(bill, payment) {
+  const placeOfSupply = getDefaultPlaceOfSupply(bill.venue, bill.customer);
+  if (TAXED_KINDS.includes(payment.kind)) {
+    if (bill.invoice && !isBillCancelled(bill)) return bill.invoice;
+    return { placeOfSupply, lines: calculateBillTotals(bill).lines };
+  }
+  const receipts = payment.kind === 'refund' ? listRefundedReceipts(bill, payment) : [];
+  const lines = receipts.flatMap(({ taxes }) => taxes ?? []);
+  return {
+    placeOfSupply: receipts.at(-1)?.placeOfSupply ?? placeOfSupply,
+    lines: lines.length > 0 ? lines : null,
+  };
+}
+
+/**
+ * Calculates the tax that a payment includes, as the server does when it stores the payment.
+ * @param {Bill} bill
+ * @param {Schemas['Payment']} payment
+ * @returns {{ placeOfSupply: string, taxes: Schemas['RateTax'][] }}
+ */
+export function calculatePaymentTaxes(bill, payment) {
+  const { placeOfSupply, lines } = findTaxBasis(bill, payment);
+  const { isInterState, chargesGst } = getTaxTreatment(bill.venue, bill.customer, placeOfSupply);
+  const isTaxed = chargesGst && lines !== null;
+  const taxes = isTaxed ? splitInclusiveAmount(payment.amountPaise, lines, isInterState) : [];
+  return { placeOfSupply, taxes };
+}
+
+/**
+ * Lists the receipts that a refund returns money from, oldest first.
+ * @param {Bill} bill
+ * @param {Schemas['Payment']} refund
+ * @returns {Schemas['Payment'][]}
+ */
+export function listRefundedReceipts({ payments }, refund) {
+  const kinds = refund.kind === 'deposit_refund' ? ['deposit'] : TAXED_KINDS;
+  const isRefunded = ({ kind, voidedAt, paidOn }) =>
+    kinds.includes(kind) && !voidedAt && paidOn <= refund.paidOn;
+  return sortPayments(payments.filter(isRefunded));
+}
