@@ -1,0 +1,191 @@
+package importer
+
+import (
+	"errors"
+	"fmt"
+	"slices"
+	"strings"
+
+	"toran/server/api"
+	"toran/server/internal/spreadsheet"
+	"toran/server/internal/tax"
+)
+
+const (
+	defaultEventType      = "Event"
+	maxProblemValueLength = 200
+)
+
+var totalLabels = []string{"total", "totals", "subtotal", "sum", "कुल", "एकूण"}
+
+// Entry is one booking as the file states it.
+type Entry struct {
+	SheetName string
+	RowNumber int
+	Date      string
+	// VenueName is empty if the row names no venue.
+	VenueName string
+	// SlotNames is the cell's text, or the full day if the file has no slot column.
+	SlotNames    string
+	CustomerName string
+	Phone        string
+	EventType    string
+	GuestCount   int
+	Status       api.BookingStatus
+	TotalPaise   int64
+	AdvancePaise int64
+	Note         string
+	// Problem is the first reason why the row cannot be imported, or nil.
+	Problem *api.ImportProblem
+}
+
+// rowReader reads one row's cells by field, and keeps the first problem.
+type rowReader struct {
+	row     spreadsheet.Row
+	fields  []api.ImportField
+	problem *api.ImportProblem
+}
+
+// parseTable returns an entry for each booking below the header, which is the table's first row.
+func parseTable(table spreadsheet.Table, fields []api.ImportField) []Entry {
+	header := table.Rows[0]
+	var readers []*rowReader
+	var dateTexts []string
+	for _, row := range table.Rows[1:] {
+		reader := &rowReader{row: row, fields: fields}
+		if !slices.Equal(row.Cells, header.Cells) && reader.hasBooking() {
+			readers = append(readers, reader)
+			dateTexts = append(dateTexts, reader.getText(api.ImportFieldDate))
+		}
+	}
+
+	dates := newDateParser(dateTexts, table.IsDate1904)
+	entries := make([]Entry, len(readers))
+	for index, reader := range readers {
+		// An unquoted 1,00,000 in a text file shifts every later value by two columns.
+		if header.FieldCount > 0 && len(reader.row.Cells) > header.FieldCount {
+			reason := newAmbiguousValue("has more values than the header; put values with commas in quotes")
+			reader.problem = newProblem(api.ImportFieldIgnore, strings.Join(reader.row.Cells, ","), reason)
+		}
+		entries[index] = reader.readEntry(dates)
+		entries[index].SheetName = table.SheetName
+	}
+	return entries
+}
+
+// hasBooking is false for a totals row, a month's title and a diary's free date.
+func (r *rowReader) hasBooking() bool {
+	if r.getText(api.ImportFieldPhone) != "" && !isTotalLabel(r.getText(api.ImportFieldPhone)) {
+		return true
+	}
+	dateText := r.getText(api.ImportFieldDate)
+	hasDetails := slices.ContainsFunc(
+		[]api.ImportField{api.ImportFieldCustomerName, api.ImportFieldEventType, api.ImportFieldTotal, api.ImportFieldAdvance},
+		func(field api.ImportField) bool { return r.getText(field) != "" },
+	)
+	if _, err := (dateParser{}).parse(dateText); err == nil {
+		return hasDetails || !slices.Contains(r.fields, api.ImportFieldCustomerName)
+	}
+	if slices.ContainsFunc(r.row.Cells, isTotalLabel) {
+		return false
+	}
+	if !slices.Contains(r.fields, api.ImportFieldDate) {
+		return true
+	}
+	return hasDetails && (dateText != "" || r.getText(api.ImportFieldCustomerName) != "")
+}
+
+func isTotalLabel(text string) bool {
+	return slices.ContainsFunc(splitWords(text), func(word string) bool { return slices.Contains(totalLabels, word) })
+}
+
+func (r *rowReader) readEntry(dates dateParser) Entry {
+	entry := Entry{
+		RowNumber:    r.row.Number,
+		Date:         readRequired(r, api.ImportFieldDate, dates.parse),
+		CustomerName: readRequired(r, api.ImportFieldCustomerName, parseName),
+		Phone:        readRequired(r, api.ImportFieldPhone, parsePhone),
+		VenueName:    r.getText(api.ImportFieldVenue),
+		SlotNames:    r.getText(api.ImportFieldSlot),
+		EventType:    readOptional(r, api.ImportFieldEventType, parseName, defaultEventType),
+		GuestCount:   readOptional(r, api.ImportFieldGuests, parseGuestCount, 1),
+		Status:       readOptional(r, api.ImportFieldStatus, parseStatus, api.BookingStatusConfirmed),
+		TotalPaise:   readOptional(r, api.ImportFieldTotal, parseAmount, 0),
+		AdvancePaise: r.readAdvance(),
+		Note:         readOptional(r, api.ImportFieldNote, parseNote, ""),
+	}
+	if !slices.Contains(r.fields, api.ImportFieldSlot) {
+		entry.SlotNames = fullDayNames[0]
+	}
+	entry.Problem = r.problem
+	return entry
+}
+
+func (r *rowReader) readAdvance() int64 {
+	var sumPaise int64
+	for _, text := range r.listTexts(api.ImportFieldAdvance) {
+		paise, err := parseAmount(text)
+		sumPaise += paise
+		if err == nil && sumPaise > tax.MaxTotalPaise {
+			err = newInvalidValue("brings the sum above %d paise", tax.MaxTotalPaise)
+		}
+		r.recordProblem(api.ImportFieldAdvance, text, err)
+	}
+	return sumPaise
+}
+
+func readRequired[Value any](reader *rowReader, field api.ImportField, parse func(string) (Value, error)) Value {
+	if reader.getText(field) == "" {
+		reader.recordProblem(field, "", errMissingValue)
+	}
+	var zero Value
+	return readOptional(reader, field, parse, zero)
+}
+
+func readOptional[Value any](reader *rowReader, field api.ImportField, parse func(string) (Value, error), defaultValue Value) Value {
+	text := reader.getText(field)
+	if text == "" {
+		return defaultValue
+	}
+	value, err := parse(text)
+	reader.recordProblem(field, text, err)
+	return value
+}
+
+func (r *rowReader) listTexts(field api.ImportField) []string {
+	var texts []string
+	for index, columnField := range r.fields {
+		if text := r.row.GetCell(index); columnField == field && !isBlank(text) {
+			texts = append(texts, text)
+		}
+	}
+	return texts
+}
+
+func (r *rowReader) getText(field api.ImportField) string {
+	return strings.Join(r.listTexts(field), "\n")
+}
+
+func (r *rowReader) recordProblem(field api.ImportField, text string, err error) {
+	if err != nil && r.problem == nil {
+		r.problem = newProblem(field, text, err)
+	}
+}
+
+// newProblem describes a cell's error. ImportFieldIgnore stands for the whole row.
+func newProblem(field api.ImportField, text string, err error) *api.ImportProblem {
+	problem := &api.ImportProblem{Code: api.ImportProblemCodeInvalidValue}
+	if cause, ok := errors.AsType[*valueError](err); ok {
+		problem.Code = cause.code
+	}
+	subject := "row"
+	if field != api.ImportFieldIgnore {
+		problem.Field, subject = &field, string(field)
+	}
+	if text != "" {
+		problem.Value = new(fmt.Sprintf("%.*s", maxProblemValueLength, text))
+		subject = fmt.Sprintf("%s (%q)", subject, *problem.Value)
+	}
+	problem.Message = subject + " " + err.Error()
+	return problem
+}

@@ -1,0 +1,89 @@
+package spreadsheet
+
+import (
+	"archive/zip"
+	"bytes"
+	"errors"
+
+	"github.com/xuri/excelize/v2"
+
+	"toran/server/api"
+	"toran/server/internal/apperror"
+)
+
+func readWorkbook(content []byte) ([]Table, error) {
+	tables, err := readWorksheets(content)
+	if _, isAppError := apperror.From(err); err != nil && !isAppError {
+		return nil, apperror.New(api.ErrorCodeFileUnreadable, "the file is not a readable .xlsx workbook: %v", err)
+	}
+	return tables, err
+}
+
+func readWorksheets(content []byte) (tables []Table, err error) {
+	if err := checkExpandedSize(content); err != nil {
+		return nil, err
+	}
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{RawCellValue: true})
+	if err != nil {
+		return nil, err
+	}
+	defer func() { err = errors.Join(err, workbook.Close()) }()
+
+	properties, err := workbook.GetWorkbookProps()
+	if err != nil {
+		return nil, err
+	}
+	rowLimit := maxRowCount
+	for _, sheetName := range workbook.GetSheetList() {
+		isVisible, err := workbook.GetSheetVisible(sheetName)
+		if err != nil {
+			return nil, err
+		}
+		if !isVisible {
+			continue
+		}
+		table := Table{SheetName: sheetName, IsDate1904: properties.Date1904 != nil && *properties.Date1904}
+		if err := readWorksheetRows(workbook, &table, rowLimit); err != nil {
+			return nil, err
+		}
+		rowLimit -= len(table.Rows)
+		tables = append(tables, table)
+	}
+	return tables, nil
+}
+
+// checkExpandedSize sums the sizes in the archive's directory, which archive/zip enforces on read.
+// Unlike excelize's own limit, it runs before anything is decompressed and returns a typed error.
+func checkExpandedSize(content []byte) error {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return err
+	}
+	remainingBytes := uint64(MaxExpandedBytes)
+	for _, entry := range archive.File {
+		if entry.UncompressedSize64 > remainingBytes {
+			return apperror.New(api.ErrorCodeFileTooLarge, "the workbook must not expand beyond %d bytes", MaxExpandedBytes)
+		}
+		remainingBytes -= entry.UncompressedSize64
+	}
+	return nil
+}
+
+func readWorksheetRows(workbook *excelize.File, table *Table, rowLimit int) (err error) {
+	rows, err := workbook.Rows(table.SheetName)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, rows.Close()) }()
+
+	for rowNumber := 1; rows.Next(); rowNumber++ {
+		cells, err := rows.Columns()
+		if err != nil {
+			return err
+		}
+		if err := table.appendRow(Row{Number: rowNumber, Cells: cells}, rowLimit); err != nil {
+			return err
+		}
+	}
+	return rows.Error()
+}
