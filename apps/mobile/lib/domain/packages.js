@@ -1,0 +1,30 @@
+import { getTaxDefault } from './taxDefaults';
+
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+/**
+ * Turns the components of a package or quotation into line item fields.
+ * @param {Schemas['Component'][]} components
+ * @param {{ guests?: number | null, venue?: Schemas['Venue'] }} context A per-guest quantity is
+ *   multiplied by `guests`, or by 1 while the count is unknown.
+ * @returns {Omit<Schemas['Component'], 'perGuest'>[]}
+ */
+export function expandComponents(components, { guests, venue }) {
+  return components.map(({ kind, description, qty, unitPaise, gstRatePct, hsnSac, perGuest }) => ({
+    kind,
+    description,
+    qty: perGuest ? (Math.round(qty * 1000) * (guests || 1)) / 1000 : qty,
+    unitPaise,
+    gstRatePct,
+    hsnSac: hsnSac ?? getTaxDefault(kind, { venue, unitPaise }).hsnSac,
+  }));
+}
+
+/**
+ * Reduces an editor's item to the fields that a package or quotation stores.
+ * @param {Schemas['Component']} item
+ * @returns {Schemas['Component']}
+ */
+export function toComponent({ kind, description, qty, unitPaise, gstRatePct, hsnSac, perGuest }) {
+  return { kind, description, qty, unitPaise, gstRatePct, hsnSac, perGuest: Boolean(perGuest) };
+}

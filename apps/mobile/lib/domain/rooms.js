@@ -1,0 +1,55 @@
+import { countDaysBetween } from './dates';
+import { getTaxDefault } from './taxDefaults';
+
+/**
+ * @typedef {import('../api/schema').components['schemas']} Schemas
+ * @typedef {{ checkIn: string, checkOut: string }} Stay
+ */
+
+export const GUEST_TYPES = ['guest', 'vip', 'host'];
+
+/**
+ * @param {Stay} stay
+ * @returns {number}
+ */
+export function countNights({ checkIn, checkOut }) {
+  return countDaysBetween(checkIn, checkOut);
+}
+
+/**
+ * Reports whether two stays share a night. A check-out day is free for the next guest.
+ * @param {Stay} first
+ * @param {Stay} second
+ * @returns {boolean}
+ */
+export function areStaysOverlapping(first, second) {
+  return first.checkIn < second.checkOut && second.checkIn < first.checkOut;
+}
+
+/**
+ * Returns the columns that a stay covers in a grid of consecutive nights.
+ * @param {Stay} stay It must overlap `range`.
+ * @param {Stay} range The nights of the grid.
+ * @returns {{ columnIndex: number, columnCount: number }}
+ */
+export function getStayColumns(stay, range) {
+  const columnIndex = Math.max(countDaysBetween(range.checkIn, stay.checkIn), 0);
+  const endIndex = Math.min(countDaysBetween(range.checkIn, stay.checkOut), countNights(range));
+  return { columnIndex, columnCount: endIndex - columnIndex };
+}
+
+/**
+ * Returns the fields of an assignment's line item. The description is English, like the invoice.
+ * @param {{ room: Schemas['Room'], stay: Stay, unitPaise: number, venue?: Schemas['Venue'],
+ *   currentLine?: Schemas['LineItem'] }} source `currentLine` keeps its tax rate unless the price
+ *   changes.
+ * @returns {Partial<Schemas['LineItem']>}
+ */
+export function buildRoomLineFields({ room, stay, unitPaise, venue, currentLine }) {
+  const { gstRatePct, hsnSac } =
+    currentLine?.unitPaise === unitPaise
+      ? currentLine
+      : getTaxDefault('room', { venue, unitPaise });
+  const description = `Room ${room.number}`;
+  return { kind: 'room', description, qty: countNights(stay), unitPaise, gstRatePct, hsnSac };
+}
