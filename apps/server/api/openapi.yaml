@@ -1433,6 +1433,7 @@ components:
       required: [rowNumber, status, customerName]
       properties:
         rowNumber: { type: integer }
+        sheetName: { type: string, description: Present if the rows come from several worksheets. }
         status: { type: string, enum: [ready, duplicate, clashing, invalid] }
         customerName: { type: string }
         date: { $ref: '#/components/schemas/Date' }
