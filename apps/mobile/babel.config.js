@@ -1,4 +1,6 @@
 module.exports = function configureBabel(api) {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  return {
+    presets: ['babel-preset-expo'],
+    plugins: api.env('test') ? ['./test/requireContextPlugin.js'] : [],
+  };
 };

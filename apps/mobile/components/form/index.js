@@ -1,0 +1,13 @@
+export { ChipsField, Select, SelectField, StateField, SwitchField } from './ChoiceFields';
+export { DateField, TimeField } from './DateTimeFields';
+export { Field, FieldError } from './Field';
+export { FormSheet } from './FormSheet';
+export { InputField } from './InputField';
+export { AmountField, NumberField } from './NumberFields';
+export { PickerField } from './PickerField';
+export { EmailField, GstinField, PhoneField, TextField } from './TextFields';
+export { useAppForm } from './useAppForm';
+export { useAsyncAction } from './useAsyncAction';
+export { useDiscardGuard, useGuardedClose } from './useDiscardGuard';
+export { useField } from './useField';
+export { useSubmit } from './useSubmit';

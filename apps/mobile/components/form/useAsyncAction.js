@@ -1,0 +1,32 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../lib/services/ServicesContext';
+
+/**
+ * Wraps a user's action: taps are ignored while it runs, and its failure is shown in a snackbar.
+ * @param {(...parameters: any[]) => Promise<unknown>} action
+ * @returns {{ run: (...parameters: any[]) => Promise<void>, isRunning: boolean }} `run` never rejects.
+ */
+export function useAsyncAction(action) {
+  const { t } = useTranslation();
+  const { snackbar } = useServices();
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function run(...parameters) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...parameters);
+    } catch (error) {
+      snackbar.show(t('common.states.errorTitle'));
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run, isRunning };
+}

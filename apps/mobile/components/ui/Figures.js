@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useTheme } from '../../theme';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** A caption above a figure. */
+export function Stat({ label, value, color, labelColor, variant = 'amount' }) {
+  return (
+    <View accessible>
+      <Text variant="caption" color={labelColor}>
+        {label}
+      </Text>
+      <Text variant={variant} color={color}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** A card with a count. With a `tone` it is tinted and centred. */
+export function StatTile({ icon, label, value, tone, onPress }) {
+  return (
+    <Card tone={tone} onPress={onPress} style={[styles.tile, tone && styles.centered]}>
+      {icon ? <Icon name={icon} color={tone ?? 'primary'} /> : null}
+      <Text variant={tone ? 'display' : 'title'} color={tone ?? 'text'}>
+        {value}
+      </Text>
+      <Text variant={tone ? 'captionStrong' : 'caption'} color={tone}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+/** A shortcut card. Put several in a wrapping `Row`. */
+export function ActionTile({ icon, label, onPress }) {
+  return (
+    <Card aria-label={label} onPress={onPress} style={[styles.tile, styles.centered]}>
+      <Icon name={icon} color="primary" />
+      <Text variant="captionStrong" color="primary" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+/** A label and its value on one line, as in a bill's totals. */
+export function KeyValueRow({ label, value, strong, color }) {
+  return (
+    <Row accessible wrap justify="space-between" gap="xs">
+      <Text variant={strong ? 'bodyStrong' : 'body'} color={strong ? color : 'secondaryText'}>
+        {label}
+      </Text>
+      <Text variant="bodyStrong" color={color}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+/** A bar filled to `progress`, from 0 to 1. */
+export function ProgressBar({ progress, label, tone = 'success' }) {
+  const { colors, tones } = useTheme();
+  const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.track }]}
+    >
+      <View
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: tones[tone].foreground }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: spacing.md, gap: 2 },
+  centered: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  bar: { height: 6, borderRadius: 3, overflow: 'hidden' },
+});

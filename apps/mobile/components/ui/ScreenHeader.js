@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
+
+/** A screen's title bar. `leading` is `back`, `close` or `none`. */
+export function ScreenHeader({ title, subtitle, leading, onBack, actions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasLeadingButton = leading !== 'none';
+  return (
+    <Row gap="xs" style={[styles.header, !hasLeadingButton && styles.inset]}>
+      {hasLeadingButton && (
+        <IconButton
+          icon={LEADING_ICONS[leading]}
+          label={leading === 'close' ? t('common.close') : t('common.back')}
+          onPress={onBack ?? navigation.goBack}
+        />
+      )}
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, padding: spacing.xs },
+  inset: { paddingLeft: spacing.lg },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** A section's title, with an optional link at the end. */
+export function SectionHeader({ title, actionLabel, actionIcon, onAction }) {
+  return (
+    <Row style={styles.header}>
+      <Text role="heading" variant="section" style={styles.title}>
+        {title}
+      </Text>
+      {actionLabel && onAction ? (
+        <Button
+          compact
+          variant="text"
+          icon={actionIcon}
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 48, marginTop: -4, marginBottom: -8 },
+  title: { flex: 1 },
+  action: { maxWidth: '55%' },
+});

@@ -1,0 +1,27 @@
+import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
+import { useContext } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { SheetPanel } from './SheetPanel';
+
+/**
+ * A bottom sheet over the whole screen, with a scrolling body and a `footer` above the keyboard.
+ * It is hidden while another screen is in front. `onClose` may be async, and may leave it open.
+ */
+export function Sheet({ visible = true, ...panelProps }) {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const isFocused = useIsFocused();
+  if (!visible || !isFocused) return null;
+
+  // A portal renders outside its screen, so the screen's navigation is passed through.
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <SheetPanel {...panelProps} />
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}

@@ -1,0 +1,22 @@
+import { Text as PaperText } from 'react-native-paper';
+
+import { textStyles } from '../../theme';
+import { useColor } from './useColor';
+
+const HEADING_VARIANTS = ['display', 'headline', 'title', 'section', 'label'];
+
+function getDefaultColor(variant) {
+  if (variant === 'caption') return 'secondaryText';
+  return HEADING_VARIANTS.includes(variant) ? 'heading' : 'text';
+}
+
+/** Text in a style of `textStyles`. `color` names a tone or a theme colour. */
+export function Text({ variant = 'body', color, align, style, ...textProps }) {
+  const resolvedColor = useColor(color ?? getDefaultColor(variant));
+  return (
+    <PaperText
+      {...textProps}
+      style={[textStyles[variant], { color: resolvedColor }, align && { textAlign: align }, style]}
+    />
+  );
+}

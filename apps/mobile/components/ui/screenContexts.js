@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+
+/** The space that scrolling content leaves under its last row, for the home bar and floating button. */
+export const BottomPaddingContext = createContext(0);
+
+/** The async function that a pull to refresh calls by default. */
+export const RefreshContext = createContext(null);

@@ -1,0 +1,7 @@
+/**
+ * Each language's own name and its directory of catalogues. A catalogue is evaluated when its
+ * language is first used.
+ */
+export const LANGUAGES = {
+  en: { name: 'English', catalogues: require.context('./en') },
+};
