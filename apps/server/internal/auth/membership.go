@@ -1,0 +1,38 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"toran/server/api"
+	"toran/server/internal/apperror"
+)
+
+// ListMemberships binds the user's pending invitations and returns the user's accounts, owned ones first.
+func (s *Service) ListMemberships(ctx context.Context, userID uuid.UUID) ([]api.Membership, error) {
+	memberships := []api.Membership{}
+	err := s.DB.WithContext(ctx).Raw(`
+		SELECT m.account_id, a.name AS account_name, m.id AS member_id, m.role
+		FROM members m JOIN accounts a ON a.id = m.account_id
+		WHERE m.user_id = ? AND m.active AND m.deleted_at IS NULL
+		ORDER BY m.role <> 'owner', a.created_at, a.id`, userID).Scan(&memberships).Error
+	if err != nil {
+		return nil, fmt.Errorf("list memberships: %w", err)
+	}
+	return memberships, nil
+}
+
+// SwitchAccount returns the caller's session with a token for accountID.
+func (s *Service) SwitchAccount(ctx context.Context, caller Caller, accountID uuid.UUID) (api.Session, error) {
+	memberships, err := s.ListMemberships(ctx, caller.UserID)
+	if err != nil {
+		return api.Session{}, err
+	}
+	if !slices.ContainsFunc(memberships, func(membership api.Membership) bool { return membership.AccountID == accountID }) {
+		return api.Session{}, apperror.New(api.ErrorCodeForbidden, "the user is not a member of account %s", accountID)
+	}
+	return s.buildSession(caller, accountID, memberships)
+}

@@ -1,0 +1,136 @@
+package socket
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/gorilla/websocket"
+
+	"toran/server/api"
+	"toran/server/internal/apperror"
+	"toran/server/internal/auth"
+	"toran/server/internal/live"
+)
+
+// errTransport marks the routine ways in which a phone disappears.
+var errTransport = errors.New("socket transport")
+
+type connection struct {
+	Dependencies
+	socket      *websocket.Conn
+	claims      auth.Claims
+	sentVersion int64
+}
+
+// run serves the socket, and returns the reason to close it.
+func (c *connection) run(ctx context.Context) error {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	greetings := make(chan []byte, 1)
+	go func() {
+		defer cancel()
+		c.readMessages(greetings)
+	}()
+	if err := c.awaitToken(ctx, greetings); err != nil {
+		return err
+	}
+
+	// Subscribe before the first read of the version, so that no commit falls between the two.
+	events, unsubscribe := c.Events.Subscribe(c.claims.AccountID, c.claims.SessionID, live.EveryAccount)
+	defer unsubscribe()
+	heartbeats := time.NewTicker(c.HeartbeatInterval)
+	defer heartbeats.Stop()
+
+	_, err := c.refresh(ctx)
+	for err == nil {
+		select {
+		case <-ctx.Done():
+			err = ctx.Err()
+		case event := <-events:
+			err = c.handleEvent(ctx, event)
+		case <-heartbeats.C:
+			err = c.sendHeartbeat(ctx)
+		}
+	}
+	return err
+}
+
+// readMessages passes on the first message and returns when the socket closes.
+// A vanished phone is found by TCP, when a heartbeat goes unacknowledged.
+func (c *connection) readMessages(greetings chan<- []byte) {
+	c.socket.SetReadLimit(maxMessageBytes)
+	for isFirst := true; ; isFirst = false {
+		_, message, err := c.socket.ReadMessage()
+		if err != nil {
+			return
+		}
+		if isFirst {
+			greetings <- message
+		}
+	}
+}
+
+func (c *connection) awaitToken(ctx context.Context, greetings <-chan []byte) (err error) {
+	select {
+	case <-ctx.Done():
+		return ctx.Err()
+	case <-time.After(greetingTimeout):
+		// Not unauthenticated: a slow network must not sign the user out.
+		return fmt.Errorf("%w: no token within %s", errTransport, greetingTimeout)
+	case message := <-greetings:
+		var greeting struct {
+			Token string `json:"token"`
+		}
+		if json.Unmarshal(message, &greeting) != nil {
+			return apperror.New(api.ErrorCodeUnauthenticated, `the first message must be {"token": "…"}`)
+		}
+		c.claims, err = c.Auth.ParseToken(greeting.Token)
+		return err
+	}
+}
+
+func (c *connection) handleEvent(ctx context.Context, event live.Event) error {
+	// A version number reveals no record, so it does not wait for the membership check.
+	if err := c.sendVersion(event.AccountVersion); err != nil {
+		return err
+	}
+	_, err := c.refresh(ctx)
+	return err
+}
+
+func (c *connection) sendHeartbeat(ctx context.Context) error {
+	if _, err := c.refresh(ctx); err != nil {
+		return err
+	}
+	return c.send(api.SyncEvent{Type: api.SyncEventTypeHeartbeat})
+}
+
+// refresh checks the session and the membership, and announces a version that no event has carried.
+func (c *connection) refresh(ctx context.Context) (auth.Caller, error) {
+	caller, err := c.Auth.Authenticate(ctx, c.claims)
+	if err != nil {
+		return auth.Caller{}, err
+	}
+	if err := caller.RequireMember(); err != nil {
+		return auth.Caller{}, err
+	}
+	return caller, c.sendVersion(caller.Actor.AccountVersion)
+}
+
+func (c *connection) sendVersion(version int64) error {
+	if version <= c.sentVersion {
+		return nil
+	}
+	c.sentVersion = version
+	return c.send(api.SyncEvent{Type: api.SyncEventTypeVersion, AccountVersion: &version})
+}
+
+func (c *connection) send(event api.SyncEvent) error {
+	if err := errors.Join(c.socket.SetWriteDeadline(time.Now().Add(writeTimeout)), c.socket.WriteJSON(event)); err != nil {
+		return fmt.Errorf("%w: %w", errTransport, err)
+	}
+	return nil
+}
