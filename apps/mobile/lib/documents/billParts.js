@@ -1,17 +1,23 @@
 import { create as createQrCode } from 'qrcode';
 
 import { formatAmountInWords } from '../domain/amountInWords';
-import { groupLinesByEvent, listTaxRows } from '../domain/invoice';
+import { groupLinesByEvent } from '../domain/invoice';
 import { formatAmount, formatRupees } from '../domain/money';
-import { sumTaxesByRate } from '../domain/tax';
+import * as summaryRows from '../domain/summaryRows';
 import { buildUpiLink } from '../domain/upi';
 import { html } from './html';
-import { formatDocumentDate, renderContactDetails, renderSection, renderTable } from './layout';
+import {
+  formatDocumentDate,
+  renderContactDetails,
+  renderSection,
+  renderTable,
+  translateToEnglish,
+} from './layout';
 
 /**
  * @typedef {import('../api/schema').components['schemas']} Schemas
  * @typedef {import('./layout').Markup} Markup
- * @typedef {{ label: string, amountPaise: number, emphasis?: 'total' | 'strong' }} SummaryRow
+ * @typedef {import('../domain/summaryRows').SummaryRow} SummaryRow
  */
 
 const WITH_PAISE = { showPaise: true };
@@ -72,38 +78,23 @@ export function renderLineTable({ lines, discountPaise, events = [] }, { charges
 }
 
 /**
- * Lists the rows from the subtotal down to the total.
+ * Lists the rows from the subtotal down to the total, in English.
  * @param {ReturnType<typeof import('../domain/tax').calculateInvoiceTotals>} totals
  * @param {Schemas['Supplier']} supplier
  * @returns {SummaryRow[]}
  */
-export function listTotalRows(totals, { chargesGst, stateCode }) {
-  const { lines, discountPaise, taxableTotal, roundOffPaise, grandTotal } = totals;
-  return [
-    discountPaise > 0 && { label: 'Subtotal', amountPaise: taxableTotal + discountPaise },
-    discountPaise > 0 && { label: 'Discount', amountPaise: -discountPaise },
-    chargesGst && { label: 'Taxable value', amountPaise: taxableTotal },
-    ...listTaxRows(sumTaxesByRate(lines), stateCode),
-    roundOffPaise !== 0 && { label: 'Round off', amountPaise: roundOffPaise },
-    { label: 'Total', amountPaise: grandTotal, emphasis: 'total' },
-  ].filter(Boolean);
+export function listTotalRows(totals, supplier) {
+  return summaryRows.listTotalRows(translateToEnglish, totals, supplier);
 }
 
 /**
- * Lists the rows that lead from the total to the balance.
+ * Lists the rows that lead from the total to the balance, in English.
  * @param {import('../domain/balance').Balance} balance
+ * @param {number} [shownTotalPaise]
  * @returns {SummaryRow[]}
  */
-export function listBalanceRows({ creditedPaise, paidPaise, balancePaise }) {
-  return [
-    creditedPaise > 0 && { label: 'Credit notes', amountPaise: -creditedPaise },
-    { label: 'Paid', amountPaise: paidPaise },
-    {
-      label: balancePaise < 0 ? 'Refund due' : 'Balance due',
-      amountPaise: Math.abs(balancePaise),
-      emphasis: 'strong',
-    },
-  ].filter(Boolean);
+export function listBalanceRows(balance, shownTotalPaise) {
+  return summaryRows.listBalanceRows(translateToEnglish, balance, shownTotalPaise);
 }
 
 /**

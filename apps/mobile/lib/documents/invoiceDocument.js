@@ -61,12 +61,9 @@ function renderAmounts(invoice, settlement) {
   if (!settlement) return renderSummary(totalRows, words);
 
   const { balance, payments } = settlement;
-  const openingPaise = balance.totalPaise - invoice.grandTotal;
-  const openingRows =
-    openingPaise > 0 ? [{ label: 'Earlier charges', amountPaise: openingPaise }] : [];
   const upiRequest = { amountPaise: balance.balancePaise, note: invoice.number };
   return renderSummary(
-    [...totalRows, ...openingRows, ...listBalanceRows(balance)],
+    [...totalRows, ...listBalanceRows(balance, invoice.grandTotal)],
     [words, renderPayments(payments), renderUpiRequest(invoice.supplier, upiRequest)],
   );
 }

@@ -1,7 +1,7 @@
-import dayjs from 'dayjs';
-
+import { formatDate } from '../domain/dateFormat';
 import { formatPhone } from '../domain/phone';
 import { getState } from '../domain/states';
+import { i18n } from '../i18n';
 import { html } from './html';
 import { STYLES } from './styles';
 
@@ -13,13 +13,16 @@ import { STYLES } from './styles';
 
 const MAX_FILE_NAME_LENGTH = 60;
 
+/** The `t` of tax documents, which are in English whatever the app's language. */
+export const translateToEnglish = i18n.getFixedT('en');
+
 /**
  * Formats a `YYYY-MM-DD` date in English, as in "21 Feb 2027".
  * @param {string} date
  * @returns {string}
  */
 export function formatDocumentDate(date) {
-  return dayjs(date).format('D MMM YYYY');
+  return formatDate(translateToEnglish, date);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { getIndianDate } from '../domain/dates';
-import { listTaxRows } from '../domain/invoice';
 import { formatRupees } from '../domain/money';
 import { isRefundKind } from '../domain/payments';
+import { listTaxRows } from '../domain/summaryRows';
 import { sumTaxes } from '../domain/tax';
 import {
   buildRecipientColumn,

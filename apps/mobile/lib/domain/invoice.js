@@ -1,5 +1,4 @@
 import { calculateCreditedPaise, isBillCancelled, sortLineItems } from './balance';
-import { getStateTaxName } from './states';
 import { calculateInvoiceTotals, extractTax, summarizeLines } from './tax';
 import { getDefaultPlaceOfSupply, getTaxDefault, getTaxTreatment } from './taxDefaults';
 
@@ -153,22 +152,6 @@ export function listMissingDetails({ supplier, recipient, taxableTotal }) {
     !supplier.address && 'supplierAddress',
     supplier.chargesGst && needsRecipientAddress && !recipient.address && 'recipientAddress',
   ].filter(Boolean);
-}
-
-/**
- * Lists the tax rows of a bill, such as CGST 9% and SGST 9%, leaving out those of no value.
- * @param {Schemas['RateTax'][]} taxes
- * @param {string} stateCode The supplier's state.
- * @returns {{ label: string, amountPaise: number }[]}
- */
-export function listTaxRows(taxes, stateCode) {
-  return taxes
-    .flatMap(({ gstRatePct, cgst, sgst, igst }) => [
-      { label: `CGST ${gstRatePct / 2}%`, amountPaise: cgst },
-      { label: `${getStateTaxName(stateCode)} ${gstRatePct / 2}%`, amountPaise: sgst },
-      { label: `IGST ${gstRatePct}%`, amountPaise: igst },
-    ])
-    .filter(({ amountPaise }) => amountPaise > 0);
 }
 
 /**
