@@ -95,5 +95,21 @@ CREATE INDEX credit_notes_invoice_id ON credit_notes (account_id, invoice_id);
 CREATE INDEX credit_notes_booking_id ON credit_notes (account_id, booking_id);
 CREATE INDEX credit_notes_venue_id_issued_at ON credit_notes (account_id, venue_id, issued_at);
 
+-- Counters of receipts, refund vouchers and credit notes. The invoice counter is on venues.
+CREATE TABLE document_sequences (
+    account_id uuid NOT NULL,
+    id uuid NOT NULL,
+    version bigint NOT NULL,
+    updated_at timestamptz NOT NULL,
+    deleted_at timestamptz,
+    field_times jsonb,
+    venue_id uuid NOT NULL,
+    series text NOT NULL,
+    last_seq integer NOT NULL,
+    PRIMARY KEY (account_id, id),
+    UNIQUE (account_id, venue_id, series),
+    FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE
+);
+
 -- +goose Down
-DROP TABLE credit_notes, invoices, payments;
+DROP TABLE document_sequences, credit_notes, invoices, payments;

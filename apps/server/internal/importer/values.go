@@ -30,9 +30,8 @@ var (
 	guestsPattern     = regexp.MustCompile(`^(?:approx\.? ?|~)?(\d+|\d{1,3}(?:,\d{2})*,\d{3})(?:\.00?)? ?(?:\+|pax|guests?|persons?|people|plates)?$`)
 	rangePattern      = regexp.MustCompile(`^\d+ ?(-|–|/|to) ?\d+`)
 	phonePattern      = regexp.MustCompile(`^(?:0091|091|91|0)?(\d{10})$`)
-	// exponentPattern is how a spreadsheet writes a long number, often with digits lost.
-	exponentPattern = regexp.MustCompile(`^(\d)\.?(\d*)e\+?(\d+)$`)
-	nonDigitPattern = regexp.MustCompile(`\D`)
+	exponentPattern   = regexp.MustCompile(`^(\d)\.?(\d*)e\+?(\d+)$`)
+	nonDigitPattern   = regexp.MustCompile(`\D`)
 
 	blankValues     = []string{"", "-", "--", "–", "—", "nil", "na", "n/a", "none"}
 	paiseByUnitName = map[string]int64{
@@ -82,11 +81,30 @@ func foldNumber(text string) string {
 	}, foldText(text))
 }
 
+// expandExponent rewrites 9.000000001e9 in decimal notation. A spreadsheet saves a number that is
+// too wide for its column as 9.19e+11, which no longer has all of its digits.
+func expandExponent(text string) (string, error) {
+	match := exponentPattern.FindStringSubmatch(text)
+	if match == nil {
+		return text, nil
+	}
+	fraction := match[2]
+	exponent, err := strconv.Atoi(match[3])
+	if err != nil || exponent > len(fraction) {
+		return "", newAmbiguousValue("may have lost digits; widen the column and save again")
+	}
+	return strings.TrimSuffix(match[1]+fraction[:exponent]+"."+fraction[exponent:], "."), nil
+}
+
 // parseAmount returns the paise of an amount in rupees, such as "₹1,00,000/-" or "1.5 lakh".
 func parseAmount(text string) (int64, error) {
 	text = currencyPattern.ReplaceAllString(strings.TrimSuffix(foldNumber(text), " only"), "")
 	if isBlank(text) {
 		return 0, nil
+	}
+	text, err := expandExponent(text)
+	if err != nil {
+		return 0, err
 	}
 	match := amountPattern.FindStringSubmatch(text)
 	if match == nil || len(text) > maxNumberSize || paiseByUnitName[match[2]] == 0 {
@@ -109,12 +127,9 @@ func parseAmount(text string) (int64, error) {
 
 // parsePhone returns the 10 digits of an Indian number.
 func parsePhone(text string) (string, error) {
-	text = strings.TrimSuffix(strings.TrimSuffix(foldNumber(text), ".00"), ".0")
-	if match := exponentPattern.FindStringSubmatch(text); match != nil {
-		if strconv.Itoa(len(match[2])) != strings.TrimLeft(match[3], "0") {
-			return "", newAmbiguousValue("has lost digits; format the column as text")
-		}
-		text = match[1] + match[2]
+	text, err := expandExponent(strings.TrimSuffix(strings.TrimSuffix(foldNumber(text), ".00"), ".0"))
+	if err != nil {
+		return "", err
 	}
 	digits := nonDigitPattern.ReplaceAllString(text, "")
 	match := phonePattern.FindStringSubmatch(digits)

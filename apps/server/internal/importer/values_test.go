@@ -73,7 +73,7 @@ func TestParseAmountReadsCommonForms(t *testing.T) {
 	assertParsed(t, parseAmount, map[string]int64{
 		"₹1,00,000/-": 1_00_000_00, "Rs. 100,000.50": 1_00_000_50, "INR 5000 only": 5_000_00, "1 00 000": 1_00_000_00,
 		"1.5 Lakh": 1_50_000_00, "50k": 50_000_00, "118000.00000000001": 1_18_000_00, "84745.762711": 84_745_76,
-		"५००००": 50_000_00, "₹ -": 0, "0": 0, "0500": 500_00,
+		"५००००": 50_000_00, "₹ -": 0, "0": 0, "0500": 500_00, "1.1800050E+05": 1_18_000_50,
 	})
 }
 
@@ -81,6 +81,7 @@ func TestParseAmountRefusesUnclearForms(t *testing.T) {
 	assertRefused(t, parseAmount, problemCodes{
 		"25.000": ambiguousValue, "1.00.000": ambiguousValue, "1000,50": ambiguousValue, "5000 3000": ambiguousValue,
 		"-500": invalidValue, "5000+3000": invalidValue, "paid": invalidValue, "101 crore": invalidValue, "#REF!": invalidValue,
+		"1.18E+05": ambiguousValue,
 	})
 }
 

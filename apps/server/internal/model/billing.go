@@ -67,3 +67,13 @@ type CreditNote struct {
 	Taxes       []api.RateTax `json:"taxes" gorm:"serializer:json"`
 	HasPdf      bool          `json:"hasPdf"`
 }
+
+// DocumentSequence counts one series of a venue's documents in one financial year. Phones do not
+// receive it.
+type DocumentSequence struct {
+	Synced
+	VenueID uuid.UUID `json:"venueId"`
+	// Series is the middle part of a number, such as R2627.
+	Series  string `json:"series"`
+	LastSeq int    `json:"lastSeq"`
+}

@@ -4,12 +4,16 @@ import (
 	"archive/zip"
 	"bytes"
 	"errors"
+	"regexp"
+	"strconv"
 
 	"github.com/xuri/excelize/v2"
 
 	"toran/server/api"
 	"toran/server/internal/apperror"
 )
+
+var exponentPattern = regexp.MustCompile(`^-?\d(\.\d+)?E[+-]?\d{1,2}$`)
 
 func readWorkbook(content []byte) ([]Table, error) {
 	tables, err := readWorksheets(content)
@@ -81,9 +85,24 @@ func readWorksheetRows(workbook *excelize.File, table *Table, rowLimit int) (err
 		if err != nil {
 			return err
 		}
+		for index, cell := range cells {
+			cells[index] = expandExponent(cell)
+		}
 		if err := table.appendRow(Row{Number: rowNumber, Cells: cells}, rowLimit); err != nil {
 			return err
 		}
 	}
 	return rows.Error()
+}
+
+// expandExponent rewrites a stored number such as 1.18E+05 in decimal notation.
+func expandExponent(cell string) string {
+	if !exponentPattern.MatchString(cell) {
+		return cell
+	}
+	number, err := strconv.ParseFloat(cell, 64)
+	if err != nil {
+		return cell
+	}
+	return strconv.FormatFloat(number, 'f', -1, 64)
 }
