@@ -1,0 +1,23 @@
+import { formatBookingTitle } from '../../lib/domain/bookings';
+import { groupDigits } from '../../lib/domain/money';
+import { selectBookingSlots } from '../../store/bookings';
+
+/** Joins the facts of a caption, leaving out empty ones: "Lotus Hall · Evening". */
+export const joinFacts = (facts) => facts.filter(Boolean).join(' · ');
+
+/** Formats slots as "Morning, Evening". */
+export const formatSlotLabels = (slots) => slots.map(({ label }) => label).join(', ');
+
+/** Formats a count as "1,200 guests". */
+export const formatGuests = (t, count) =>
+  t('bookings.guests', { count, guests: groupDigits(count) });
+
+/** Returns the texts that describe a booking: `title`, `venueName`, `slotLabels` and `guests`. */
+export function describeBooking(t, records, booking) {
+  return {
+    title: formatBookingTitle(t, booking, records.get('customer', booking.customerId)),
+    venueName: records.get('venue', booking.venueId)?.name,
+    slotLabels: formatSlotLabels(selectBookingSlots(records, booking)),
+    guests: booking.isBlock ? undefined : formatGuests(t, booking.guests),
+  };
+}

@@ -1,0 +1,73 @@
+// A booking's slots and package suggest line items. A line follows its suggestion until the user
+// changes it, and is recognised by its kind and description.
+import { getSlotRatePaise } from './slots';
+import { getTaxDefault } from './taxDefaults';
+
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+/** @typedef {Partial<Schemas['LineItem']>} Line One with an `id` is already saved. */
+
+const isSameLine = (first, second) =>
+  first.kind === second.kind && first.description === second.description;
+
+const isHallLine = (line) => line.kind === 'hall';
+
+/**
+ * Builds the rental line of one slot. Its description is English, as tax documents are.
+ * @param {Schemas['Slot']} slot
+ * @param {{ venue: Schemas['Venue'], date: string, isMuhurat: boolean }} context
+ * @returns {Line}
+ */
+export function buildHallLine(slot, { venue, date, isMuhurat }) {
+  return {
+    kind: 'hall',
+    description: `Hall rental, ${slot.label}`.slice(0, 200),
+    qty: 1,
+    unitPaise: getSlotRatePaise(slot, date, isMuhurat),
+    ...getTaxDefault('hall', { venue }),
+  };
+}
+
+/** Joins the slots' lines and a package's lines. A package that includes the hall replaces them. */
+export function combineSuggestedLines(hallLines, packageLines) {
+  return packageLines.some(isHallLine) ? packageLines : [...hallLines, ...packageLines];
+}
+
+function followSuggestion(line, previous, next) {
+  const isPriceFollowing = !line.id && line.unitPaise === previous.unitPaise;
+  return {
+    ...line,
+    qty: line.qty === previous.qty ? next.qty : line.qty,
+    unitPaise: isPriceFollowing ? next.unitPaise : line.unitPaise,
+  };
+}
+
+/**
+ * Updates `lines` for a change of slots, date, guests or package. It keeps what the user typed and
+ * the price of a saved line, and never adds a second charge for the hall or for ordered food.
+ * @param {Line[]} lines
+ * @param {Line[]} previousSuggestions
+ * @param {Line[]} nextSuggestions
+ * @returns {Line[]}
+ */
+export function applySuggestedLines(lines, previousSuggestions, nextSuggestions) {
+  const findIn = (candidates, line) => candidates.find((other) => isSameLine(other, line));
+  const keptLines = lines.flatMap((line) => {
+    const previous = !line.sourceId && findIn(previousSuggestions, line);
+    if (!previous) return [line];
+    const next = findIn(nextSuggestions, line);
+    return next ? [followSuggestion(line, previous, next)] : [];
+  });
+
+  const hallLines = lines.filter(isHallLine);
+  const hasAgreedHallPrice =
+    hallLines.length > 0 && !hallLines.some((line) => findIn(previousSuggestions, line));
+  const hasOrderedFood = lines.some((line) => line.kind === 'food' && line.sourceId);
+  const addedLines = nextSuggestions.filter(
+    (line) =>
+      !findIn(previousSuggestions, line) &&
+      !findIn(keptLines, line) &&
+      !(isHallLine(line) && hasAgreedHallPrice) &&
+      !(line.kind === 'food' && hasOrderedFood),
+  );
+  return [...keptLines, ...addedLines];
+}

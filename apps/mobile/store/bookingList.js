@@ -1,0 +1,80 @@
+import { getParentBookingId } from '../lib/domain/bookings';
+import { getMonthKey } from '../lib/domain/dates';
+import { parseSearchQuery } from '../lib/domain/search';
+
+const isLive = ({ status }) => status !== 'cancelled';
+
+const FILTERS = {
+  upcoming: { createTest: (today) => (row) => row.date >= today && isLive(row) },
+  today: { createTest: (today) => (row) => row.date === today && isLive(row) && !row.isBlock },
+  month: {
+    createTest: (today) => {
+      const monthKey = getMonthKey(today);
+      return (row) => row.monthKey === monthKey && isLive(row) && !row.isBlock;
+    },
+  },
+  tentative: { createTest: () => (row) => row.status === 'tentative' },
+  past: { createTest: (today) => (row) => row.date < today && isLive(row), isLatestFirst: true },
+  cancelled: { createTest: () => (row) => !isLive(row), isLatestFirst: true },
+  all: { createTest: () => () => true, isLatestFirst: true },
+};
+
+export const BOOKING_FILTERS = Object.keys(FILTERS);
+
+const BOOKING_ROWS = {
+  entity: 'booking',
+  compute: (booking, records) => {
+    const customer = records.get('customer', booking.customerId);
+    return {
+      booking,
+      date: booking.date,
+      monthKey: getMonthKey(booking.date),
+      status: booking.status,
+      isBlock: booking.isBlock,
+      phone: customer?.phone ?? '',
+      searchText: `${customer?.name ?? ''} ${booking.eventType}`.toLowerCase(),
+    };
+  },
+  dependencies: {
+    customer: (customer, records) =>
+      records.listBy('booking', 'customerId', customer.id).map(({ id }) => id),
+  },
+  compare: (first, second) => {
+    if (first.date === second.date) return 0;
+    return first.date < second.date ? -1 : 1;
+  },
+};
+
+function createSearchTest(searchText) {
+  const { terms, digits } = parseSearchQuery(searchText);
+  if (digits !== null) return (row) => row.phone.includes(digits);
+  if (terms.length === 0) return () => true;
+  return (row) => terms.every((term) => row.searchText.includes(term));
+}
+
+/**
+ * Lists bookings by date. A wedding appears once, as its first function that matches, except under
+ * `today`, which lists every event of the day.
+ * @param {object} records
+ * @param {{ venueIds: string[], filter: string, searchText?: string, today: string }} options
+ */
+export function selectBookingList(records, { venueIds, filter, searchText = '', today }) {
+  const isInFilter = FILTERS[filter].createTest(today);
+  const isInSearch = createSearchTest(searchText);
+  const venueIdSet = new Set(venueIds);
+  const listedIds = new Set();
+  const bookings = [];
+  records.derive(BOOKING_ROWS).values.forEach((row) => {
+    if (!isInFilter(row) || !venueIdSet.has(row.booking.venueId) || !isInSearch(row)) return;
+    const listedId = filter === 'today' ? row.booking.id : getParentBookingId(row.booking);
+    if (listedIds.has(listedId)) return;
+    listedIds.add(listedId);
+    bookings.push(row.booking);
+  });
+  return FILTERS[filter].isLatestFirst ? bookings.reverse() : bookings;
+}
+
+/** Reports whether any of the venues has ever had a booking. */
+export function selectHasBookings(records, venueIds) {
+  return venueIds.some((venueId) => records.listBy('booking', 'venueId', venueId).length > 0);
+}
