@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { toKeyList } from './table';
 
 /**
@@ -6,6 +7,8 @@ import { toKeyList } from './table';
  * @property {(record: object, records: object) => unknown} compute Returns undefined for no value.
  * @property {Record<string, (record: object, records: object) => unknown>} [dependencies] For each
  *   entity, maps a changed record, in its old and its new form, to the id or ids to recompute.
+ * @property {Record<string, string[]>} [watchedFields] For an entity, the only fields whose update
+ *   affects a value.
  * @property {(first: unknown, second: unknown) => number} [compare] Keeps `values` sorted.
  */
 
@@ -29,7 +32,13 @@ function findInsertionIndex(values, value, compare) {
  * Creates the cache of one derivation, which recomputes only the values that a change affects.
  * @param {Derivation} derivation
  */
-export function createDerivedValues({ entity, compute, dependencies = {}, compare }) {
+export function createDerivedValues({
+  entity,
+  compute,
+  dependencies = {},
+  watchedFields,
+  compare,
+}) {
   const valuesById = new Map();
   const get = (id) => valuesById.get(id);
   let result = null;
@@ -51,6 +60,16 @@ export function createDerivedValues({ entity, compute, dependencies = {}, compar
     valuesById.clear();
     records.list(entity).forEach((record) => computeValue(record.id, record, records));
     return listValues();
+  }
+
+  function isWatched({ entity: changedEntity, previous, next }) {
+    const fields = watchedFields?.[changedEntity];
+    return (
+      !fields ||
+      !previous ||
+      !next ||
+      fields.some((field) => !isEqual(previous[field], next[field]))
+    );
   }
 
   function listDirtyIds(records) {
@@ -82,7 +101,7 @@ export function createDerivedValues({ entity, compute, dependencies = {}, compar
     /** Notes the changed records of one entity. */
     invalidate(changedEntity, entityDifferences) {
       if (!result || (changedEntity !== entity && !dependencies[changedEntity])) return;
-      differences = differences.concat(entityDifferences);
+      differences = differences.concat(entityDifferences.filter(isWatched));
       if (differences.length > MAX_DIFFERENCE_COUNT) result = null;
     },
 
