@@ -52,16 +52,16 @@ CREATE INDEX bookings_package_id ON bookings (account_id, package_id) WHERE pack
 CREATE INDEX bookings_parent_booking_id ON bookings (account_id, parent_booking_id) WHERE parent_booking_id IS NOT NULL;
 
 -- One row for each slot that a live booking takes. Only the triggers below write it, so no write to
--- bookings can bypass its primary key.
+-- bookings can bypass its primary key. The key is deferred so that two bookings can swap slots.
 CREATE TABLE slot_occupancies (
     account_id uuid NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
     venue_id uuid NOT NULL,
     date date NOT NULL,
     slot_id uuid NOT NULL,
-    PRIMARY KEY (account_id, venue_id, date, slot_id)
+    booking_id uuid NOT NULL,
+    PRIMARY KEY (account_id, venue_id, date, slot_id) DEFERRABLE INITIALLY DEFERRED
 );
 
--- The triggers run once a statement and free before they take, so that one statement can swap slots.
 -- +goose StatementBegin
 CREATE FUNCTION update_slot_occupancies() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
@@ -70,12 +70,12 @@ BEGIN
     IF TG_OP = 'UPDATE' THEN
         FOR freed IN SELECT * FROM old_bookings WHERE status <> 'cancelled' AND deleted_at IS NULL LOOP
             DELETE FROM slot_occupancies
-            WHERE (account_id, venue_id, date) = (freed.account_id, freed.venue_id, freed.date)
-                AND slot_id = ANY (freed.slot_ids);
+            WHERE (account_id, venue_id, date, booking_id)
+                = (freed.account_id, freed.venue_id, freed.date, freed.id);
         END LOOP;
     END IF;
     INSERT INTO slot_occupancies
-    SELECT account_id, venue_id, date, unnest(slot_ids)
+    SELECT account_id, venue_id, date, unnest(slot_ids), id
     FROM new_bookings WHERE status <> 'cancelled' AND deleted_at IS NULL;
     RETURN NULL;
 END

@@ -73,7 +73,7 @@ CREATE TABLE room_assignments (
         DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX room_assignments_version ON room_assignments (account_id, version);
-CREATE INDEX room_assignments_room_id_check_out ON room_assignments (account_id, room_id, check_out);
+CREATE INDEX room_assignments_room_id ON room_assignments (account_id, room_id);
 CREATE INDEX room_assignments_booking_id ON room_assignments (account_id, booking_id);
 
 CREATE TABLE catering_orders (
