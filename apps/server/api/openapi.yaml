@@ -408,12 +408,14 @@ components:
       description: At most three decimals.
       type: number
       format: double
+      x-decimals: 3
       minimum: 0.001
       maximum: 1000000
     GstRate:
       description: A percentage with at most two decimals.
       type: number
       format: double
+      x-decimals: 2
       minimum: 0
       maximum: 100
     Language: { type: string, enum: [en, hi, mr, gu, ta, te, kn, bn] }
@@ -1151,6 +1153,7 @@ components:
           {
             type: number,
             format: double,
+            x-decimals: 3,
             minimum: 0.001,
             maximum: 1000,
             description: Portions for each plate.,
