@@ -14,3 +14,11 @@ func (h *handlers) OpenEventSocket(c echo.Context) error {
 	c.Response().Status = http.StatusSwitchingProtocols
 	return nil
 }
+
+func (h *handlers) ListReminders(c echo.Context) error {
+	reminders, err := h.Reminders.ListNext(c.Request().Context(), getActor(c))
+	if err != nil {
+		return err
+	}
+	return c.JSON(http.StatusOK, reminders)
+}

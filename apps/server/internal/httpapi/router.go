@@ -14,6 +14,7 @@ import (
 	"toran/server/internal/auth"
 	"toran/server/internal/clock"
 	"toran/server/internal/live"
+	"toran/server/internal/reminder"
 	"toran/server/internal/socket"
 )
 
@@ -27,13 +28,14 @@ type Settings struct {
 
 // Dependencies is what the handlers call.
 type Dependencies struct {
-	Settings Settings
-	Logger   *slog.Logger
-	DB       *gorm.DB
-	Clock    clock.Clock
-	Events   *live.Hub
-	Auth     *auth.Service
-	Sockets  *socket.Server
+	Settings  Settings
+	Logger    *slog.Logger
+	DB        *gorm.DB
+	Clock     clock.Clock
+	Events    *live.Hub
+	Auth      *auth.Service
+	Reminders *reminder.Service
+	Sockets   *socket.Server
 }
 
 type handlers struct {

@@ -11,8 +11,8 @@ import (
 	"toran/server/internal/auth"
 	"toran/server/internal/clock"
 	"toran/server/internal/httpapi"
-	"toran/server/internal/jobs"
 	"toran/server/internal/live"
+	"toran/server/internal/reminder"
 	"toran/server/internal/socket"
 )
 
@@ -48,17 +48,20 @@ func New(options Options) (*Server, error) {
 		Mailer:   options.Mailer,
 		SMS:      options.SMS,
 	}
+	reminders := &reminder.Service{DB: options.DB, Clock: options.Clock}
 	dependencies := httpapi.Dependencies{
-		Settings: options.HTTP,
-		Logger:   options.Logger,
-		DB:       options.DB,
-		Clock:    options.Clock,
-		Events:   events,
-		Auth:     authService,
+		Settings:  options.HTTP,
+		Logger:    options.Logger,
+		DB:        options.DB,
+		Clock:     options.Clock,
+		Events:    events,
+		Auth:      authService,
+		Reminders: reminders,
 		Sockets: socket.NewServer(socket.Dependencies{
 			Logger:            options.Logger,
 			Auth:              authService,
 			Events:            events,
+			Reminders:         reminders,
 			HeartbeatInterval: options.HeartbeatInterval,
 		}),
 	}
@@ -67,11 +70,4 @@ func New(options Options) (*Server, error) {
 		return nil, err
 	}
 	return &Server{Dependencies: dependencies, Handler: handler}, nil
-}
-
-// ListJobs returns the periodic jobs. No rule depends on one having run.
-func (s *Server) ListJobs() []jobs.Job {
-	return []jobs.Job{
-		{Name: "cleanup", Schedule: "30 * * * *", Run: s.Auth.DeleteExpired},
-	}
 }

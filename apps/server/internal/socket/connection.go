@@ -97,8 +97,20 @@ func (c *connection) handleEvent(ctx context.Context, event live.Event) error {
 	if err := c.sendVersion(event.AccountVersion); err != nil {
 		return err
 	}
-	_, err := c.refresh(ctx)
-	return err
+	caller, err := c.refresh(ctx)
+	if err != nil || !caller.HasPushToken {
+		return err
+	}
+	reminders, err := c.Reminders.ClaimDue(ctx, *caller.Actor, caller.SessionID, event.ReminderKinds)
+	if err != nil {
+		return err
+	}
+	for _, reminder := range reminders {
+		if err := c.send(api.SyncEvent{Type: api.SyncEventTypeReminder, Reminder: &reminder}); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func (c *connection) sendHeartbeat(ctx context.Context) error {

@@ -15,6 +15,7 @@ import (
 	"toran/server/internal/apperror"
 	"toran/server/internal/auth"
 	"toran/server/internal/live"
+	"toran/server/internal/reminder"
 )
 
 const (
@@ -33,6 +34,7 @@ type Dependencies struct {
 	Logger            *slog.Logger
 	Auth              *auth.Service
 	Events            *live.Hub
+	Reminders         *reminder.Service
 	HeartbeatInterval time.Duration
 }
 
