@@ -18,10 +18,10 @@ import { calculateItemPaise } from './lineItemText';
 
 const NEW_ITEM = { kind: 'addon', description: '', qty: 1, unitPaise: null };
 
-/** Adds an item, or edits `item`. The rate and SAC follow the kind until the user changes them. */
+/** Adds an item that starts as `item`, or with `onRemove` edits it. Rate and SAC follow the kind. */
 export function LineItemSheet({ item, venue, guests, allowPerGuest, onSave, onRemove, onClose }) {
   const { t } = useTranslation();
-  const initialItem = item ?? NEW_ITEM;
+  const initialItem = { ...NEW_ITEM, ...item };
   const defaultValues = {
     ...getTaxDefault(initialItem.kind, { venue }),
     ...(allowPerGuest && { perGuest: false }),
@@ -51,8 +51,8 @@ export function LineItemSheet({ item, venue, guests, allowPerGuest, onSave, onRe
   return (
     <FormSheet
       form={form}
-      title={item ? t('items.edit') : t('items.add')}
-      submitLabel={item ? t('common.done') : t('common.add')}
+      title={onRemove ? t('items.edit') : t('items.add')}
+      submitLabel={onRemove ? t('common.done') : t('common.add')}
       onSave={onSave}
       onClose={onClose}
     >

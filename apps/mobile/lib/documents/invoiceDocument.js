@@ -1,7 +1,7 @@
 import { calculatePaidPaise } from '../domain/balance';
 import { getIndianDate } from '../domain/dates';
 import { formatRupees } from '../domain/money';
-import { sortPayments } from '../domain/payments';
+import { formatPaymentMode, sortPayments } from '../domain/payments';
 import {
   buildRecipientColumn,
   formatEvent,
@@ -22,8 +22,8 @@ import {
   renderPage,
   renderPanel,
   renderSection,
+  translateToEnglish,
 } from './layout';
-import { formatPaymentMode } from './paymentLabels';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
@@ -34,7 +34,7 @@ function renderPayments(payments) {
     .map(({ payment, paidPaise }) => {
       const details = [
         formatDocumentDate(payment.paidOn),
-        formatPaymentMode(payment),
+        formatPaymentMode(translateToEnglish, payment),
         payment.receiptNo,
       ];
       return html`<p class="small">

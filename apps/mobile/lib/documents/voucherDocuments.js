@@ -1,6 +1,6 @@
 import { getIndianDate } from '../domain/dates';
 import { formatRupees } from '../domain/money';
-import { isRefundKind } from '../domain/payments';
+import { formatPaymentMode, isRefundKind } from '../domain/payments';
 import { listTaxRows } from '../domain/summaryRows';
 import { sumTaxes } from '../domain/tax';
 import {
@@ -19,8 +19,8 @@ import {
   renderPage,
   renderPanel,
   renderSection,
+  translateToEnglish,
 } from './layout';
-import { formatPaymentMode } from './paymentLabels';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
@@ -120,7 +120,7 @@ export function buildReceiptDocument({ payment, supplier, recipient, event, refu
       ),
       purposeColumn: { heading: PAYMENT_PURPOSES[kind], content: formatEvent(event) },
       details: [
-        ['Mode:', formatPaymentMode(payment)],
+        ['Mode:', formatPaymentMode(translateToEnglish, payment)],
         ['Reference:', payment.reference],
         ...receiptDetails,
       ],

@@ -118,3 +118,13 @@ export function listRefundedReceipts({ payments }, refund) {
     kinds.includes(kind) && !voidedAt && paidOn <= refund.paidOn;
   return sortPayments(payments.filter(isRefunded));
 }
+
+/**
+ * Translates how a payment was made. An applied deposit moves no new money, so it has no mode.
+ * @param {Function} t
+ * @param {Schemas['Payment']} payment
+ * @returns {string}
+ */
+export function formatPaymentMode(t, { kind, mode }) {
+  return kind === 'deposit_applied' ? t('payments.deposit.title') : t(`payments.modes.${mode}`);
+}

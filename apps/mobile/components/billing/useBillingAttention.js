@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatRupees } from '../../lib/domain/money';
+import {
+  selectDueGroups,
+  selectRefundsDue,
+  selectUnbilledEvents,
+  sumBalances,
+} from '../../store/dues';
+import { usePermissions, useRecords, useToday } from '../../store/hooks';
+
+const NAMED_CUSTOMER_COUNT = 3;
+
+/**
+ * Lists Home's rows for overdue payments, refunds due and finished events without an invoice.
+ * @param {string[]} venueIds
+ * @returns {{ key: string, icon: string, tone: string, title: string, subtitle: string,
+ *   onPress: () => void }[]}
+ */
+export function useBillingAttention(venueIds) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const records = useRecords();
+  const today = useToday();
+  const { can } = usePermissions();
+
+  return useMemo(() => {
+    if (!can('payment.read')) return [];
+    const { overdue } = selectDueGroups(records, venueIds, today);
+    const refunds = selectRefundsDue(records, venueIds);
+    const unbilled = can('invoice.issue') ? selectUnbilledEvents(records, venueIds, today) : [];
+    const latestNames = unbilled
+      .slice(-NAMED_CUSTOMER_COUNT)
+      .map(({ customerId }) => records.get('customer', customerId)?.name);
+    return [
+      overdue.length > 0 && {
+        key: 'overdue',
+        icon: 'cash-clock',
+        tone: 'danger',
+        title: t('payments.attention.overdue', { count: overdue.length }),
+        subtitle: t('payments.amountDue', { amount: formatRupees(sumBalances(overdue)) }),
+        onPress: () => navigation.navigate('Payments', { list: 'dues' }),
+      },
+      unbilled.length > 0 && {
+        key: 'unbilled',
+        icon: 'file-clock-outline',
+        tone: 'warning',
+        title: t('payments.attention.unbilled', { count: unbilled.length }),
+        subtitle: latestNames.join(', '),
+        onPress: () => navigation.navigate('UnbilledEvents'),
+      },
+      refunds.length > 0 && {
+        key: 'refunds',
+        icon: 'cash-refund',
+        tone: 'warning',
+        title: t('payments.attention.refunds', { count: refunds.length }),
+        subtitle: t('payments.refundAmountDue', { amount: formatRupees(-sumBalances(refunds)) }),
+        onPress: () => navigation.navigate('Payments', { list: 'refunds' }),
+      },
+    ].filter(Boolean);
+  }, [can, navigation, records, t, today, venueIds]);
+}
