@@ -1,1 +1,3 @@
-export default [];
+import { SyncChangesScreen } from './SyncChangesScreen';
+
+export default [{ name: 'SyncChanges', component: SyncChangesScreen }];

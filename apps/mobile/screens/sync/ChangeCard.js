@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, ListRow, Pill, Stack, Text } from '../../components/ui';
+import { getErrorKey } from '../../lib/api/errors';
+import { formatBookingTitle } from '../../lib/domain/bookings';
+import { formatDate, formatTimestamp } from '../../lib/domain/dateFormat';
+import { formatRupees } from '../../lib/domain/money';
+import { useRecords } from '../../store/hooks';
+import { selectChangeSubject } from '../../store/syncChanges';
+import { spacing } from '../../theme';
+import { RejectionActions } from './RejectionActions';
+
+const ICONS = {
+  booking: 'calendar-outline',
+  payment: 'currency-inr',
+  roomAssignment: 'bed-outline',
+  cateringOrder: 'silverware-fork-knife',
+  enquiry: 'phone-in-talk-outline',
+  customer: 'account-outline',
+};
+
+function formatName(t, { record, booking, customer }) {
+  if (booking?.eventType) return formatBookingTitle(t, booking, customer);
+  return customer?.name || record.name || record.label || record.number;
+}
+
+/** One queued mutation: what it is about, and what holds it up. */
+export function ChangeCard({ syncChange }) {
+  const { t } = useTranslation();
+  const { change, state, rejection, savedAt, paymentPaise } = syncChange;
+  const subject = selectChangeSubject(useRecords(), change);
+  const kind = t(`sync.subjects.${change.entity}`);
+  const name = formatName(t, subject);
+  const date = change.entity === 'booking' && subject.record.date;
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <ListRow
+        icon={ICONS[change.entity] ?? 'pencil-outline'}
+        tone={rejection ? 'danger' : 'primary'}
+        title={name || kind}
+        subtitle={[name && kind, date && formatDate(t, date)].filter(Boolean).join(' · ')}
+        value={paymentPaise > 0 ? formatRupees(paymentPaise) : undefined}
+        trailing={rejection && <Pill tone="danger" label={t(`sync.states.${state}`)} />}
+      >
+        <Text variant="caption">
+          {t(`sync.operations.${change.operation}`, { time: formatTimestamp(t, savedAt) })}
+        </Text>
+        {state === 'blocked' && (
+          <Text variant="captionStrong" color="warning">
+            {t('sync.states.blocked')}
+          </Text>
+        )}
+      </ListRow>
+      {rejection && (
+        <Stack gap="xs" style={styles.rejection}>
+          <Text color="danger">{t(getErrorKey(rejection))}</Text>
+          <RejectionActions syncChange={syncChange} />
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.lg },
+  rejection: { paddingBottom: spacing.sm },
+});
