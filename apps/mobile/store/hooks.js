@@ -21,11 +21,6 @@ export function useActions() {
   return useAppStore((state) => state.actions);
 }
 
-/** Returns the services that the entry point supplied. */
-export function useServices() {
-  return useAppStore((state) => state.services);
-}
-
 /** Returns the signed-in user's member record. */
 export function useMember() {
   return useAppStore(selectMember);

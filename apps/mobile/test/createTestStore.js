@@ -24,6 +24,12 @@ export async function startStore(services) {
   return { store, actions, services };
 }
 
+/** Stops a phone's store, and starts another on the same storage and network. */
+export async function restartPhone({ actions, services }) {
+  await actions.stop();
+  return startStore(services);
+}
+
 /** Starts a phone on an in-memory server. With a `session` it is signed in and synced. */
 export async function startPhone(server, session, serviceOverrides) {
   const services = createFakeServices({

@@ -24,6 +24,8 @@ import {
 /** Bounds the text that is in memory, and crosses to native code, at once. */
 const CHUNKS_PER_BATCH = 16;
 
+const listStorageKeys = (chunks) => chunks.flatMap(({ storageKeys }) => storageKeys ?? []);
+
 /** Returns `records` as one or more JSON arrays, each within the size limit of a value. */
 function serializeRecords(records) {
   if (records.length === 0) return [];
@@ -38,6 +40,8 @@ export function createRecordStorage({ storage, createId }, session) {
   const manifestKey = `${prefix}manifest`;
   /** Every chunk key that storage may hold, including those that an interrupted save left. */
   let writtenKeys = [];
+  /** The chunk keys that the stored manifest names. */
+  let committedKeys = [];
 
   async function readChunks(storedChunks) {
     const serverRecords = createServerRecords();
@@ -64,10 +68,13 @@ export function createRecordStorage({ storage, createId }, session) {
     });
   }
 
-  /** Writes the changed chunks, without committing them. */
-  async function stageChunks(chunks) {
-    const changedChunks = chunks.filter(({ storageKeys }) => !storageKeys);
-    for (const batch of chunkArray(changedChunks, CHUNKS_PER_BATCH)) await writeChunks(batch);
+  async function removeUnusedKeys(chunks) {
+    const usedKeys = new Set([...committedKeys, ...listStorageKeys(chunks)]);
+    await removeKeys(
+      storage,
+      writtenKeys.filter((key) => !usedKeys.has(key)),
+    );
+    writtenKeys = [...usedKeys];
   }
 
   return {
@@ -80,29 +87,26 @@ export function createRecordStorage({ storage, createId }, session) {
         writtenKeys = (await listKeys(storage, prefix)).filter((key) => key !== manifestKey);
         const manifest = JSON.parse(await storage.getItem(manifestKey));
         if (manifest?.formatVersion !== FORMAT_VERSION) return null;
-        return {
-          serverRecords: await readChunks(manifest.chunks),
-          checkpoint: manifest.checkpoint,
-        };
+        const serverRecords = await readChunks(manifest.chunks);
+        committedKeys = listStorageKeys(serverRecords.listChunks());
+        return { serverRecords, checkpoint: manifest.checkpoint };
       }),
 
     /** Stores `serverRecords`, which must not change meanwhile, and then `checkpoint`. */
     async save(serverRecords, checkpoint) {
-      await stageChunks(serverRecords.listChunks());
-      const chunks = serverRecords
-        .listChunks()
-        .flatMap(({ entity, storageKeys }) =>
-          storageKeys.map((key) => ({ entity, name: key.slice(prefix.length) })),
-        );
-      const manifest = { formatVersion: FORMAT_VERSION, checkpoint, chunks };
-      await writeValues(storage, [[manifestKey, JSON.stringify(manifest)]]);
+      const chunks = serverRecords.listChunks();
+      // What failed saves left behind would otherwise take the space that the queue needs.
+      await removeUnusedKeys(chunks);
+      const changedChunks = chunks.filter(({ storageKeys }) => !storageKeys);
+      for (const batch of chunkArray(changedChunks, CHUNKS_PER_BATCH)) await writeChunks(batch);
 
-      const currentKeys = new Set(chunks.map(({ name }) => prefix + name));
-      await removeKeys(
-        storage,
-        writtenKeys.filter((key) => !currentKeys.has(key)),
+      const storedChunks = chunks.flatMap(({ entity, storageKeys }) =>
+        storageKeys.map((key) => ({ entity, name: key.slice(prefix.length) })),
       );
-      writtenKeys = [...currentKeys];
+      const manifest = { formatVersion: FORMAT_VERSION, checkpoint, chunks: storedChunks };
+      await writeValues(storage, [[manifestKey, JSON.stringify(manifest)]]);
+      committedKeys = listStorageKeys(chunks);
+      await removeUnusedKeys(chunks);
     },
   };
 }

@@ -104,15 +104,15 @@ export async function loadReplica(services, session, onChange) {
           view.getRecords(),
           queue.getEntries(),
         );
-        let earliestMs = 0;
-        return [
-          changes,
-          ...dependants.map(({ mutation }) => rewriteDependant(mutation.changes)),
-        ].map((list) => {
-          const mutation = buildMutation(list, earliestMs);
-          earliestMs = Date.parse(mutation.updatedAt);
-          return mutation;
-        });
+        const mutations = [buildMutation(changes)];
+        for (const { mutation } of dependants) {
+          const earliestMs = Date.parse(mutations[mutations.length - 1].updatedAt);
+          mutations.push({
+            ...buildMutation(rewriteDependant(mutation.changes), earliestMs),
+            id: mutation.id,
+          });
+        }
+        return mutations;
       }),
 
     /** Shows the pages of a completed pull, all at once. With `isReset` they replace the records. */
