@@ -2,6 +2,8 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
+import { findPresetKey } from './presets';
+
 /**
  * @typedef {import('../api/schema').components['schemas']} Schemas
  * @typedef {{ menuItem: Schemas['MenuItem'], qty: number }} Dish `qty` is portions for each plate.
@@ -18,6 +20,12 @@ export const COURSES = {
 };
 
 const COURSE_ORDER = Object.values(COURSES);
+
+/** Translates a standard course, and returns any other `category` unchanged. */
+export function formatCourse(t, category) {
+  const key = findPresetKey(COURSES, category);
+  return key ? t(`menu.courses.${key}`) : category;
+}
 
 /**
  * Groups by the menu item's category: the standard courses in serving order, then the others by
@@ -123,4 +131,16 @@ export function classifyFoodLines(lineItems, plateCounts) {
     includedLines,
     perPlateLines: includedLines.filter(({ qty }) => qty > 1 && plateCounts.includes(qty)),
   };
+}
+
+/**
+ * An order is part of its booking, so it needs the permission that an edit of the booking needs.
+ *
+ * @param {Schemas['Booking']} booking
+ * @param {(permission: Schemas['Permission']) => boolean} can
+ * @returns {boolean}
+ */
+export function canEditCatering({ status }, can) {
+  if (status === 'cancelled') return false;
+  return can(status === 'tentative' ? 'booking.write' : 'booking.confirm');
 }

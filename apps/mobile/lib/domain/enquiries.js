@@ -1,3 +1,5 @@
+import { findPresetKey } from './presets';
+
 /** @typedef {import('../api/schema').components['schemas']['Enquiry']} Enquiry */
 
 export const OPEN_STAGES = ['new', 'contacted', 'site_visit', 'negotiating'];
@@ -14,6 +16,13 @@ export const LOST_REASONS = {
 };
 
 const LAST_DATE = '9999-12-31';
+
+/** Translates a preset `lostReason`, and returns free text unchanged. */
+export function formatLostReason(t, lostReason) {
+  const key = findPresetKey(LOST_REASONS, lostReason);
+  if (key) return t(`enquiries.lostReasons.${key}`);
+  return lostReason || t('enquiries.noLostReason');
+}
 
 /**
  * @param {Enquiry} enquiry
@@ -72,4 +81,13 @@ export function buildEnquiryWonChange(enquiryId, bookingId) {
     operation: 'update',
     fields: { stage: 'won', bookingId },
   };
+}
+
+/**
+ * @param {Enquiry} enquiry
+ * @param {(permission: string) => boolean} can
+ * @returns {boolean} Whether the member may turn the enquiry into a booking.
+ */
+export function canConvertEnquiry(enquiry, can) {
+  return isEnquiryOpen(enquiry) && can('booking.write') && can('enquiry.write');
 }

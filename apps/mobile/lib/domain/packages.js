@@ -1,3 +1,7 @@
+import partition from 'lodash/partition';
+
+import { sumPaise } from './money';
+import { calculateGrossPaise } from './tax';
 import { getTaxDefault } from './taxDefaults';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
@@ -27,4 +31,15 @@ export function expandComponents(components, { guests, venue }) {
  */
 export function toComponent({ kind, description, qty, unitPaise, gstRatePct, hsnSac, perGuest }) {
   return { kind, description, qty, unitPaise, gstRatePct, hsnSac, perGuest: Boolean(perGuest) };
+}
+
+/**
+ * @param {Schemas['Component'][]} components
+ * @returns {{ fixedPaise: number, perGuestPaise: number }} The price before tax.
+ */
+export function calculatePackagePrice(components) {
+  const [perGuestPaise, fixedPaise] = partition(components, 'perGuest').map((group) =>
+    sumPaise(group.map(calculateGrossPaise)),
+  );
+  return { fixedPaise, perGuestPaise };
 }

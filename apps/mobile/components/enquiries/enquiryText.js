@@ -1,0 +1,22 @@
+import { formatEventType } from '../../lib/domain/bookings';
+import { formatShortDate } from '../../lib/domain/dateFormat';
+import { formatRupees } from '../../lib/domain/money';
+
+export const SOURCE_ICONS = {
+  phone: 'phone-outline',
+  whatsapp: 'whatsapp',
+  walkin: 'walk',
+  other: 'dots-horizontal-circle-outline',
+};
+
+/** Summarises what is known of the event, as in "28 Apr · 600 guests · ₹8,00,000". */
+export function formatEnquirySummary(t, enquiry, today) {
+  const { eventDate, eventType, guests, budgetPaise } = enquiry;
+  const parts = [
+    eventType && formatEventType(t, eventType),
+    eventDate && formatShortDate(t, eventDate, today),
+    guests && t('sheets.guestCount', { count: guests }),
+    budgetPaise && formatRupees(budgetPaise),
+  ];
+  return parts.filter(Boolean).join(' · ') || t('enquiries.noDetails');
+}

@@ -1,0 +1,79 @@
+import { classifyFoodLines, countBilledPlates } from '../lib/domain/catering';
+import { getCateringOrderId } from '../lib/domain/ids';
+import { getTaxDefault } from '../lib/domain/taxDefaults';
+import { buildCreate, buildDelete, buildUpdate } from '../lib/sync/changes';
+import { buildSourceLineChange } from './sourceLines';
+
+// Line descriptions are English, like the invoice that shows them.
+const FOOD_LINE_DESCRIPTION = 'Catering';
+
+/** Returns a booking's catering order, if it has one. */
+export function selectCateringOrder(records, bookingId) {
+  return records.listBy('cateringOrder', 'bookingId', bookingId)[0];
+}
+
+/** Pairs an order's items with their menu items, leaving out any that the member cannot see. */
+export function selectDishes(records, items) {
+  return items
+    .map(({ menuItemId, qty }) => ({ menuItem: records.get('menuItem', menuItemId), qty }))
+    .filter(({ menuItem }) => menuItem);
+}
+
+/** Returns a booking's food lines, as `classifyFoodLines` splits them. */
+export function selectFoodLines(records, booking) {
+  const order = selectCateringOrder(records, booking.id);
+  const plateCounts = order ? [booking.guests, countBilledPlates(order)] : [booking.guests];
+  return classifyFoodLines(records.listBy('lineItem', 'bookingId', booking.id), plateCounts);
+}
+
+function buildFoodLineChanges(records, booking, order, plateRatePaise) {
+  const { orderLine, perPlateLines } = selectFoodLines(records, booking);
+  const qty = countBilledPlates(order);
+  const newLineFields = {
+    kind: 'food',
+    description: FOOD_LINE_DESCRIPTION,
+    ...getTaxDefault('food', { venue: records.get('venue', booking.venueId) }),
+  };
+  const fields = { ...(orderLine ? {} : newLineFields), qty, unitPaise: plateRatePaise };
+  return [
+    buildSourceLineChange(records, order, plateRatePaise && qty > 0 ? fields : null),
+    ...perPlateLines.map((line) =>
+      qty > 0 ? buildUpdate('lineItem', line, { qty }) : buildDelete('lineItem', line.id),
+    ),
+  ];
+}
+
+/**
+ * Builds a catering order's changes. Its own food line, and the per-plate food lines that a package
+ * put on the booking, take the billed plate count.
+ * @param {object} records
+ * @param {{ booking: object, order?: object }} target `order` as the form loaded it.
+ * @param {object} values The order's fields, and `plateRatePaise`: null adds no food line.
+ */
+export function buildCateringChanges(records, { booking, order }, { plateRatePaise, ...fields }) {
+  const id = getCateringOrderId(booking.id);
+  const savedOrder = { ...order, ...fields, id: order?.id ?? id, bookingId: booking.id };
+  return [
+    order
+      ? buildUpdate('cateringOrder', order, fields)
+      : buildCreate('cateringOrder', id, { ...fields, bookingId: booking.id }),
+    ...buildFoodLineChanges(records, booking, savedOrder, plateRatePaise),
+  ].filter(Boolean);
+}
+
+/** Builds the changes that record the plates served and bill them; none without an order. */
+export function buildActualPlatesChanges(records, bookingId, actualPlates) {
+  const booking = records.get('booking', bookingId);
+  const order = selectCateringOrder(records, bookingId);
+  if (!order) return [];
+  const plateRatePaise = selectFoodLines(records, booking).orderLine?.unitPaise ?? null;
+  return buildCateringChanges(records, { booking, order }, { actualPlates, plateRatePaise });
+}
+
+/** Builds the removal of a catering order and of its own food line. */
+export function buildCateringRemoval(records, order) {
+  return [
+    buildSourceLineChange(records, order, null),
+    buildDelete('cateringOrder', order.id),
+  ].filter(Boolean);
+}

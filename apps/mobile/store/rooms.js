@@ -1,0 +1,142 @@
+import sortBy from 'lodash/sortBy';
+
+import { addDays, listDates } from '../lib/domain/dates';
+import { getRoomSortKey } from '../lib/domain/roomNumbers';
+import { areStaysOverlapping, getStayColumns } from '../lib/domain/rooms';
+import { buildUpdate } from '../lib/sync/changes';
+
+/**
+ * @typedef {import('../lib/api/schema').components['schemas']} Schemas
+ * @typedef {{ room: Schemas['Room'], assignment: object,
+ *   conflictingAssignment: Schemas['RoomAssignment'] }} RoomConflict
+ */
+
+/** Lists the rooms of `venueIds`, archived ones included, by venue and then by number. */
+export function selectRooms(records, venueIds) {
+  return venueIds.flatMap((venueId) =>
+    sortBy(records.listBy('room', 'venueId', venueId), getRoomSortKey),
+  );
+}
+
+function isTakingRoom(records, assignment) {
+  return (
+    assignment.syncState !== 'conflict' &&
+    records.get('booking', assignment.bookingId)?.status !== 'cancelled'
+  );
+}
+
+/** Lists the assignments that take a night of `stay` in `stay.roomId`, other than `stay.id`. */
+export function selectOverlappingAssignments(records, stay) {
+  return records
+    .listBy('roomAssignment', 'roomId', stay.roomId)
+    .filter(
+      (other) =>
+        areStaysOverlapping(other, stay) && other.id !== stay.id && isTakingRoom(records, other),
+    );
+}
+
+/**
+ * Checks proposed assignments against the stored ones and against each other.
+ * @param {object} records
+ * @param {{ id?: string, roomId: string, checkIn: string, checkOut: string }[]} assignments One
+ *   with an `id` replaces the stored assignment.
+ * @returns {RoomConflict[]}
+ */
+export function selectRoomConflicts(records, assignments) {
+  const replacedIds = new Set(assignments.map(({ id }) => id));
+  return assignments.flatMap((assignment, index) => {
+    const conflictingAssignment =
+      selectOverlappingAssignments(records, assignment).find(({ id }) => !replacedIds.has(id)) ??
+      assignments
+        .slice(0, index)
+        .find(
+          (other) => other.roomId === assignment.roomId && areStaysOverlapping(other, assignment),
+        );
+    if (!conflictingAssignment) return [];
+    return { room: records.get('room', assignment.roomId), assignment, conflictingAssignment };
+  });
+}
+
+/** Lists a booking's assignments with their rooms, by room number. A cancelled booking has none. */
+export function selectBookingStays(records, bookingId) {
+  if (records.get('booking', bookingId)?.status === 'cancelled') return [];
+  const stays = records
+    .listBy('roomAssignment', 'bookingId', bookingId)
+    .map((assignment) => ({ assignment, room: records.get('room', assignment.roomId) }))
+    .filter(({ room }) => room);
+  return sortBy(stays, [({ room }) => getRoomSortKey(room), 'assignment.checkIn']);
+}
+
+/** Returns the name that identifies a stay: the guest's, or else the booking customer's. */
+export function selectStayName(records, assignment) {
+  const booking = records.get('booking', assignment.bookingId);
+  return assignment.guestName || records.get('customer', booking?.customerId)?.name;
+}
+
+/**
+ * Lays out `nightCount` nights from `startDate`. An archived room is listed only while occupied.
+ * @returns {{ nights: { date: string, freeCount: number }[], rows: { room: Schemas['Room'],
+ *   bars: object[], isNightFree: boolean[] }[] }}
+ */
+export function selectRoomGrid(records, { venueIds, startDate, nightCount }) {
+  const dates = listDates(startDate, nightCount);
+  const range = { checkIn: startDate, checkOut: addDays(startDate, nightCount) };
+  const rows = selectRooms(records, venueIds)
+    .map((room) => {
+      const assignments = selectOverlappingAssignments(records, { ...range, roomId: room.id });
+      return {
+        room,
+        bars: assignments.map((assignment) => ({
+          assignment,
+          name: selectStayName(records, assignment),
+          ...getStayColumns(assignment, range),
+        })),
+        isNightFree: dates.map(
+          (date) =>
+            !room.archived &&
+            !assignments.some(({ checkIn, checkOut }) => checkIn <= date && date < checkOut),
+        ),
+      };
+    })
+    .filter(({ room, bars }) => !room.archived || bars.length > 0);
+  const nights = dates.map((date, index) => ({
+    date,
+    freeCount: rows.filter(({ isNightFree }) => isNightFree[index]).length,
+  }));
+  return { nights, rows };
+}
+
+/**
+ * Plans the move of bookings' rooms along with their dates.
+ * @param {object} records
+ * @param {{ bookingId: string, dayCount: number }[]} shifts
+ * @returns {{ changes: Schemas['Change'][], conflicts: RoomConflict[] }}
+ */
+export function planRoomShift(records, shifts) {
+  const moves = shifts
+    .filter(({ dayCount }) => dayCount !== 0)
+    .flatMap(({ bookingId, dayCount }) =>
+      selectBookingStays(records, bookingId).map(({ assignment }) => ({
+        assignment,
+        dayCount,
+        stay: {
+          checkIn: addDays(assignment.checkIn, dayCount),
+          checkOut: addDays(assignment.checkOut, dayCount),
+        },
+      })),
+    );
+  // The stay furthest in the direction of the move goes first, so that no step overlaps the next.
+  const orderedMoves = sortBy(
+    moves,
+    ({ stay, dayCount }) => -Math.sign(dayCount) * Date.parse(stay.checkIn),
+  );
+  return {
+    changes: orderedMoves.map(({ assignment, stay }) =>
+      buildUpdate('roomAssignment', assignment, stay),
+    ),
+    conflicts: selectRoomConflicts(
+      records,
+      moves.map(({ assignment, stay }) => ({ ...assignment, ...stay })),
+    ),
+  };
+}
