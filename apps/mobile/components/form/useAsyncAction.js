@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppError, getErrorKey } from '../../lib/api/errors';
 import { useServices } from '../../lib/services/ServicesContext';
 
 /**
@@ -21,7 +22,8 @@ export function useAsyncAction(action) {
     try {
       await action(...parameters);
     } catch (error) {
-      snackbar.show(t('common.states.errorTitle'));
+      if (!(error instanceof AppError)) console.error(error);
+      snackbar.show(t(getErrorKey(error)));
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
 import { isWellFormedGstin } from '../domain/gstin';
+import { getSchema, MAX_AMOUNT_PAISE, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../domain/limits';
 import { formatRupees, groupDigits } from '../domain/money';
 import { i18n } from './index';
-
-const MAX_AMOUNT_PAISE = 100_000_000_000;
-const MAX_NAME_LENGTH = 200;
-const MAX_NOTE_LENGTH = 5000;
 
 /**
  * Builds the options of a zod check whose message has placeholders.
@@ -58,14 +55,16 @@ export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
 export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH);
 
-export const phoneSchema = z.string().regex(/^\d{10}$/, 'common.validation.phone');
+export const phoneSchema = z
+  .string()
+  .regex(new RegExp(getSchema('Phone').pattern), 'common.validation.phone');
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(MAX_NAME_LENGTH)
-  .regex(/^[^@\s]+@[^@\s]+\.[^@\s]+$/, 'common.validation.email');
+  .regex(new RegExp(getSchema('Email').pattern), 'common.validation.email');
 
 export const gstinSchema = z.string().refine(isWellFormedGstin, 'common.validation.gstin');
 
@@ -80,3 +79,12 @@ export const nonNegativeAmountSchema = z
 
 /** Paise, above zero. */
 export const amountSchema = nonNegativeAmountSchema.min(1, 'common.validation.positive');
+
+/**
+ * Builds the schema of a whole number from its limits in the API.
+ * @param {{ minimum: number, maximum: number }} rules
+ * @returns {import('zod').ZodNumber}
+ */
+export function buildIntegerSchema({ minimum, maximum }) {
+  return z.number().int().min(minimum).max(maximum);
+}

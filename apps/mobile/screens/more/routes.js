@@ -1,1 +1,3 @@
-export default [];
+import { MoreScreen } from './MoreScreen';
+
+export default [{ name: 'More', component: MoreScreen }];

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme';
+import { Chip, Icon, OptionPicker, Text, Touchable } from '../ui';
+import { useVenueSelection } from './useVenueSelection';
+
+/** Shows and changes the chosen venue, as a header's `chip` or as the title of a `hero`. */
+export function VenuePicker({ allowAll = true, variant = 'chip' }) {
+  const { t } = useTranslation();
+  const { venue, venueId, venues, selectVenue } = useVenueSelection({ allowAll });
+  const [isOpen, setIsOpen] = useState(false);
+  const name = venue?.name ?? t('venues.all');
+  const hasChoice = venues.length > 1;
+  const Trigger = variant === 'hero' ? HeroTrigger : ChipTrigger;
+
+  const options = venues.map(({ id, name: label, type }) => ({
+    value: id,
+    label,
+    description: t(`venues.types.${type}`),
+    icon: 'office-building-outline',
+  }));
+  const allOption = { value: null, label: t('venues.all'), icon: 'domain' };
+
+  return (
+    <>
+      <Trigger
+        name={name}
+        aria-label={t('venues.pickerLabel', { name })}
+        onPress={hasChoice ? () => setIsOpen(true) : undefined}
+      />
+      <OptionPicker
+        visible={isOpen}
+        title={t('common.venue')}
+        options={allowAll ? [allOption, ...options] : options}
+        value={venueId}
+        onSelect={selectVenue}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+function ChipTrigger({ name, ...buttonProps }) {
+  if (!buttonProps.onPress) return null;
+  return (
+    <View style={styles.chip}>
+      <Chip label={name} trailingIcon="chevron-down" numberOfLines={1} {...buttonProps} />
+    </View>
+  );
+}
+
+function HeroTrigger({ name, ...buttonProps }) {
+  const title = (
+    <Text variant="title" color="onHero" numberOfLines={1} style={styles.heroName}>
+      {name}
+    </Text>
+  );
+  if (!buttonProps.onPress) return title;
+  return (
+    <Touchable {...buttonProps} style={styles.hero}>
+      {title}
+      <Icon name="chevron-down" color="onHero" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 148, marginRight: spacing.md },
+  hero: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: -10,
+  },
+  heroName: { flexShrink: 1 },
+});

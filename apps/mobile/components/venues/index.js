@@ -1,0 +1,2 @@
+export { useVenueSelection } from './useVenueSelection';
+export { VenuePicker } from './VenuePicker';

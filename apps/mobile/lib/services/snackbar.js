@@ -1,0 +1,30 @@
+import { Snackbar } from 'react-native-snackbar';
+
+import { lightTheme } from '../../theme';
+
+const DURATION_MS = 4000;
+// Clears the tab bar and a screen's footer.
+const BOTTOM_MARGIN = 96;
+
+export const snackbar = {
+  /**
+   * @param {string} text
+   * @param {{ actionLabel: string, onAction: () => void }} [action]
+   */
+  show(text, action) {
+    const { colors } = lightTheme;
+    Snackbar.show({
+      text,
+      duration: DURATION_MS,
+      numberOfLines: 4,
+      marginBottom: BOTTOM_MARGIN,
+      textColor: colors.onBanner,
+      backgroundColor: colors.banner,
+      action: action && {
+        text: action.actionLabel,
+        textColor: colors.accent,
+        onPress: () => action.onAction(),
+      },
+    });
+  },
+};
