@@ -16,6 +16,7 @@ import (
 	"toran/server/internal/live"
 	"toran/server/internal/reminder"
 	"toran/server/internal/socket"
+	"toran/server/internal/sync"
 )
 
 // Settings are the operator's choices that the HTTP layer applies.
@@ -36,6 +37,7 @@ type Dependencies struct {
 	Auth      *auth.Service
 	Reminders *reminder.Service
 	Sockets   *socket.Server
+	Engine    *sync.Engine
 }
 
 type handlers struct {

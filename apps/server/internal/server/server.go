@@ -10,10 +10,12 @@ import (
 
 	"toran/server/internal/auth"
 	"toran/server/internal/clock"
+	"toran/server/internal/entities"
 	"toran/server/internal/httpapi"
 	"toran/server/internal/live"
 	"toran/server/internal/reminder"
 	"toran/server/internal/socket"
+	"toran/server/internal/sync"
 )
 
 // Options is what an entry point hands in.
@@ -40,6 +42,7 @@ type Server struct {
 // New builds a Server. It starts nothing.
 func New(options Options) (*Server, error) {
 	events := live.NewHub()
+	engine := sync.NewEngine(options.DB, options.Clock, events, entities.List())
 	authService := &auth.Service{
 		Settings: options.Auth,
 		DB:       options.DB,
@@ -50,6 +53,7 @@ func New(options Options) (*Server, error) {
 	}
 	reminders := &reminder.Service{DB: options.DB, Clock: options.Clock}
 	dependencies := httpapi.Dependencies{
+		Engine:    engine,
 		Settings:  options.HTTP,
 		Logger:    options.Logger,
 		DB:        options.DB,
