@@ -11,7 +11,7 @@ export function VoidInvoiceSheet({ invoice, onVoided, onClose }) {
   async function voidInvoice(reason) {
     await api.invoices.voidInvoice(invoice.id, reason);
     await syncNow();
-    onVoided();
+    onVoided?.();
   }
 
   return (

@@ -164,3 +164,13 @@ export function groupLinesByEvent({ events, lines }) {
     .map((event) => ({ event, lines: lines.filter((line) => line.bookingId === event.bookingId) }))
     .filter((group) => group.lines.length > 0);
 }
+
+/**
+ * Returns the sequence number of a venue's next invoice, which restarts at 1 each financial year.
+ * @param {Schemas['Venue']} venue
+ * @param {number} financialYear The calendar year in which it starts.
+ * @returns {number}
+ */
+export function getNextInvoiceSeq({ invoiceFinancialYear, nextInvoiceSeq }, financialYear) {
+  return invoiceFinancialYear < financialYear ? 1 : nextInvoiceSeq;
+}

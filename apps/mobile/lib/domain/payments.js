@@ -128,3 +128,17 @@ export function listRefundedReceipts({ payments }, refund) {
 export function formatPaymentMode(t, { kind, mode }) {
   return kind === 'deposit_applied' ? t('payments.deposit.title') : t(`payments.modes.${mode}`);
 }
+
+/**
+ * Returns the mode that a new payment starts with: money goes back the way it came, and otherwise UPI.
+ * @param {Schemas['Payment']['kind']} kind
+ * @param {Schemas['Payment'][]} payments The booking's earlier payments.
+ * @returns {Schemas['Payment']['mode']}
+ */
+export function getDefaultMode(kind, payments) {
+  const sourceKind = { refund: 'payment', deposit_refund: 'deposit', deposit_applied: 'deposit' }[
+    kind
+  ];
+  const sources = payments.filter((payment) => payment.kind === sourceKind && !payment.voidedAt);
+  return sortPayments(sources).at(-1)?.mode ?? PAYMENT_MODES[0];
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { PAYMENT_MODES } from '../../lib/domain/payments';
+import { ChipsField } from '../form';
+
+/** The form field `mode`: cash, UPI and the other ways to pay. */
+export function PaymentModeField(fieldProps) {
+  const { t } = useTranslation();
+  const options = PAYMENT_MODES.map((mode) => ({
+    value: mode,
+    label: t(`payments.modes.${mode}`),
+  }));
+  return <ChipsField name="mode" label={t('payments.mode')} options={options} {...fieldProps} />;
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '../../components/form';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  ChipRow,
+  EmptyState,
+  Notice,
+  OverflowMenu,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { calculateBalance, isBillCancelled } from '../../lib/domain/balance';
+import { listMissingDetails } from '../../lib/domain/invoice';
+import { useAppStore, usePermissions, useRecords } from '../../store/hooks';
+import { selectInvoiceDraft } from '../../store/invoices';
+import { CustomerBillingSheet } from './CustomerBillingSheet';
+import { InvoiceCard } from './InvoiceCard';
+import { useIssueInvoice } from './useIssueInvoice';
+
+function IssueFooter({ bill, draft }) {
+  const { t } = useTranslation();
+  const isOnline = useAppStore(({ sync }) => sync.isOnline);
+  const { run, isRunning } = useIssueInvoice(bill, draft);
+  return (
+    <>
+      {!isOnline && (
+        <Text variant="caption" align="center">
+          {t('invoices.needsConnection')}
+        </Text>
+      )}
+      <Button label={t('invoices.issue')} loading={isRunning} onPress={run} />
+    </>
+  );
+}
+
+function NothingToInvoice({ bill }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { can } = usePermissions();
+  const isCancelled = isBillCancelled(bill);
+  return (
+    <Screen title={t('invoices.title')}>
+      <EmptyState
+        icon="file-document-outline"
+        title={t('invoices.emptyTitle')}
+        message={isCancelled ? t('invoices.emptyCancelledMessage') : t('invoices.emptyMessage')}
+        actionLabel={!isCancelled && can('booking.confirm') && t('items.add')}
+        onAction={() => navigation.navigate('BookingForm', { bookingId: bill.functions[0].id })}
+      />
+    </Screen>
+  );
+}
+
+/** The invoice as it would be issued now, with the choices and details that are still open. */
+export function InvoicePreview({ bill }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const records = useRecords();
+  const canIssue = usePermissions().can('invoice.issue');
+  const [chosenStateCode, setChosenStateCode] = useState();
+  const [isEditingCustomer, setIsEditingCustomer] = useState(false);
+  const { venue, customer } = bill;
+  const stateCodes = [...new Set([customer.stateCode, venue.stateCode])];
+  const draft = selectInvoiceDraft(
+    records,
+    bill,
+    stateCodes.find((code) => code === chosenStateCode),
+  );
+  if (draft.lines.length === 0) return <NothingToInvoice bill={bill} />;
+
+  const missingDetails = canIssue ? listMissingDetails(draft) : [];
+  const editVenue = () => navigation.navigate('BillingDetails', { venueId: venue.id });
+  const editCustomer = () => setIsEditingCustomer(true);
+  const menuItems = [
+    { label: t('invoices.details.title'), icon: 'storefront-outline', onPress: editVenue },
+    { label: t('invoices.customerDetails'), icon: 'account-edit-outline', onPress: editCustomer },
+  ];
+  return (
+    <Screen
+      refreshable
+      title={t('invoices.title')}
+      actions={canIssue && <OverflowMenu items={menuItems} />}
+      footer={canIssue && <IssueFooter bill={bill} draft={draft} />}
+    >
+      {missingDetails.length > 0 && (
+        <Notice tone="warning" title={t('invoices.missing.title')}>
+          <ChipRow>
+            {missingDetails.map((detail) => (
+              <Chip
+                key={detail}
+                icon="plus"
+                label={t(`invoices.missing.${detail}`)}
+                onPress={detail === 'recipientAddress' ? editCustomer : editVenue}
+              />
+            ))}
+          </ChipRow>
+        </Notice>
+      )}
+      {canIssue && venue.chargesGst && stateCodes.length > 1 && (
+        <Field label={t('invoices.placeOfSupply')} hint={t('invoices.placeOfSupplyHint')}>
+          <ChipGroup
+            options={stateCodes.map((code) => ({ value: code, label: t(`states.${code}`) }))}
+            value={draft.placeOfSupply}
+            onChange={setChosenStateCode}
+          />
+        </Field>
+      )}
+      <InvoiceCard invoice={draft} balance={calculateBalance({ ...bill, invoice: draft })} />
+      {isEditingCustomer && (
+        <CustomerBillingSheet customer={customer} onClose={() => setIsEditingCustomer(false)} />
+      )}
+    </Screen>
+  );
+}
