@@ -3,6 +3,7 @@ package entities
 
 import (
 	"toran/server/internal/account"
+	"toran/server/internal/billing"
 	"toran/server/internal/booking"
 	"toran/server/internal/catalog"
 	"toran/server/internal/catering"
@@ -34,5 +35,9 @@ func List() []*sync.Entity {
 		room.AssignmentEntity,
 		catering.OrderEntity,
 		booking.LineItemEntity,
+		billing.DocumentSequenceEntity,
+		billing.PaymentEntity,
+		billing.InvoiceEntity,
+		billing.CreditNoteEntity,
 	}
 }

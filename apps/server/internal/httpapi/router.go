@@ -13,6 +13,7 @@ import (
 
 	"toran/server/internal/auth"
 	"toran/server/internal/clock"
+	"toran/server/internal/filestore"
 	"toran/server/internal/live"
 	"toran/server/internal/reminder"
 	"toran/server/internal/socket"
@@ -38,6 +39,7 @@ type Dependencies struct {
 	Reminders *reminder.Service
 	Sockets   *socket.Server
 	Engine    *sync.Engine
+	Files     filestore.Store
 }
 
 type handlers struct {

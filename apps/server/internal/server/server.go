@@ -11,6 +11,7 @@ import (
 	"toran/server/internal/auth"
 	"toran/server/internal/clock"
 	"toran/server/internal/entities"
+	"toran/server/internal/filestore"
 	"toran/server/internal/httpapi"
 	"toran/server/internal/live"
 	"toran/server/internal/reminder"
@@ -54,6 +55,7 @@ func New(options Options) (*Server, error) {
 	reminders := &reminder.Service{DB: options.DB, Clock: options.Clock}
 	dependencies := httpapi.Dependencies{
 		Engine:    engine,
+		Files:     filestore.Disk{Directory: options.FilesDirectory},
 		Settings:  options.HTTP,
 		Logger:    options.Logger,
 		DB:        options.DB,
