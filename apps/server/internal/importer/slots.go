@@ -22,20 +22,20 @@ var (
 	errUnknownSlot = &valueError{code: api.ImportProblemCodeUnknownSlot, reason: "is not a slot of the venue"}
 )
 
-// slotLabel is an active slot, with its label in the form that foldText returns.
-type slotLabel struct {
+// labelledID is a slot or venue, with its label in the form that foldText returns.
+type labelledID struct {
 	id    uuid.UUID
 	label string
 }
 
 // matchSlots returns the ids of the slots that text names, in the order of slots.
-func matchSlots(text string, slots []slotLabel) ([]uuid.UUID, error) {
+func matchSlots(text string, slots []labelledID) ([]uuid.UUID, error) {
 	text = foldText(text)
 	if text == "" && len(slots) > 1 {
 		return nil, errMissingValue
 	}
 	names := slotSeparatorPattern.Split(text, -1)
-	if slices.ContainsFunc(slots, func(slot slotLabel) bool { return slot.label == text }) {
+	if slices.ContainsFunc(slots, func(slot labelledID) bool { return slot.label == text }) {
 		names = []string{text}
 	} else if text == "" || slices.Contains(fullDayNames, strings.Join(splitWords(text), " ")) {
 		names = nil
@@ -43,7 +43,10 @@ func matchSlots(text string, slots []slotLabel) ([]uuid.UUID, error) {
 
 	isNamed := map[uuid.UUID]bool{}
 	for _, name := range names {
-		id, err := matchSlot(name, slots)
+		id, err := matchLabel(name, slots, errUnknownSlot)
+		if alias, hasAlias := slotAliases[name]; hasAlias && err != nil {
+			id, err = matchLabel(alias, slots, errUnknownSlot)
+		}
 		if err != nil {
 			return nil, err
 		}
@@ -61,24 +64,27 @@ func matchSlots(text string, slots []slotLabel) ([]uuid.UUID, error) {
 	return ids, nil
 }
 
-// matchSlot accepts a label, or an abbreviation such as "Eve." that fits only one.
-func matchSlot(name string, slots []slotLabel) (uuid.UUID, error) {
+// matchLabel accepts a label, or an abbreviation such as "Eve." that fits only one candidate.
+func matchLabel(name string, candidates []labelledID, errUnknown error) (uuid.UUID, error) {
 	abbreviation := strings.TrimSuffix(name, ".")
-	var candidateIDs []uuid.UUID
-	for _, slot := range slots {
-		if slot.label == name || slot.label == slotAliases[name] {
-			return slot.id, nil
-		}
-		if len(abbreviation) >= minAbbreviationLength && strings.HasPrefix(slot.label, abbreviation) {
-			candidateIDs = append(candidateIDs, slot.id)
+	var exactIDs, abbreviatedIDs []uuid.UUID
+	for _, candidate := range candidates {
+		if candidate.label == name {
+			exactIDs = append(exactIDs, candidate.id)
+		} else if len(abbreviation) >= minAbbreviationLength && strings.HasPrefix(candidate.label, abbreviation) {
+			abbreviatedIDs = append(abbreviatedIDs, candidate.id)
 		}
 	}
-	switch len(candidateIDs) {
+	ids := exactIDs
+	if len(ids) == 0 {
+		ids = abbreviatedIDs
+	}
+	switch len(ids) {
 	case 0:
-		return uuid.Nil, errUnknownSlot
+		return uuid.Nil, errUnknown
 	case 1:
-		return candidateIDs[0], nil
+		return ids[0], nil
 	default:
-		return uuid.Nil, newAmbiguousValue("fits more than one slot")
+		return uuid.Nil, newAmbiguousValue("fits more than one name")
 	}
 }

@@ -118,7 +118,7 @@ func TestParseNameRefusesCharactersLostInLegacyEncoding(t *testing.T) {
 func TestMatchSlots(t *testing.T) {
 	morningID, eveningID := uuid.New(), uuid.New()
 	parse := func(text string) ([]uuid.UUID, error) {
-		return matchSlots(text, []slotLabel{{morningID, "morning"}, {eveningID, "evening"}})
+		return matchSlots(text, []labelledID{{morningID, "morning"}, {eveningID, "evening"}})
 	}
 
 	assertParsed(t, parse, map[string][]uuid.UUID{

@@ -11,12 +11,15 @@ import (
 const (
 	minColumnWidth = 16
 	columnPadding  = 3
-	// Identifiers of Excel's built-in number formats.
+	// twoDecimalsFormatID is Excel's built-in number format 0.00.
 	twoDecimalsFormatID = 2
 )
 
 // Paise is a cell value that is written as rupees with two decimals.
 type Paise int64
+
+// Date is a YYYY-MM-DD cell value that is written as a date.
+type Date string
 
 // Sheet is one worksheet to write.
 type Sheet struct {
@@ -24,7 +27,7 @@ type Sheet struct {
 	// Preamble is written above the header, from row 1.
 	Preamble [][]any
 	Headings []string
-	// Rows holds strings, numbers, booleans, Paise and time.Time dates. A string is always stored
+	// Rows holds strings, numbers, booleans, Paise and Dates. A string is always stored
 	// as text, never as a formula.
 	Rows [][]any
 }
@@ -84,7 +87,11 @@ func writeSheet(workbook *excelize.File, sheet Sheet, styles cellStyles) error {
 	for _, rows := range [][][]any{sheet.Preamble, {header}, sheet.Rows} {
 		for _, row := range rows {
 			rowNumber++
-			if err := stream.SetRow(fmt.Sprintf("A%d", rowNumber), styles.convertRow(row)); err != nil {
+			cells, err := styles.convertRow(row)
+			if err != nil {
+				return err
+			}
+			if err := stream.SetRow(fmt.Sprintf("A%d", rowNumber), cells); err != nil {
 				return err
 			}
 		}
@@ -92,17 +99,21 @@ func writeSheet(workbook *excelize.File, sheet Sheet, styles cellStyles) error {
 	return stream.Flush()
 }
 
-func (s cellStyles) convertRow(row []any) []any {
+func (s cellStyles) convertRow(row []any) ([]any, error) {
 	cells := make([]any, len(row))
 	for index, value := range row {
 		switch value := value.(type) {
 		case Paise:
 			cells[index] = excelize.Cell{StyleID: s.money, Value: float64(value) / 100}
-		case time.Time:
-			cells[index] = excelize.Cell{StyleID: s.date, Value: value}
+		case Date:
+			date, err := time.Parse(time.DateOnly, string(value))
+			if err != nil {
+				return nil, err
+			}
+			cells[index] = excelize.Cell{StyleID: s.date, Value: date}
 		default:
 			cells[index] = value
 		}
 	}
-	return cells
+	return cells, nil
 }

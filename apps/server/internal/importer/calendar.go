@@ -1,0 +1,93 @@
+package importer
+
+import (
+	"errors"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"toran/server/internal/model"
+)
+
+// calendar is what the account holds that a file's rows can refer to or collide with.
+type calendar struct {
+	venues      map[uuid.UUID]*model.Venue
+	venueLabels []labelledID
+	slotLabels  map[uuid.UUID][]labelledID
+	customerIDs map[customerKey]uuid.UUID
+	// hasBookingID includes deleted bookings, so that a second import does not bring one back.
+	hasBookingID map[uuid.UUID]bool
+	occupants    map[slotKey]occupant
+}
+
+type customerKey struct {
+	phone, foldedName string
+}
+
+type slotKey struct {
+	date   string
+	slotID uuid.UUID
+}
+
+// occupant takes a slot: either a stored booking, or an earlier row of the file.
+type occupant struct {
+	bookingID uuid.UUID
+	phone     string
+	rowNumber int
+}
+
+// loadCalendar reads the active venues and slots, the customers, and the bookings on dates.
+func loadCalendar(tx *gorm.DB, accountID uuid.UUID, dates []string) (*calendar, error) {
+	var (
+		venues    []*model.Venue
+		slots     []model.Slot
+		customers []model.Customer
+		bookings  []model.Booking
+	)
+	account := tx.Where("account_id = ?", accountID).Session(&gorm.Session{})
+	err := errors.Join(
+		account.Where("NOT archived").Find(&venues).Error,
+		account.Where("NOT archived").Order("start_time").Find(&slots).Error,
+		account.Select("id", "name", "phone").Order("id").Find(&customers).Error,
+		account.Unscoped().Select("id", "deleted_at", "customer_id", "date", "slot_ids", "status").
+			Where("date IN ?", dates).Find(&bookings).Error,
+	)
+	if err != nil {
+		return nil, err
+	}
+
+	c := &calendar{
+		venues: map[uuid.UUID]*model.Venue{}, slotLabels: map[uuid.UUID][]labelledID{}, customerIDs: map[customerKey]uuid.UUID{},
+		hasBookingID: map[uuid.UUID]bool{}, occupants: map[slotKey]occupant{},
+	}
+	for _, venue := range venues {
+		c.venues[venue.ID] = venue
+		c.venueLabels = append(c.venueLabels, labelledID{venue.ID, foldText(venue.Name)})
+	}
+	for _, slot := range slots {
+		c.slotLabels[slot.VenueID] = append(c.slotLabels[slot.VenueID], labelledID{slot.ID, foldText(slot.Label)})
+	}
+	phones := map[uuid.UUID]string{}
+	for _, customer := range customers {
+		phones[customer.ID] = customer.Phone
+		c.customerIDs[customerKey{customer.Phone, foldText(customer.Name)}] = customer.ID
+	}
+	for _, booking := range bookings {
+		c.hasBookingID[booking.ID] = true
+		if booking.IsDeleted() || booking.IsCancelled() {
+			continue
+		}
+		holder := occupant{bookingID: booking.ID}
+		if booking.CustomerID != nil {
+			holder.phone = phones[*booking.CustomerID]
+		}
+		c.occupySlots(string(booking.Date), booking.SlotIDs, holder)
+	}
+	return c, nil
+}
+
+func (c *calendar) occupySlots(date string, slotIDs []uuid.UUID, holder occupant) {
+	for _, slotID := range slotIDs {
+		c.occupants[slotKey{date, slotID}] = holder
+	}
+}
