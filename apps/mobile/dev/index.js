@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../App';
+import { i18n } from '../lib/i18n';
 import { createAppStore } from '../store/createAppStore';
 import { createDevServices } from './createDevServices';
 import { DevTools } from './DevTools';
+
+// The screenshot script changes the language of a screen that is already open.
+globalThis.toranI18n = i18n;
 
 const store = createAppStore(createDevServices());
 
