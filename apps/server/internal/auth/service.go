@@ -8,6 +8,7 @@ import (
 
 	"toran/server/internal/clock"
 	"toran/server/internal/live"
+	"toran/server/internal/sync"
 )
 
 // SMSSender sends a text message to a ten-digit Indian phone number.
@@ -33,6 +34,7 @@ type Service struct {
 	Settings
 	DB     *gorm.DB
 	Clock  clock.Clock
+	Engine *sync.Engine
 	Events *live.Hub
 	Mailer Mailer
 	// SMS is nil when the operator has no gateway.

@@ -8,6 +8,18 @@ import (
 	"toran/server/api"
 )
 
+func (h *handlers) CreateAccount(c echo.Context) error {
+	body, err := decodeJSON[api.AccountCreation](c)
+	if err != nil {
+		return err
+	}
+	session, err := h.Auth.CreateAccount(c.Request().Context(), getCaller(c), body)
+	if err != nil {
+		return err
+	}
+	return c.JSON(http.StatusOK, session)
+}
+
 func (h *handlers) ListMemberships(c echo.Context) error {
 	memberships, err := h.Auth.ListMemberships(c.Request().Context(), getCaller(c).UserID)
 	if err != nil {

@@ -5,6 +5,7 @@ import (
 	"errors"
 
 	"toran/server/api"
+	"toran/server/internal/booking"
 	"toran/server/internal/jobs"
 	"toran/server/internal/live"
 )
@@ -14,6 +15,7 @@ import (
 func (s *Server) ListJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "cleanup", Schedule: "30 * * * *", Run: s.deleteExpiredRows},
+		{Name: "completion", Schedule: "5 * * * *", Run: s.completePastBookings},
 		// An expired hold keeps its slot until a member releases it, so this job warns and writes nothing.
 		{Name: "hold_expiry", Schedule: "1 9-20 * * *", Run: s.buildDispatch(api.ReminderKindHoldExpiring)},
 		{
@@ -25,6 +27,10 @@ func (s *Server) ListJobs() []jobs.Job {
 
 func (s *Server) deleteExpiredRows(ctx context.Context) error {
 	return errors.Join(s.Auth.DeleteExpired(ctx), s.Reminders.DeleteOldDeliveries(ctx))
+}
+
+func (s *Server) completePastBookings(ctx context.Context) error {
+	return booking.CompletePast(ctx, s.Engine)
 }
 
 // buildDispatch returns a job that has every socket send its member's due reminders of kinds.

@@ -48,6 +48,7 @@ func New(options Options) (*Server, error) {
 		Settings: options.Auth,
 		DB:       options.DB,
 		Clock:    options.Clock,
+		Engine:   engine,
 		Events:   events,
 		Mailer:   options.Mailer,
 		SMS:      options.SMS,
