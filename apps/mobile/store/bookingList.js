@@ -24,6 +24,7 @@ export const BOOKING_FILTERS = Object.keys(FILTERS);
 const BOOKING_ROWS = {
   entity: 'booking',
   compute: (booking, records) => {
+    if (booking.isBlock && !isLive(booking)) return undefined;
     const customer = records.get('customer', booking.customerId);
     return {
       booking,
@@ -39,6 +40,7 @@ const BOOKING_ROWS = {
     customer: (customer, records) =>
       records.listBy('booking', 'customerId', customer.id).map(({ id }) => id),
   },
+  watchedFields: { customer: ['name', 'phone'] },
   compare: (first, second) => {
     if (first.date === second.date) return 0;
     return first.date < second.date ? -1 : 1;

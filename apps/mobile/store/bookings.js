@@ -45,3 +45,12 @@ export function selectHasMoneyRecords(records, functions) {
       records.listBy('invoice', 'bookingId', id).length > 0,
   );
 }
+
+/** Returns the `venues` at which a function may take place: a wedding's venues share one GSTIN. */
+export function selectFunctionVenues(records, venues, { id, parentBookingId }) {
+  const child = records.listBy('booking', 'parentBookingId', id)[0];
+  const relative = records.get('booking', parentBookingId) ?? child;
+  const relativeVenue = records.get('venue', relative?.venueId);
+  if (!relativeVenue) return venues;
+  return venues.filter(({ gstin }) => (gstin ?? null) === (relativeVenue.gstin ?? null));
+}

@@ -71,3 +71,23 @@ export function getDefaultHoldUntil(eventDate, today) {
 export function getParentBookingId(booking) {
   return booking.parentBookingId ?? booking.id;
 }
+
+/**
+ * Returns which actions a member may take on one function.
+ * @param {Booking} booking
+ * @param {{ can: (permission: string) => boolean, today: string }} context
+ * @returns {{ canEdit: boolean, canConfirm: boolean, canCancel: boolean, canMove: boolean }}
+ */
+export function getBookingAbilities(booking, { can, today }) {
+  const isLive = booking.status !== 'cancelled' && booking.syncState !== 'conflict';
+  const isTentative = booking.status === 'tentative';
+  const isOpen = isLive && (isTentative || booking.date >= today);
+  const canEdit =
+    isLive && !booking.isBlock && can('booking.write') && (isTentative || can('booking.confirm'));
+  return {
+    canEdit,
+    canConfirm: isLive && isTentative && can('booking.confirm'),
+    canCancel: isOpen && can('booking.confirm'),
+    canMove: isOpen && canEdit,
+  };
+}

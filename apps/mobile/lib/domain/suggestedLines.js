@@ -4,9 +4,10 @@ import { getSlotRatePaise } from './slots';
 import { getTaxDefault } from './taxDefaults';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
-/** @typedef {Partial<Schemas['LineItem']>} Line One with an `id` is already saved. */
+/** @typedef {Partial<Schemas['LineItem']>} Line */
 
-const isSameLine = (first, second) =>
+/** Reports whether two lines stand for the same charge. */
+export const isSameLine = (first, second) =>
   first.kind === second.kind && first.description === second.description;
 
 const isHallLine = (line) => line.kind === 'hall';
@@ -33,17 +34,16 @@ export function combineSuggestedLines(hallLines, packageLines) {
 }
 
 function followSuggestion(line, previous, next) {
-  const isPriceFollowing = !line.id && line.unitPaise === previous.unitPaise;
   return {
     ...line,
     qty: line.qty === previous.qty ? next.qty : line.qty,
-    unitPaise: isPriceFollowing ? next.unitPaise : line.unitPaise,
+    unitPaise: line.unitPaise === previous.unitPaise ? next.unitPaise : line.unitPaise,
   };
 }
 
 /**
- * Updates `lines` for a change of slots, date, guests or package. It keeps what the user typed and
- * the price of a saved line, and never adds a second charge for the hall or for ordered food.
+ * Updates `lines` for a change of slots, date, guests or package. It keeps what the user typed,
+ * and never adds a second charge for the hall or for ordered food.
  * @param {Line[]} lines
  * @param {Line[]} previousSuggestions
  * @param {Line[]} nextSuggestions

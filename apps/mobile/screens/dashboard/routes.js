@@ -1,1 +1,3 @@
-export default [];
+import { DashboardScreen } from './DashboardScreen';
+
+export default [{ name: 'Home', component: DashboardScreen }];

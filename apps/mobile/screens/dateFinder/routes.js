@@ -1,1 +1,3 @@
-export default [];
+import { DateFinderScreen } from './DateFinderScreen';
+
+export default [{ name: 'DateFinder', component: DateFinderScreen }];

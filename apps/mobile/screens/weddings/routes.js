@@ -1,1 +1,3 @@
-export default [];
+import { MoveDatesScreen } from './MoveDatesScreen';
+
+export default [{ name: 'MoveDates', component: MoveDatesScreen, requires: ['booking.write'] }];

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../../components/form';
+import { OptionPicker, useConfirm } from '../../../components/ui';
+import { formatEventType, getBookingAbilities } from '../../../lib/domain/bookings';
+import { buildCancelChanges, buildConfirmChanges } from '../../../store/bookingChanges';
+import { useActions, usePermissions, useServices, useToday } from '../../../store/hooks';
+
+/**
+ * Confirms and cancels a booking. When several of its `functions` qualify, `scopePicker`, which the
+ * caller renders, first asks whether the action is for all of them or for this one.
+ */
+export function useStatusActions(booking, functions) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const confirm = useConfirm();
+  const { can } = usePermissions();
+  const { saveMutation } = useActions();
+  const { haptics } = useServices();
+  const [scopeRequest, setScopeRequest] = useState(null);
+
+  const save = useAsyncAction(async (changes) => {
+    await saveMutation(changes);
+    haptics.notifySuccess();
+  });
+
+  async function cancelFunctions(targets) {
+    const isConfirmed = await confirm({
+      title:
+        functions.length > 1
+          ? t('bookings.cancel.functionsTitle', { count: targets.length })
+          : t('bookings.cancel.title'),
+      message: t('bookings.cancel.message'),
+      confirmLabel: t('bookings.cancel.confirm'),
+      cancelLabel: t('bookings.cancel.keep'),
+      destructive: true,
+    });
+    if (isConfirmed) await save.run(buildCancelChanges(targets));
+  }
+
+  function requestScope({ title, ability, apply }) {
+    const targets = functions.filter((item) => getBookingAbilities(item, { can, today })[ability]);
+    if (targets.length > 1) setScopeRequest({ title, targets, apply });
+    else apply([booking]);
+  }
+
+  const scopePicker = scopeRequest && (
+    <OptionPicker
+      title={scopeRequest.title}
+      options={[
+        {
+          value: 'all',
+          label: t('bookings.functions.all', { total: scopeRequest.targets.length }),
+        },
+        {
+          value: 'one',
+          label: t('bookings.functions.only', { event: formatEventType(t, booking.eventType) }),
+        },
+      ]}
+      onSelect={(scope) => scopeRequest.apply(scope === 'all' ? scopeRequest.targets : [booking])}
+      onClose={() => setScopeRequest(null)}
+    />
+  );
+
+  return {
+    scopePicker,
+    confirmBooking: () =>
+      requestScope({
+        title: t('bookings.detail.confirm'),
+        ability: 'canConfirm',
+        apply: (targets) => save.run(buildConfirmChanges(targets)),
+      }),
+    cancelBooking: () =>
+      requestScope({
+        title: t('bookings.cancel.action'),
+        ability: 'canCancel',
+        apply: cancelFunctions,
+      }),
+    removeBlock: () => save.run(buildCancelChanges([booking])),
+  };
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { EventTypeField } from '../../../components/bookings/EventTypeField';
+import { CustomerField } from '../../../components/customers/CustomerField';
+import { useDiscardGuard, useSubmit } from '../../../components/form';
+import { Screen } from '../../../components/ui';
+import {
+  buildEditedBookingChanges,
+  buildHoldReleaseChanges,
+  buildNewBookingChanges,
+} from '../../../store/bookingChanges';
+import { selectFunctions, selectHasMoneyRecords } from '../../../store/bookings';
+import { useActions, useRecords, useToday } from '../../../store/hooks';
+import { PlacementFields } from './PlacementFields';
+import { PricingFields } from './PricingFields';
+import { SaveFooter } from './SaveFooter';
+import { StatusFields } from './StatusFields';
+import { useBookingForm } from './useBookingForm';
+import { useSlotConflicts } from './useSlotConflicts';
+
+/** The fields of a booking. `booking` is the one being edited; `parent` is set for a function. */
+export function BookingForm({ title, params, booking, parent, defaultVenueId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const records = useRecords();
+  const today = useToday();
+  const { saveMutation, createId } = useActions();
+  const { form, draft, initialDraft, totals, handlePlacementChange } = useBookingForm({
+    params,
+    booking,
+    parent,
+    defaultVenueId,
+  });
+  const venue = records.get('venue', draft.venueId);
+  const parentBookingId = params.parentBookingId ?? booking?.parentBookingId;
+  const slotConflicts = useSlotConflicts({ ...draft, id: booking?.id });
+  const isCustomerLocked =
+    Boolean(parentBookingId ?? params.enquiryId) ||
+    (booking && selectHasMoneyRecords(records, selectFunctions(records, booking)));
+
+  useDiscardGuard(form);
+  const { submit, isSubmitting } = useSubmit(form, async (values) => {
+    if (!(await slotConflicts.confirmRelease())) return false;
+    const { bookingId, changes } = booking
+      ? buildEditedBookingChanges(records, values, {
+          bookingId: booking.id,
+          initialDraft,
+          createId,
+        })
+      : buildNewBookingChanges(records, values, { ...params, today, createId });
+    await saveMutation([...buildHoldReleaseChanges(slotConflicts.conflicts), ...changes]);
+    if (booking || parent) navigation.goBack();
+    else navigation.replace('BookingDetail', { bookingId });
+  });
+
+  return (
+    <Screen
+      leading="close"
+      title={title}
+      footer={
+        <SaveFooter
+          label={t('bookings.form.save')}
+          totals={totals}
+          slotConflicts={slotConflicts}
+          isSubmitting={isSubmitting}
+          onSave={submit}
+        />
+      }
+    >
+      <CustomerField
+        autoFocus
+        form={form}
+        venueStateCode={venue.stateCode}
+        isLocked={isCustomerLocked}
+      />
+      <PlacementFields
+        form={form}
+        booking={{ id: booking?.id, parentBookingId }}
+        slotConflicts={slotConflicts}
+        onChange={handlePlacementChange}
+      />
+      <EventTypeField control={form.control} name="eventType" />
+      <PricingFields form={form} draft={draft} venue={venue} hasDiscount={!parentBookingId} />
+      <StatusFields control={form.control} draft={draft} isNew={!booking} />
+    </Screen>
+  );
+}

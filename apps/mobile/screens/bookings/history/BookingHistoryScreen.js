@@ -1,0 +1,89 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinFacts } from '../../../components/bookings/bookingText';
+import {
+  EmptyState,
+  ErrorState,
+  List,
+  ListRow,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../../components/ui';
+import { getErrorKey } from '../../../lib/api/errors';
+import { formatTimestamp } from '../../../lib/domain/dateFormat';
+import { useActions, useRecords } from '../../../store/hooks';
+import { describeHistoryEntry } from './describeHistoryEntry';
+
+function useBookingHistory(bookingId) {
+  const { api, refresh } = useActions();
+  const [result, setResult] = useState({});
+  // Queued changes are pushed first, so that the history includes them.
+  const load = useCallback(
+    () =>
+      refresh()
+        .then(() => api.bookings.listBookingHistory(bookingId))
+        .then(
+          (entries) => setResult({ entries }),
+          (error) => setResult({ error }),
+        ),
+    [api, refresh, bookingId],
+  );
+  useEffect(() => {
+    load();
+  }, [load]);
+
+  function retry() {
+    setResult({});
+    load();
+  }
+
+  return { ...result, load, retry };
+}
+
+/** Who changed a booking and its functions, newest first. It needs a connection. */
+export function BookingHistoryScreen({ route }) {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const { entries, error, load, retry } = useBookingHistory(route.params.bookingId);
+
+  if (!entries) {
+    return (
+      <Screen title={t('bookings.history.title')}>
+        {error ? <ErrorState message={t(getErrorKey(error))} onRetry={retry} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+  const rows = entries
+    .map((entry) => ({ ...entry, ...describeHistoryEntry(t, records, entry) }))
+    .filter(({ lines }) => lines.length > 0);
+  return (
+    <Screen scroll={false} title={t('bookings.history.title')}>
+      <List
+        grouped
+        data={rows}
+        onRefresh={load}
+        renderItem={({ item }) => <HistoryRow row={item} />}
+        empty={<EmptyState icon="history" title={t('bookings.history.empty')} />}
+      />
+    </Screen>
+  );
+}
+
+function HistoryRow({ row: { icon, lines, memberName, occurredAt } }) {
+  const { t } = useTranslation();
+  const [title, ...details] = lines;
+  return (
+    <ListRow icon={icon} title={title}>
+      {details.map((line, lineIndex) => (
+        <Text key={lineIndex} variant="chip">
+          {line}
+        </Text>
+      ))}
+      <Text variant="caption">
+        {joinFacts([memberName || t('bookings.history.automatic'), formatTimestamp(t, occurredAt)])}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton, Row, Stack, Stat, Text, Touchable } from '../../components/ui';
+import { VenuePicker } from '../../components/venues';
+import { formatLongDate } from '../../lib/domain/dateFormat';
+import { getMonthKey } from '../../lib/domain/dates';
+import { formatRupees } from '../../lib/domain/money';
+import { selectDuesPaise } from '../../store/dues';
+import { usePermissions, useRecords, useToday } from '../../store/hooks';
+import { selectCollectedPaise } from '../../store/payments';
+import { spacing } from '../../theme';
+
+/** The navy panel: today's date, the venue picker, and the money that the member may see. */
+export function DashboardHero({ venueIds }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const records = useRecords();
+  const today = useToday();
+  const { can } = usePermissions();
+
+  return (
+    <Stack gap="xs" style={styles.hero}>
+      <Row gap="xs">
+        <Stack grow gap="xs">
+          <Text variant="caption" color="onHeroSecondary">
+            {formatLongDate(t, today)}
+          </Text>
+          <VenuePicker variant="hero" />
+        </Stack>
+        <IconButton
+          icon="calendar-search"
+          color="onHero"
+          label={t('dateFinder.title')}
+          onPress={() => navigation.navigate('DateFinder')}
+        />
+        <IconButton
+          icon="magnify"
+          color="onHero"
+          label={t('common.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      </Row>
+      {can('payment.read') && (
+        <Row wrap align="flex-end" style={styles.amounts}>
+          {can('reports.read') && (
+            <MoneyTile
+              list="received"
+              color="onHero"
+              label={t('dashboard.collected')}
+              amountPaise={selectCollectedPaise(records, venueIds, getMonthKey(today))}
+            />
+          )}
+          <MoneyTile
+            list="dues"
+            color="accent"
+            label={t('dashboard.dues')}
+            amountPaise={selectDuesPaise(records, venueIds)}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+function MoneyTile({ list, color, label, amountPaise }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('Payments', { list })} style={styles.tile}>
+      <Stat
+        variant="headline"
+        color={color}
+        labelColor="onHeroSecondary"
+        label={label}
+        value={formatRupees(amountPaise)}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    paddingTop: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  amounts: { paddingRight: spacing.md, paddingBottom: spacing.sm },
+  tile: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+});
