@@ -1,0 +1,167 @@
+import { addDays, getToday } from '../../lib/domain/dates';
+import { buildCustomer, buildLineItem } from '../../test/factories';
+import { buildHall } from '../../test/hall';
+import { ApiClient, expect, test } from '../support/fixtures';
+
+const LONG_NAME = 'Venkatanarasimharajuvaripeta Subrahmanyam Chandrasekhar Iyer';
+
+async function openDemo(app, role = 'owner') {
+  const client = await ApiClient.signInToDemo(role);
+  await app.signIn(client);
+  await expect(app.getText('Events today')).toBeVisible();
+  return client.listRecords('booking');
+}
+
+function findUpcoming(bookings, isMatch) {
+  return bookings.find((booking) => booking.date > getToday() && !booking.isBlock && isMatch(booking));
+}
+
+const scrollTo = (app, text) =>
+  app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+
+test('home', async ({ app, capture }) => {
+  await openDemo(app);
+  await capture('home');
+  await scrollTo(app, 'Coming up');
+  await capture('home-venues');
+});
+
+for (const role of ['accountant', 'frontdesk', 'staff']) {
+  test(`home of ${role}`, async ({ app, capture }) => {
+    await openDemo(app, role);
+    await capture(`home-${role}`);
+  });
+}
+
+test('empty start', async ({ app, capture }) => {
+  await app.signIn(await ApiClient.createAccount(buildHall().records));
+  await expect(app.getText('No bookings yet')).toBeVisible();
+  await capture('home-empty');
+  await app.press(/This month$/);
+  await capture('bookings-empty');
+});
+
+test('calendar', async ({ app, capture }) => {
+  await openDemo(app);
+  await app.open('Calendar');
+  await capture('calendar-all-venues');
+  await app.press(/, Today$/);
+  await capture('calendar-sheet-all-venues');
+  await app.press('Close');
+  await app.press(/All venues/);
+  await app.page.getByRole('radio').last().click();
+  await app.press('Next month');
+  await capture('calendar');
+  await app.press(/1 of 2 slots free, Muhurat/);
+  await capture('calendar-sheet');
+  await app.press('Close');
+  await app.press(/^Muhurats and festivals/);
+  await capture('auspicious-dates');
+  await app.press(/^\w+ \d{4}$/);
+  await capture('calendar-month-picker');
+});
+
+test('bookings list', async ({ app, capture }) => {
+  await openDemo(app);
+  await app.open('Bookings');
+  await capture('bookings');
+  await app.getControl('Name, phone or event', 'searchbox').fill('zzz');
+  await capture('bookings-no-results');
+});
+
+test('booking form', async ({ app, capture }) => {
+  const bookings = await openDemo(app);
+  const { venueId, date, slotIds, customerId } = findUpcoming(
+    bookings,
+    ({ status, slotIds: takenIds }) => status === 'confirmed' && takenIds.length === 1,
+  );
+  await app.open('BookingForm', { venueId, date, slotIds, customerId });
+  await capture('booking-form-clash');
+  await app.open('BookingForm');
+  await app.fill('Customer name', 'Kul');
+  await app.press('Save booking');
+  await capture('booking-form-errors');
+  await app.page.getByRole('checkbox').last().click();
+  await app.fill('Guests', '5000');
+  await scrollTo(app, /^Event$/);
+  await capture('booking-form-items');
+});
+
+test('wedding', async ({ app, capture }) => {
+  const bookings = await openDemo(app);
+  const bookingId = findUpcoming(bookings, (booking) => booking.parentBookingId).parentBookingId;
+  await app.open('BookingDetail', { bookingId });
+  await capture('booking-wedding');
+  await scrollTo(app, /^Items/);
+  await capture('booking-wedding-items');
+  await app.press('More actions');
+  await capture('booking-menu');
+  await app.press('Move dates');
+  await app.page.getByRole('button', { name: /^New date/ }).first().click();
+  await app.page.getByLabel(/^Picked /).fill(addDays(getToday(), 1));
+  await app.press('Done');
+  await capture('move-dates');
+  await app.open('BookingHistory', { bookingId });
+  await expect(app.getText(/booked for/)).toBeVisible();
+  await capture('booking-history');
+});
+
+test('hold with a long name and a large amount', async ({ app, capture }) => {
+  const hall = buildHall();
+  const customer = buildCustomer({ name: LONG_NAME });
+  const date = addDays(getToday(), 30);
+  const booking = hall.buildBooking({
+    customerId: customer.id,
+    date,
+    status: 'tentative',
+    holdUntil: addDays(getToday(), -1),
+  });
+  const lineItem = buildLineItem({ bookingId: booking.id, unitPaise: 10_46_24_397_00 });
+  await app.signIn(
+    await ApiClient.createAccount({
+      ...hall.records,
+      customer: [customer],
+      booking: [booking],
+      lineItem: [lineItem],
+    }),
+  );
+  await expect(app.getText('Needs attention')).toBeVisible();
+  await capture('home-long');
+  await app.press(/^Hold expired/);
+  await capture('booking-hold-expired');
+  await app.press('Edit booking');
+  await capture('booking-form-long');
+  await app.open('Calendar', { date });
+  await capture('calendar-sheet-expired');
+});
+
+test('offline conflict', async ({ app, capture }) => {
+  const hall = buildHall();
+  const date = addDays(getToday(), 30);
+  const owner = await ApiClient.createAccount(hall.records);
+  await app.signIn(owner, 'BookingForm', { date, slotIds: hall.evening.id });
+  await app.fill('Customer name', 'Mehta family');
+  await app.fill('Mobile number', '9000000014');
+  await app.fill('Guests', '300');
+  await capture('booking-form');
+  await app.goOffline();
+  await owner.createRecords({ booking: [hall.buildBooking({ date })] });
+  await app.press('Save booking');
+  await capture('booking-pending');
+  await app.goOnline();
+  await expect(app.getText(/^Conflict$/)).toBeVisible();
+  await capture('booking-conflict');
+  await app.press('Resolve');
+  await capture('booking-resolve');
+});
+
+test('date finder and blocks', async ({ app, capture }) => {
+  await openDemo(app);
+  await app.press('Find a date');
+  await app.press('Muhurat only', 'checkbox');
+  await capture('date-finder');
+  await app.fill('Guests', '9000');
+  await capture('date-finder-empty');
+  await app.open('BlockDates');
+  await capture('block-dates');
+});
