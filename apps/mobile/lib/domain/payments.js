@@ -53,8 +53,8 @@ export function getExpectedPaise(kind, { balancePaise, depositHeldPaise }) {
   return kind === 'deposit' ? null : Math.max(0, expectedByKind[kind]);
 }
 
-function isCashReceipt({ kind, mode, voidedAt }) {
-  return mode === 'cash' && INCOMING_KINDS.includes(kind) && !voidedAt;
+function isCashReceipt({ kind, mode, voidedAt, isOpening }) {
+  return mode === 'cash' && INCOMING_KINDS.includes(kind) && !voidedAt && !isOpening;
 }
 
 /**
@@ -120,12 +120,13 @@ export function listRefundedReceipts({ payments }, refund) {
 }
 
 /**
- * Translates how a payment was made. An applied deposit moves no new money, so it has no mode.
+ * Translates how a payment was made. An applied deposit and an imported advance have no real mode.
  * @param {Function} t
  * @param {Schemas['Payment']} payment
  * @returns {string}
  */
-export function formatPaymentMode(t, { kind, mode }) {
+export function formatPaymentMode(t, { kind, mode, isOpening }) {
+  if (isOpening) return t('payments.imported');
   return kind === 'deposit_applied' ? t('payments.deposit.title') : t(`payments.modes.${mode}`);
 }
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { venueGstShape } from '../../components/venues/venueSchemas';
 import { getFieldRules, MAX_NAME_LENGTH } from '../../lib/domain/limits';
-import { allowBlank, gstinSchema, noteSchema } from '../../lib/i18n/validation';
+import { allowBlank, noteSchema } from '../../lib/i18n/validation';
 
 const getVenuePattern = (field) => new RegExp(getFieldRules('venue', field).pattern);
 
@@ -21,7 +22,7 @@ export function buildBillingDetailsSchema({ nextInvoiceSeq, otherPrefixes }) {
   return z.object({
     legalName: z.string().trim().max(MAX_NAME_LENGTH),
     address: addressSchema,
-    gstin: allowBlank(gstinSchema),
+    gstin: venueGstShape.gstin,
     chargesGst: z.boolean(),
     usesOwnPlaceOfSupply: z.boolean(),
     // A blank prefix keeps the one that the server derives from the venue's name.
