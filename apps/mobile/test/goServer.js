@@ -1,91 +1,123 @@
 import { execFile, spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-
+import axios from 'axios';
 import { Client } from 'pg';
 
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const SERVER_DIRECTORY = join(__dirname, '../../server');
 const POSTGRES_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
-const READY_POLL_INTERVAL_MS = 100;
 
-function getDatabaseUrl(databaseName) {
-  return Object.assign(new URL(POSTGRES_URL), { pathname: `/${databaseName}` }).href;
-}
+/** Covers compiling the server with an empty build cache. */
+export const START_TIMEOUT_MS = 600_000;
 
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
-
-async function waitUntilReady(url, serverProcess) {
-  const isReady = () =>
-    fetch(`${url}/ready`).then(
-      ({ ok }) => ok,
-      () => false,
-    );
-  while (!(await isReady())) {
-    if (serverProcess.exitCode !== null)
-      throw new Error(`the Go server exited with code ${serverProcess.exitCode}`);
-    await waitForTimeout(READY_POLL_INTERVAL_MS);
+async function runQuery(connectionString, text, values) {
+  const client = new Client({ connectionString });
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rows;
+  } finally {
+    await client.end();
   }
 }
 
-async function dropDatabase(databaseName) {
-  const client = new Client(getDatabaseUrl('postgres'));
-  await client.connect();
-  await client.query(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
-  await client.end();
+const runGo = (parameters, env) =>
+  promisify(execFile)('go', parameters, { cwd: SERVER_DIRECTORY, env: { ...process.env, ...env } });
+
+/** Resolves to the port that the dev server prints once it is ready. */
+function readPort(child) {
+  return new Promise((resolve, reject) => {
+    child.once('exit', (code) => reject(new Error(`dev server exited with code ${code}`)));
+    createInterface(child.stdout).on('line', (line) => {
+      const [, port] = line.match(/^Toran dev server: .*:(\d+)$/) ?? [];
+      if (port) resolve(port);
+    });
+  });
 }
 
 /**
- * Builds the Go dev server, and starts it on a free port with a database of its own.
+ * Builds and starts the Go dev server, on a free port and a database that `stop` drops.
  * @param {Record<string, string>} [environment] Further settings, such as `DEMO_DATA`.
- * @returns {Promise<{ url: string, databaseUrl: string, stop: () => Promise<void> }>} `stop` also
- *   drops the database.
  */
 export async function startGoServer(environment) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'toran-server-'));
-  const binaryPath = path.join(directory, 'server');
-  await promisify(execFile)('go', ['build', '-o', binaryPath, './dev'], { cwd: SERVER_DIRECTORY });
+  const directory = await mkdtemp(join(tmpdir(), 'toran-'));
+  const executable = join(directory, 'server');
+  const databaseName = `toran_test_${randomUUID().replaceAll('-', '')}`;
+  const backupName = `${databaseName}_backup`;
+  const databaseUrl = Object.assign(new URL(POSTGRES_URL), { pathname: databaseName }).href;
+  let child;
+  let port = '0';
 
-  const databaseName = `toran_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = getDatabaseUrl(databaseName);
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
-  const serverProcess = spawn(binaryPath, {
-    cwd: directory,
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: {
+  async function startProcess() {
+    const env = {
       ...process.env,
       DATABASE_URL: databaseUrl,
       PORT: port,
-      AUTH_RATE_LIMIT_PER_MINUTE: 10_000,
+      FILES_DIRECTORY: join(directory, 'files'),
+      AUTH_RATE_LIMIT_PER_MINUTE: '100000',
+      LOG_LEVEL: 'error',
       ...environment,
-    },
-  });
-  const exit = once(serverProcess, 'exit');
+    };
+    child = spawn(executable, { env, stdio: ['ignore', 'pipe', 'inherit'] });
+    port = await readPort(child);
+  }
+
+  async function stopProcess() {
+    if (child?.kill('SIGKILL')) await once(child, 'exit');
+  }
+
+  const dropDatabase = (name) =>
+    runQuery(POSTGRES_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  const copyDatabase = (source, target) =>
+    runQuery(POSTGRES_URL, `CREATE DATABASE ${target} TEMPLATE ${source}`);
 
   async function stop() {
-    serverProcess.kill();
-    await exit;
+    await stopProcess();
     await dropDatabase(databaseName);
-    rmSync(directory, { recursive: true });
+    await dropDatabase(backupName);
+    await rm(directory, { recursive: true });
   }
 
   try {
-    await waitUntilReady(url, serverProcess);
+    await runGo(['build', '-o', executable, './dev']);
+    await startProcess();
   } catch (error) {
     await stop();
     throw error;
   }
-  return { url, databaseUrl, stop };
+  const serverUrl = `http://127.0.0.1:${port}`;
+
+  return {
+    url: serverUrl,
+    serverUrl,
+    httpAdapter: axios.getAdapter('http'),
+    runQuery: (text, values) => runQuery(databaseUrl, text, values),
+    signIn: async (phone) => (await axios.post(`${serverUrl}/dev/sign-in`, { phone })).data,
+
+    /** Returns the code or link token that was last sent. */
+    async getLastCode() {
+      const { body } = (await axios.get(`${serverUrl}/dev/messages`)).data.at(-1);
+      return body.match(/token=([\w-]+)/)?.[1] ?? body.match(/\d{6}/)[0];
+    },
+
+    /** Copies the database, and returns a function that restores it as an operator would. */
+    async createBackup() {
+      await stopProcess();
+      await copyDatabase(databaseName, backupName);
+      await startProcess();
+      return async function restoreBackup() {
+        await stopProcess();
+        await dropDatabase(databaseName);
+        await copyDatabase(backupName, databaseName);
+        await runGo(['run', './cmd/toran', 'new-epoch'], { DATABASE_URL: databaseUrl });
+        await startProcess();
+      };
+    },
+
+    stop,
+  };
 }

@@ -36,8 +36,8 @@ export function buildPaymentCreate(booking, overrides) {
 }
 
 /** Builds a venue with two slots, a room and a customer, and a factory of its bookings. */
-export function buildHall() {
-  const venue = buildVenue();
+export function buildHall(venueOverrides) {
+  const venue = buildVenue(venueOverrides);
   const morning = buildSlot({ venueId: venue.id, label: 'Morning', start: '08:00', end: '14:00' });
   const evening = buildSlot({ venueId: venue.id });
   const room = buildRoom({ venueId: venue.id });

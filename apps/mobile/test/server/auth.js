@@ -80,11 +80,14 @@ export function createAuth(getNow) {
     requestOtp: ({ phone }) =>
       challenges.push({ address: phone, secret: String(randomInt(100_000, 1_000_000)) }),
     requestLink: ({ email }) => challenges.push({ address: email, secret: randomUUID() }),
-    verifyOtp: ({ phone, code }) =>
-      verifyChallenge(
+    verifyOtp({ phone, code }) {
+      const hasOpenCode = challenges.some(({ address, isUsed }) => address === phone && !isUsed);
+      ensure(hasOpenCode, 'code_expired', 'no unused code was sent to the phone number');
+      return verifyChallenge(
         ({ address, secret }) => address === phone && secret === code,
         'code_invalid',
-      ),
+      );
+    },
     verifyLink: ({ token }) => verifyChallenge(({ secret }) => secret === token, 'link_invalid'),
     switchAccount(userId, { accountId }) {
       const isMember = listMemberships(userId).some(
