@@ -145,7 +145,7 @@ export function describePush(backend) {
       () => [buildStay(), buildStay({ checkIn: '2026-12-11', checkOut: '2026-12-13' })],
     ],
     [
-      409,
+      422,
       'slot_overlap',
       () => [
         buildCreateOf(

@@ -6,6 +6,7 @@ const STATUSES_BY_CODE = {
   link_invalid: 401,
   invalid_field: 422,
   invoice_empty: 422,
+  slot_overlap: 422,
   not_found: 422,
 };
 const CONFLICT_STATUS = 409;
