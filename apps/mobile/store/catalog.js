@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { groupByCourse } from '../lib/domain/catering';
+import { includesAllTerms, parseSearchQuery } from '../lib/domain/search';
 
 const listMenuItemIds = (order) => order.items.map(({ menuItemId }) => menuItemId);
 
@@ -22,10 +23,17 @@ export function selectPackages(records, venueId) {
   ]);
 }
 
-/** Groups a venue's menu items by course, keeping those for which `isIncluded` is true. */
-export function selectMenuCourses(records, venueId, isIncluded) {
-  const menuItems = records.listBy('menuItem', 'venueId', venueId).filter(isIncluded);
-  return groupByCourse(menuItems.map((menuItem) => ({ menuItem })));
+/** Lists the menu items of a venue whose names match `input`, by course, archived ones last. */
+export function selectMenuItems(records, venueId, input = '') {
+  const { terms } = parseSearchQuery(input);
+  const dishes = records
+    .listBy('menuItem', 'venueId', venueId)
+    .filter(({ name }) => includesAllTerms(name, terms))
+    .map((menuItem) => ({ menuItem }));
+  const menuItems = groupByCourse(dishes).flatMap((course) =>
+    course.dishes.map(({ menuItem }) => menuItem),
+  );
+  return sortBy(menuItems, 'archived');
 }
 
 /** Reports whether another record refers to a room, menu item or package. */

@@ -1,7 +1,22 @@
 import { getQuotationId } from '../lib/domain/ids';
 import { expandComponents, toComponent } from '../lib/domain/packages';
+import { buildHallLine, combineSuggestedLines } from '../lib/domain/suggestedLines';
 import { getTaxTreatment } from '../lib/domain/taxDefaults';
 import { buildCreate, buildUpdate } from '../lib/sync/changes';
+import { selectIsMuhurat } from './auspiciousDates';
+import { selectBookingSlots } from './bookings';
+
+/** Lists the items that a quotation's slots and package suggest. */
+export function selectSuggestedItems(records, enquiry, { slotIds, packageId }) {
+  const date = enquiry.eventDate;
+  const venue = records.get('venue', enquiry.venueId);
+  const isMuhurat = Boolean(date) && selectIsMuhurat(records, date);
+  const hallLines = selectBookingSlots(records, { slotIds }).map((slot) =>
+    // Without a date, no peak rate applies.
+    buildHallLine(date ? slot : { ...slot, weekendRatePaise: null }, { venue, date, isMuhurat }),
+  );
+  return combineSuggestedLines(hallLines, records.get('package', packageId)?.components ?? []);
+}
 
 /**
  * Returns what the tax calculation takes for a quotation.

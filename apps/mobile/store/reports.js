@@ -4,8 +4,14 @@ import { isMuhuratDate } from '../lib/domain/auspiciousDates';
 import { isTakingSlots } from '../lib/domain/availability';
 import { getIndianDate, getMonthKey, listMonthDates } from '../lib/domain/dates';
 import { isInPeriod, listPeriodMonths } from '../lib/domain/periods';
-import { summarizeCollections, summarizeConversion } from '../lib/domain/reports';
+import {
+  summarizeCollections,
+  summarizeConversion,
+  summarizeDuesByAge,
+} from '../lib/domain/reports';
 import { sumTaxes, sumTaxesByRate } from '../lib/domain/tax';
+import { selectStatement } from './billing';
+import { selectDues } from './dues';
 
 /**
  * @typedef {{ venueIds: string[], period: import('../lib/domain/periods').Period }} ReportScope
@@ -35,6 +41,22 @@ export function selectCollectionsReport(records, { venueIds, period }, ownMember
     venueIds.includes(venueId ?? records.get('booking', bookingId)?.venueId),
   );
   return summarizeCollections(payments, ownMemberId);
+}
+
+/** Groups today's dues by age. Each unpaid instalment of an overdue booking has its own age. */
+export function selectDuesReport(records, { venueIds }, today) {
+  const dues = [];
+  for (const { bookingId, dueOn, balancePaise } of selectDues(records, venueIds)) {
+    if (dueOn >= today || records.get('booking', bookingId).instalments.length === 0) {
+      dues.push({ dueOn, amountPaise: balancePaise });
+      continue;
+    }
+    for (const instalment of selectStatement(records, bookingId).schedule) {
+      const amountPaise = instalment.outstandingPaise;
+      if (amountPaise > 0) dues.push({ dueOn: instalment.dueOn, amountPaise });
+    }
+  }
+  return summarizeDuesByAge(dues, today);
 }
 
 /** Summarises what became of the enquiries received in a period; see `summarizeConversion`. */

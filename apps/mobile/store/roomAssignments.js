@@ -1,6 +1,10 @@
+import { isTakingSlots } from '../lib/domain/availability';
+import { addDays } from '../lib/domain/dates';
 import { buildRoomLineFields } from '../lib/domain/rooms';
-import { buildCreate, buildDelete, buildUpdate } from '../lib/sync/changes';
+import { buildCreate, buildDelete, buildUpdate, mergeChanges } from '../lib/sync/changes';
 import { buildSourceLineChange, selectSourceLine } from './sourceLines';
+
+const BOOKING_SEARCH = { daysBefore: 3, daysAfter: 365, maxCount: 30 };
 
 /**
  * @typedef {object} AssignmentValues
@@ -72,4 +76,36 @@ export function buildAssignmentRemoval(records, assignment) {
     buildSourceLineChange(records, assignment, null),
     buildDelete('roomAssignment', assignment.id),
   ].filter(Boolean);
+}
+
+/** Lists by date the bookings whose guests might check in on `checkIn`: the next few from just before. */
+export function selectAssignableBookings(records, venueIds, checkIn) {
+  const { daysBefore, daysAfter, maxCount } = BOOKING_SEARCH;
+  const isAssignable = (booking) =>
+    venueIds.includes(booking.venueId) && isTakingSlots(booking) && !booking.isBlock;
+  const bookings = [];
+  for (let offset = -daysBefore; offset <= daysAfter && bookings.length < maxCount; offset += 1) {
+    const dateBookings = records.listBy('booking', 'date', addDays(checkIn, offset));
+    bookings.push(...dateBookings.filter(isAssignable));
+  }
+  return bookings;
+}
+
+/**
+ * Rewrites a rejected mutation so that one of its assignments takes another room. A billed room
+ * takes the new room's rate, unless its rate was agreed separately.
+ * @param {object} records
+ * @param {object[]} changes The rejected mutation's changes.
+ * @param {{ assignment: object, roomId: string }} choice
+ */
+export function buildRoomReplacement(records, changes, { assignment, roomId }) {
+  const line = selectSourceLine(records, assignment);
+  const hasOwnRate = line?.unitPaise === records.get('room', assignment.roomId).ratePaise;
+  const values = {
+    ...assignment,
+    roomIds: [roomId],
+    isComplimentary: !line,
+    ratePaise: hasOwnRate ? null : line?.unitPaise,
+  };
+  return mergeChanges(changes, buildAssignmentUpdate(records, assignment, values));
 }

@@ -140,3 +140,36 @@ export function planRoomShift(records, shifts) {
     ),
   };
 }
+
+/**
+ * Lists the rooms on offer for a stay, and the conflict that each taken one would have.
+ * @param {object} records
+ * @param {{ venueIds: string[], checkIn: string, checkOut: string, assignment?: object }} request
+ *   `assignment` is being edited: it takes no room, and its own room is offered even if archived.
+ * @returns {{ rooms: Schemas['Room'][], conflicts: RoomConflict[] }}
+ */
+export function selectRoomAvailability(records, { venueIds, checkIn, checkOut, assignment }) {
+  const rooms = selectRooms(records, venueIds).filter(
+    ({ id, archived }) => !archived || id === assignment?.roomId,
+  );
+  const conflicts = rooms.flatMap((room) =>
+    selectRoomConflicts(records, [{ id: assignment?.id, roomId: room.id, checkIn, checkOut }]),
+  );
+  return { rooms, conflicts };
+}
+
+/**
+ * Lists the rooms that could take a rejected assignment's nights. The other assignments of its
+ * mutation have not been applied either, and keep the rooms that they asked for.
+ * @returns {Schemas['Room'][]}
+ */
+export function selectReplacementRooms(records, { venueIds, assignment }) {
+  const isRequested = (other) =>
+    other.id !== assignment.id &&
+    areStaysOverlapping(other, assignment) &&
+    (other.bookingId === assignment.bookingId || isTakingRoom(records, other));
+  return selectRooms(records, venueIds).filter(
+    ({ id, archived }) =>
+      !archived && !records.listBy('roomAssignment', 'roomId', id).some(isRequested),
+  );
+}

@@ -1,8 +1,7 @@
-import sortBy from 'lodash/sortBy';
-
-import { isTakingSlots } from '../lib/domain/availability';
-import { getSlotSpan, sortSlots } from '../lib/domain/slots';
+import { getSlotSpan } from '../lib/domain/slots';
+import { selectBookingLineItems, selectBookingSlots } from './bookings';
 import { selectCateringOrder, selectDishes } from './catering';
+import { selectEventsOnDate } from './dashboard';
 import { selectBookingStays } from './rooms';
 
 /**
@@ -20,11 +19,11 @@ import { selectBookingStays } from './rooms';
  */
 
 function buildSheetEvent(records, booking) {
-  const slots = sortSlots(booking.slotIds.map((id) => records.get('slot', id)).filter(Boolean));
+  const slots = selectBookingSlots(records, booking);
   const order = selectCateringOrder(records, booking.id);
-  const services = records
-    .listBy('lineItem', 'bookingId', booking.id)
-    .filter(({ kind, sourceId }) => kind !== 'hall' && !sourceId);
+  const services = selectBookingLineItems(records, booking.id).filter(
+    ({ kind, sourceId }) => kind !== 'hall' && !sourceId,
+  );
   return {
     booking,
     customer: records.get('customer', booking.customerId),
@@ -33,7 +32,7 @@ function buildSheetEvent(records, booking) {
     span: slots.length > 0 ? getSlotSpan(slots) : null,
     order,
     dishes: selectDishes(records, order?.items ?? []),
-    services: sortBy(services, ['creationOrder', 'id']),
+    services,
     stays: selectBookingStays(records, booking.id),
   };
 }
@@ -47,12 +46,6 @@ function buildSheetEvent(records, booking) {
 export function selectSheetEvents(records, { bookingId, date, venueIds }) {
   const bookings = bookingId
     ? [records.get('booking', bookingId)].filter(Boolean)
-    : records
-        .listBy('booking', 'date', date)
-        .filter(
-          (booking) =>
-            venueIds.includes(booking.venueId) && isTakingSlots(booking) && !booking.isBlock,
-        );
-  const events = bookings.map((booking) => buildSheetEvent(records, booking));
-  return sortBy(events, ['span.start', 'venue.name']);
+    : selectEventsOnDate(records, venueIds, date);
+  return bookings.map((booking) => buildSheetEvent(records, booking));
 }

@@ -1,6 +1,7 @@
 import { formatEventType } from '../../lib/domain/bookings';
 import { formatShortDate } from '../../lib/domain/dateFormat';
 import { formatRupees } from '../../lib/domain/money';
+import { formatGuests, joinFacts } from '../bookings/bookingText';
 
 export const SOURCE_ICONS = {
   phone: 'phone-outline',
@@ -15,8 +16,8 @@ export function formatEnquirySummary(t, enquiry, today) {
   const parts = [
     eventType && formatEventType(t, eventType),
     eventDate && formatShortDate(t, eventDate, today),
-    guests && t('sheets.guestCount', { count: guests }),
+    guests && formatGuests(t, guests),
     budgetPaise && formatRupees(budgetPaise),
   ];
-  return parts.filter(Boolean).join(' · ') || t('enquiries.noDetails');
+  return joinFacts(parts) || t('enquiries.noDetails');
 }

@@ -1,4 +1,5 @@
 import { countDaysBetween } from './dates';
+import { findPresetKey } from './presets';
 import { getTaxDefault } from './taxDefaults';
 
 /**
@@ -7,6 +8,20 @@ import { getTaxDefault } from './taxDefaults';
  */
 
 export const GUEST_TYPES = ['guest', 'vip', 'host'];
+
+/** The stored `type` of each suggested room type. */
+export const ROOM_TYPES = {
+  standard: 'Standard',
+  deluxe: 'Deluxe',
+  suite: 'Suite',
+  dormitory: 'Dormitory',
+};
+
+/** Translates a suggested room type, and returns any other `type` unchanged. */
+export function formatRoomType(t, type) {
+  const key = findPresetKey(ROOM_TYPES, type);
+  return key ? t(`rooms.inventory.types.${key}`) : type;
+}
 
 /**
  * @param {Stay} stay

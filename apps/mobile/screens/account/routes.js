@@ -1,1 +1,3 @@
-export default [];
+import { AccountDataScreen } from './AccountDataScreen';
+
+export default [{ name: 'AccountData', component: AccountDataScreen }];

@@ -1,1 +1,9 @@
-export default [];
+import { CateringOrderScreen } from './CateringOrderScreen';
+
+export default [
+  {
+    name: 'CateringOrder',
+    component: CateringOrderScreen,
+    requires: ['booking.write', 'booking.confirm'],
+  },
+];

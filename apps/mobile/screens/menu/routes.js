@@ -1,1 +1,3 @@
-export default [];
+import { MenuScreen } from './MenuScreen';
+
+export default [{ name: 'Menu', component: MenuScreen }];

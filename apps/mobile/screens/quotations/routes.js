@@ -1,1 +1,3 @@
-export default [];
+import { QuotationScreen } from './QuotationScreen';
+
+export default [{ name: 'Quotation', component: QuotationScreen, requires: ['enquiry.write'] }];

@@ -1,1 +1,3 @@
-export default [];
+import { ReportsScreen } from './ReportsScreen';
+
+export default [{ name: 'Reports', component: ReportsScreen, requires: ['reports.read'] }];

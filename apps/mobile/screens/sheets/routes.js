@@ -1,1 +1,6 @@
-export default [];
+import { SheetScreen } from './SheetScreen';
+
+export default [
+  { name: 'KitchenSheet', component: SheetScreen },
+  { name: 'EventSheet', component: SheetScreen },
+];

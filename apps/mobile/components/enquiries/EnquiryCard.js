@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { canConvertEnquiry, formatLostReason } from '../../lib/domain/enquiries';
+import { usePermissions, useRecords, useToday } from '../../store/hooks';
+import { spacing } from '../../theme';
+import { useContactActions } from '../customers/useContactActions';
+import { Button, Card, Icon, IconButton, Row, Text, Touchable } from '../ui';
+import { formatEnquirySummary, SOURCE_ICONS } from './enquiryText';
+import { FollowUpLabel } from './FollowUpLabel';
+import { StagePill } from './StagePill';
+
+/** An enquiry in the list, with Call, WhatsApp and Convert. */
+export function EnquiryCard({ enquiry }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { can } = usePermissions();
+  const today = useToday();
+  const customer = useRecords().get('customer', enquiry.customerId);
+  const { dialNumber, openChat } = useContactActions(customer);
+  const name = customer?.name;
+  const params = { enquiryId: enquiry.id };
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <Touchable onPress={() => navigate('EnquiryDetail', params)} style={styles.summary}>
+        <Row align="flex-start">
+          <Text variant="section" color="text" style={styles.fill}>
+            {name}
+          </Text>
+          <StagePill enquiry={enquiry} />
+        </Row>
+        <Row>
+          <Icon name={SOURCE_ICONS[enquiry.source]} size={16} />
+          <Text color="secondaryText" style={styles.fill}>
+            {formatEnquirySummary(t, enquiry, today)}
+          </Text>
+        </Row>
+      </Touchable>
+      <Row wrap gap="xs" justify="flex-end" style={styles.actions}>
+        <View style={styles.status}>
+          <FollowUpLabel enquiry={enquiry} />
+          {enquiry.stage === 'lost' && (
+            <Text variant="caption">{formatLostReason(t, enquiry.lostReason)}</Text>
+          )}
+        </View>
+        <Row gap="xs">
+          {customer?.phone ? (
+            <View style={styles.contacts}>
+              <IconButton
+                icon="phone-outline"
+                color="primary"
+                label={t('customers.callName', { name })}
+                onPress={dialNumber}
+              />
+              <IconButton
+                icon="whatsapp"
+                color="primary"
+                label={t('customers.whatsAppName', { name })}
+                onPress={openChat}
+              />
+            </View>
+          ) : null}
+          {canConvertEnquiry(enquiry, can) && (
+            <Button
+              compact
+              variant="secondary"
+              label={t('enquiries.convert')}
+              aria-label={t('enquiries.convertName', { name })}
+              onPress={() => navigate('BookingForm', params)}
+            />
+          )}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  summary: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.xs },
+  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  status: { flexGrow: 1, flexBasis: 112 },
+  contacts: { flexDirection: 'row' },
+  fill: { flex: 1 },
+});

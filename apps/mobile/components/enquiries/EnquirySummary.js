@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatEventType } from '../../lib/domain/bookings';
+import { formatDate } from '../../lib/domain/dateFormat';
+import { isEnquiryOpen } from '../../lib/domain/enquiries';
+import { formatRupees, groupDigits } from '../../lib/domain/money';
+import { useRecords } from '../../store/hooks';
+import { AuspiciousDateNames } from '../bookings/AuspiciousDateNames';
+import { DateAvailability } from '../bookings/DateAvailability';
+import { Card, Columns, Divider, Row, Stack, Stat, Text } from '../ui';
+import { FollowUpLabel } from './FollowUpLabel';
+import { StagePill } from './StagePill';
+
+/** What the caller asked for, and whether their date is free. */
+export function EnquirySummary({ enquiry }) {
+  const { t } = useTranslation();
+  const { venueId, eventDate, eventType, guests, budgetPaise, source, note } = enquiry;
+  const venue = useRecords().get('venue', venueId);
+  const facts = [
+    [t('common.date'), eventDate && formatDate(t, eventDate)],
+    [t('enquiries.guests'), guests && groupDigits(guests)],
+    [t('enquiries.budget'), budgetPaise && formatRupees(budgetPaise)],
+    [t('enquiries.source'), t(`enquiries.sources.${source}`)],
+  ].filter(([, value]) => value);
+
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Stack grow gap="xs">
+          <Text variant="section" color="text">
+            {[eventType && formatEventType(t, eventType), venue?.name].filter(Boolean).join(' · ')}
+          </Text>
+          <FollowUpLabel enquiry={enquiry} />
+        </Stack>
+        <StagePill enquiry={enquiry} />
+      </Row>
+      <Columns>
+        {facts.map(([label, value]) => (
+          <Stat key={label} label={label} value={value} variant="bodyStrong" />
+        ))}
+      </Columns>
+      {eventDate ? <AuspiciousDateNames date={eventDate} venueId={venueId} /> : null}
+      {eventDate && isEnquiryOpen(enquiry) ? (
+        <DateAvailability date={eventDate} venueId={venueId} />
+      ) : null}
+      {note ? (
+        <>
+          <Divider />
+          <Text>{note}</Text>
+        </>
+      ) : null}
+    </Card>
+  );
+}

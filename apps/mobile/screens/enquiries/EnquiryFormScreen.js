@@ -1,0 +1,100 @@
+import isNil from 'lodash/isNil';
+import omitBy from 'lodash/omitBy';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AuspiciousDateNames } from '../../components/bookings/AuspiciousDateNames';
+import { DateAvailability } from '../../components/bookings/DateAvailability';
+import { EventTypeField } from '../../components/bookings/EventTypeField';
+import { CustomerField } from '../../components/customers/CustomerField';
+import { SOURCE_ICONS } from '../../components/enquiries/enquiryText';
+import {
+  AmountField,
+  ChipsField,
+  DateField,
+  NumberField,
+  SelectField,
+  TextField,
+  useAppForm,
+  useDiscardGuard,
+  useSubmit,
+} from '../../components/form';
+import { Button, Columns, Screen } from '../../components/ui';
+import { useVenueSelection } from '../../components/venues';
+import { ENQUIRY_SOURCES } from '../../lib/domain/enquiries';
+import { useServices } from '../../lib/services/ServicesContext';
+import { useActions, useRecords, useToday } from '../../store/hooks';
+import { buildEnquiryChanges, buildEnquiryValues, enquirySchema } from './enquiryForm';
+
+/** Records or edits an enquiry. Only the name and phone number are required. */
+export function EnquiryFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { snackbar } = useServices();
+  const { saveMutation, createId } = useActions();
+  const { venue: selectedVenue, venues } = useVenueSelection({ allowAll: false });
+  const records = useRecords();
+  const today = useToday();
+  const params = { venueId: selectedVenue?.id, ...omitBy(route.params, isNil) };
+  const [enquiry] = useState(() => records.get('enquiry', params.enquiryId));
+  const form = useAppForm({
+    schema: enquirySchema,
+    defaultValues: buildEnquiryValues(records, { ...params, enquiry, today }),
+  });
+  const { control } = form;
+  const [venueId, eventDate] = useWatch({ control, name: ['venueId', 'eventDate'] });
+  useDiscardGuard(form);
+
+  const { submit, isSubmitting } = useSubmit(form, async (values) => {
+    await saveMutation(buildEnquiryChanges(records, { enquiry, values, createId }));
+    snackbar.show(t('enquiries.saved'));
+    navigation.goBack();
+  });
+
+  const sourceOptions = ENQUIRY_SOURCES.map((source) => ({
+    value: source,
+    label: t(`enquiries.sources.${source}`),
+    icon: SOURCE_ICONS[source],
+  }));
+
+  return (
+    <Screen
+      title={enquiry ? t('enquiries.editTitle') : t('enquiries.newTitle')}
+      leading="close"
+      footer={<Button label={t('enquiries.save')} loading={isSubmitting} onPress={submit} />}
+    >
+      <CustomerField form={form} autoFocus={!enquiry} isLocked={Boolean(enquiry?.bookingId)} />
+      <ChipsField
+        scroll
+        control={control}
+        name="source"
+        label={t('enquiries.source')}
+        options={sourceOptions}
+      />
+      <Columns minWidth={150}>
+        {venues.length !== 1 && (
+          <SelectField
+            control={control}
+            name="venueId"
+            label={t('common.venue')}
+            options={venues.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+        )}
+        <DateField optional control={control} name="eventDate" label={t('enquiries.eventDate')} />
+      </Columns>
+      {eventDate && venueId ? (
+        <>
+          <AuspiciousDateNames date={eventDate} venueId={venueId} />
+          <DateAvailability date={eventDate} venueId={venueId} />
+        </>
+      ) : null}
+      <EventTypeField optional control={control} name="eventType" />
+      <Columns>
+        <NumberField optional control={control} name="guests" label={t('enquiries.guests')} />
+        <AmountField optional control={control} name="budgetPaise" label={t('enquiries.budget')} />
+      </Columns>
+      <DateField optional control={control} name="followUpOn" label={t('enquiries.followUp.on')} />
+      <TextField optional multiline control={control} name="note" label={t('common.note')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordList } from '../../components/operations/RecordList';
+import { EmptyState, NoResultsState, Screen, SearchField, Text } from '../../components/ui';
+import { MIN_QUERY_LENGTH } from '../../lib/domain/search';
+import { useRecords, useToday } from '../../store/hooks';
+import { selectSearchResults } from '../../store/search';
+
+/** One search over the customers, bookings, enquiries and invoices of every permitted venue. */
+export function SearchScreen() {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const today = useToday();
+  const [text, setText] = useState('');
+  const input = useDeferredValue(text.trim());
+  const results = useMemo(
+    () => (input.length < MIN_QUERY_LENGTH ? null : selectSearchResults(records, { input, today })),
+    [records, input, today],
+  );
+  const recordsByEntity = results
+    ? {
+        customer: results.customers,
+        booking: results.bookings,
+        enquiry: results.enquiries,
+        invoice: results.invoices,
+      }
+    : {};
+
+  return (
+    <Screen
+      title={t('common.search')}
+      scroll={false}
+      toolbar={
+        <SearchField
+          autoFocus
+          value={text}
+          onChangeText={setText}
+          placeholder={t('search.placeholder')}
+        />
+      }
+    >
+      <RecordList
+        recordsByEntity={recordsByEntity}
+        footer={
+          results?.hasMore && (
+            <Text variant="caption" align="center">
+              {t('search.hasMore')}
+            </Text>
+          )
+        }
+        empty={
+          results ? (
+            <NoResultsState />
+          ) : (
+            <EmptyState
+              compact
+              icon="magnify"
+              title={t('search.promptTitle')}
+              message={t('search.promptMessage')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
