@@ -16,6 +16,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/crypto/bcrypt"
 
+	"toran/server/dev/demo"
 	"toran/server/dev/outbox"
 	"toran/server/internal/auth"
 	"toran/server/internal/clock"
@@ -67,6 +68,11 @@ func run() (err error) {
 		return err
 	}
 	defer func() { err = errors.Join(err, database.Close(db)) }()
+	if config.HasDemoData {
+		if err := demo.Load(ctx, db, clock.System{}.Now()); err != nil {
+			return fmt.Errorf("load demo data: %w", err)
+		}
+	}
 	redisOptions, err := prepareRedis(config.RedisURL)
 	if err != nil {
 		return err
@@ -89,7 +95,7 @@ func run() (err error) {
 	}
 	instance.Handler = addDevRoutes(instance, messages)
 	printBanner(publicURL)
-	return instance.Run(ctx, listener, redis.NewClient(redisOptions))
+	return instance.Run(ctx, listener, *redisOptions)
 }
 
 // prepareRedis starts an in-process Redis, which lives as long as the process, unless redisURL is set.
@@ -128,7 +134,7 @@ func printMessage(message outbox.Message) {
 
 func printBanner(publicURL string) {
 	fmt.Printf("Toran dev server: %s\n\nTest logins (codes and links are printed here):\n", publicURL)
-	for _, login := range testLogins {
+	for _, login := range listTestLogins() {
 		fmt.Printf("  %-10s %s  %s\n", login.Role, login.Phone, login.Name)
 	}
 }

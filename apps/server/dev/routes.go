@@ -7,6 +7,7 @@ import (
 	"regexp"
 
 	"toran/server/api"
+	"toran/server/dev/demo"
 	"toran/server/dev/outbox"
 	"toran/server/internal/apperror"
 	"toran/server/internal/auth"
@@ -19,13 +20,13 @@ type testLogin struct {
 	Phone string `json:"phone"`
 }
 
-var testLogins = []testLogin{
-	{Role: "owner", Name: "Owner", Phone: "9000000001"},
-	{Role: "manager", Name: "Manager", Phone: "9000000002"},
-	{Role: "accountant", Name: "Accountant", Phone: "9000000003"},
-	{Role: "frontdesk", Name: "Front desk", Phone: "9000000004"},
-	{Role: "staff", Name: "Staff", Phone: "9000000005"},
-	{Role: "new", Name: "New user", Phone: "9000000006"},
+// listTestLogins returns the demo account's members, and a number without an account.
+func listTestLogins() []testLogin {
+	var logins []testLogin
+	for _, login := range demo.Logins {
+		logins = append(logins, testLogin{Role: string(login.Role), Name: login.Name, Phone: login.Phone})
+	}
+	return append(logins, testLogin{Role: "new", Name: "New user", Phone: "9000000006"})
 }
 
 var phonePattern = regexp.MustCompile(`^\d{10}$`)
@@ -38,7 +39,7 @@ func addDevRoutes(instance *server.Server, messages *outbox.Outbox) http.Handler
 		writeJSON(writer, http.StatusOK, messages.ListMessages())
 	})
 	mux.HandleFunc("GET /dev/logins", func(writer http.ResponseWriter, _ *http.Request) {
-		writeJSON(writer, http.StatusOK, testLogins)
+		writeJSON(writer, http.StatusOK, listTestLogins())
 	})
 	mux.HandleFunc("POST /dev/sign-in", func(writer http.ResponseWriter, request *http.Request) {
 		signInWithoutCode(instance.Auth, writer, request)

@@ -56,9 +56,8 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 	if err != nil {
 		return err
 	}
-	redisClient := redis.NewClient(redisOptions)
 	options.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-	return errors.Join(instance.Run(ctx, listener, redisClient), redisClient.Close())
+	return instance.Run(ctx, listener, *redisOptions)
 }
 
 func buildOptions(settings config.Config) (server.Options, error) {

@@ -28,8 +28,8 @@ type Job struct {
 }
 
 // Run schedules and executes jobs until ctx ends. It keeps trying while Redis is down.
-func Run(ctx context.Context, client *redis.Client, logger *slog.Logger, jobs []Job) error {
-	scheduler := asynq.NewSchedulerFromRedisClient(client, &asynq.SchedulerOpts{
+func Run(ctx context.Context, redisOptions redis.Options, logger *slog.Logger, jobs []Job) error {
+	scheduler := asynq.NewScheduler(redisConnector{redisOptions}, &asynq.SchedulerOpts{
 		Location: clock.India,
 		Logger:   asynqLogger{logger},
 		LogLevel: asynq.WarnLevel,
@@ -43,7 +43,7 @@ func Run(ctx context.Context, client *redis.Client, logger *slog.Logger, jobs []
 		}
 	}
 
-	worker := asynq.NewServerFromRedisClient(client, asynq.Config{
+	worker := asynq.NewServer(redisConnector{redisOptions}, asynq.Config{
 		Concurrency: workerCount,
 		Logger:      asynqLogger{logger},
 		LogLevel:    asynq.WarnLevel,
@@ -63,6 +63,11 @@ func Run(ctx context.Context, client *redis.Client, logger *slog.Logger, jobs []
 	<-ctx.Done()
 	return nil
 }
+
+// redisConnector implements asynq.RedisConnOpt, so that asynq opens and closes its own clients.
+type redisConnector struct{ options redis.Options }
+
+func (c redisConnector) MakeRedisClient() any { return redis.NewClient(&c.options) }
 
 // asynqLogger adapts slog to asynq.Logger.
 type asynqLogger struct{ logger *slog.Logger }

@@ -38,13 +38,9 @@ func startJob(t *testing.T, options *redis.Options) <-chan struct{} {
 		}
 		return nil
 	}}
-	client := redis.NewClient(options)
 	var runner errgroup.Group
-	runner.Go(func() error { return jobs.Run(t.Context(), client, slog.New(slog.DiscardHandler), []jobs.Job{job}) })
-	t.Cleanup(func() {
-		assert.NoError(t, runner.Wait())
-		assert.NoError(t, client.Close())
-	})
+	runner.Go(func() error { return jobs.Run(t.Context(), *options, slog.New(slog.DiscardHandler), []jobs.Job{job}) })
+	t.Cleanup(func() { assert.NoError(t, runner.Wait()) })
 	return runs
 }
 
@@ -80,10 +76,9 @@ func TestJobRunsOnceRedisRecovers(t *testing.T) {
 }
 
 func TestRunRefusesAnInvalidSchedule(t *testing.T) {
-	client := redis.NewClient(&redis.Options{Addr: miniredis.RunT(t).Addr()})
-	defer client.Close()
+	options := redis.Options{Addr: miniredis.RunT(t).Addr()}
 
-	err := jobs.Run(t.Context(), client, slog.New(slog.DiscardHandler), []jobs.Job{{Name: "cleanup", Schedule: "hourly"}})
+	err := jobs.Run(t.Context(), options, slog.New(slog.DiscardHandler), []jobs.Job{{Name: "cleanup", Schedule: "hourly"}})
 
 	assert.ErrorContains(t, err, "schedule job cleanup")
 }

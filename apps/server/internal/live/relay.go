@@ -3,6 +3,7 @@ package live
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"log/slog"
 
@@ -19,15 +20,16 @@ type batch struct {
 }
 
 // Relay exchanges events with the other instances until ctx ends. It reconnects after a Redis outage.
-func (h *Hub) Relay(ctx context.Context, client *redis.Client, logger *slog.Logger) error {
+func (h *Hub) Relay(ctx context.Context, redisOptions redis.Options, logger *slog.Logger) error {
 	instanceID := uuid.New()
+	client := redis.NewClient(&redisOptions)
 	subscription := client.Subscribe(ctx, RedisChannel)
 	messages := subscription.Channel()
 	for {
 		var err error
 		select {
 		case <-ctx.Done():
-			return subscription.Close()
+			return errors.Join(subscription.Close(), client.Close())
 		case event := <-h.outbox:
 			err = sendBatch(ctx, client, batch{InstanceID: instanceID, Events: h.drainOutbox(event)})
 		case message := <-messages:

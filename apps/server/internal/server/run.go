@@ -24,7 +24,7 @@ const (
 )
 
 // Run serves requests, relays events and runs jobs until ctx ends. It then finishes the requests in progress.
-func (s *Server) Run(ctx context.Context, listener net.Listener, redisClient *redis.Client) error {
+func (s *Server) Run(ctx context.Context, listener net.Listener, redisOptions redis.Options) error {
 	httpServer := &http.Server{
 		Handler:           s.Handler,
 		ReadHeaderTimeout: readHeaderTimeout,
@@ -39,8 +39,8 @@ func (s *Server) Run(ctx context.Context, listener net.Listener, redisClient *re
 	relayCtx, stopRelay := context.WithCancel(context.WithoutCancel(ctx))
 	defer stopRelay()
 
-	group.Go(func() error { return s.Events.Relay(relayCtx, redisClient, s.Logger) })
-	group.Go(func() error { return jobs.Run(ctx, redisClient, s.Logger, s.ListJobs()) })
+	group.Go(func() error { return s.Events.Relay(relayCtx, redisOptions, s.Logger) })
+	group.Go(func() error { return jobs.Run(ctx, redisOptions, s.Logger, s.ListJobs()) })
 	group.Go(func() error {
 		if err := httpServer.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return fmt.Errorf("serve HTTP: %w", err)
