@@ -17,7 +17,10 @@ test('holds a found date for the guest count that was asked for', async ({ app }
   await app.signIn(await ApiClient.createAccount(buildHall().records), 'DateFinder');
 
   await app.fill('Guests', '420');
-  await app.page.getByRole('button', { name: /^Hold, .*Evening/ }).first().click();
+  await app.page
+    .getByRole('button', { name: /^Hold, .*Evening/ })
+    .first()
+    .click();
 
   await expect(app.getText('Hall rental, Evening')).toBeVisible();
   await expect(app.getControl('Guests', 'textbox')).toHaveValue('420');

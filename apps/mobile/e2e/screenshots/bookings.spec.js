@@ -13,7 +13,9 @@ async function openDemo(app, role = 'owner') {
 }
 
 function findUpcoming(bookings, isMatch) {
-  return bookings.find((booking) => booking.date > getToday() && !booking.isBlock && isMatch(booking));
+  return bookings.find(
+    (booking) => booking.date > getToday() && !booking.isBlock && isMatch(booking),
+  );
 }
 
 const scrollTo = (app, text) =>
@@ -97,7 +99,10 @@ test('wedding', async ({ app, capture }) => {
   await app.press('More actions');
   await capture('booking-menu');
   await app.press('Move dates');
-  await app.page.getByRole('button', { name: /^New date/ }).first().click();
+  await app.page
+    .getByRole('button', { name: /^New date/ })
+    .first()
+    .click();
   await app.page.getByLabel(/^Picked /).fill(addDays(getToday(), 1));
   await app.press('Done');
   await capture('move-dates');

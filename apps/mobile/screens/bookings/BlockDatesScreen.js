@@ -16,10 +16,11 @@ import { Button, Columns, ListCard, Notice, Screen } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import { addDays, countDaysBetween, listDates } from '../../lib/domain/dates';
 import { nameSchema } from '../../lib/i18n/validation';
+import { useServices } from '../../lib/services/ServicesContext';
 import { buildBlockChanges } from '../../store/bookingChanges';
 import { selectConflictingBookings } from '../../store/bookings';
 import { selectSortedSlots } from '../../store/calendar';
-import { useActions, useRecords, useServices, useToday } from '../../store/hooks';
+import { useActions, useRecords, useToday } from '../../store/hooks';
 
 const MAX_DAY_COUNT = 92;
 

@@ -7,7 +7,8 @@ import { useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
 import { RoomOverlapNotice } from '../../components/rooms/RoomOverlapNotice';
 import { Button, Screen, Text } from '../../components/ui';
 import { addDays, countDaysBetween } from '../../lib/domain/dates';
-import { useActions, useRecords, useServices, useToday } from '../../store/hooks';
+import { useServices } from '../../lib/services/ServicesContext';
+import { useActions, useRecords, useToday } from '../../store/hooks';
 import { planDateMove } from '../../store/moveDates';
 import { FunctionDateCard } from './FunctionDateCard';
 

@@ -5,7 +5,8 @@ import { useShareConfirmation } from '../../../components/billing/useShareConfir
 import { useAsyncAction } from '../../../components/form';
 import { ActionTile, Row } from '../../../components/ui';
 import { getParentBookingId } from '../../../lib/domain/bookings';
-import { usePermissions, useRecords, useServices } from '../../../store/hooks';
+import { useServices } from '../../../lib/services/ServicesContext';
+import { usePermissions, useRecords } from '../../../store/hooks';
 
 /** The shortcuts under a booking's summary that the member's role allows. */
 export function BookingShortcuts({ booking }) {

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../../components/form';
 import { OptionPicker, useConfirm } from '../../../components/ui';
 import { formatEventType, getBookingAbilities } from '../../../lib/domain/bookings';
+import { useServices } from '../../../lib/services/ServicesContext';
 import { buildCancelChanges, buildConfirmChanges } from '../../../store/bookingChanges';
-import { useActions, usePermissions, useServices, useToday } from '../../../store/hooks';
+import { useActions, usePermissions, useToday } from '../../../store/hooks';
 
 /**
  * Confirms and cancels a booking. When several of its `functions` qualify, `scopePicker`, which the

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinFacts } from '../../../components/bookings/bookingText';
@@ -14,44 +14,26 @@ import {
 import { getErrorKey } from '../../../lib/api/errors';
 import { formatTimestamp } from '../../../lib/domain/dateFormat';
 import { useActions, useRecords } from '../../../store/hooks';
+import { useServerData } from '../../../store/useServerData';
 import { describeHistoryEntry } from './describeHistoryEntry';
-
-function useBookingHistory(bookingId) {
-  const { api, refresh } = useActions();
-  const [result, setResult] = useState({});
-  // Queued changes are pushed first, so that the history includes them.
-  const load = useCallback(
-    () =>
-      refresh()
-        .then(() => api.bookings.listBookingHistory(bookingId))
-        .then(
-          (entries) => setResult({ entries }),
-          (error) => setResult({ error }),
-        ),
-    [api, refresh, bookingId],
-  );
-  useEffect(() => {
-    load();
-  }, [load]);
-
-  function retry() {
-    setResult({});
-    load();
-  }
-
-  return { ...result, load, retry };
-}
 
 /** Who changed a booking and its functions, newest first. It needs a connection. */
 export function BookingHistoryScreen({ route }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const { entries, error, load, retry } = useBookingHistory(route.params.bookingId);
+  const { refresh } = useActions();
+  const { bookingId } = route.params;
+  // Queued changes are pushed first, so that the history includes them.
+  const fetchHistory = useCallback(
+    (api) => refresh().then(() => api.bookings.listBookingHistory(bookingId)),
+    [refresh, bookingId],
+  );
+  const { data: entries, error, reload } = useServerData(fetchHistory);
 
   if (!entries) {
     return (
       <Screen title={t('bookings.history.title')}>
-        {error ? <ErrorState message={t(getErrorKey(error))} onRetry={retry} /> : <Skeleton />}
+        {error ? <ErrorState message={t(getErrorKey(error))} onRetry={reload} /> : <Skeleton />}
       </Screen>
     );
   }
@@ -63,7 +45,7 @@ export function BookingHistoryScreen({ route }) {
       <List
         grouped
         data={rows}
-        onRefresh={load}
+        onRefresh={reload}
         renderItem={({ item }) => <HistoryRow row={item} />}
         empty={<EmptyState icon="history" title={t('bookings.history.empty')} />}
       />
