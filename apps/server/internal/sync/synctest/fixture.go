@@ -20,8 +20,9 @@ var phoneCount atomic.Int64
 // Account is an account with an owner, one venue and one customer.
 type Account struct {
 	*Venue
-	Server *apitest.Server
-	Owner  *Device
+	Server     *apitest.Server
+	Owner      *Device
+	OwnerPhone string
 
 	t testing.TB
 }
@@ -40,7 +41,8 @@ func NewAccount(t testing.TB) *Account {
 // AddAccount sets another account up on server.
 func AddAccount(t testing.TB, server *apitest.Server) *Account {
 	t.Helper()
-	created := &Account{Server: server, Owner: NewDevice(t, server, server.CreateOwner(GeneratePhone())), t: t}
+	phone := GeneratePhone()
+	created := &Account{Server: server, Owner: NewDevice(t, server, server.CreateOwner(phone)), OwnerPhone: phone, t: t}
 	created.Venue = created.AddVenue()
 	return created
 }

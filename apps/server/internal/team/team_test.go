@@ -1,0 +1,82 @@
+package team_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"toran/server/api"
+	"toran/server/internal/auth"
+	"toran/server/internal/sync/synctest"
+)
+
+func TestInvalidTeamChangeIsRefused(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	owner, staff := synctest.GetMember(hall.Owner), synctest.GetMember(hall.AddMember(api.RoleStaff))
+	for name, test := range map[string]struct {
+		change   synctest.Change
+		expected string
+	}{
+		"revoking the owner":           {owner.Update(fields{"active": false}), "403 forbidden"},
+		"demoting the owner":           {owner.Update(fields{"role": "staff"}), "403 forbidden"},
+		"deleting the owner":           {owner.Delete(), "403 forbidden"},
+		"a second owner":               {staff.Update(fields{"role": "owner"}), "422 invalid_field role"},
+		"no address":                   {synctest.Create("member", fields{"role": "staff"}), "422 invalid_field phone"},
+		"a member's number again":      {synctest.Create("member", fields{"role": "staff", "phone": hall.OwnerPhone}), "409 duplicate_record"},
+		"a new number after sign-in":   {staff.Update(fields{"phone": "9000000009"}), "422 invalid_field phone"},
+		"an unknown venue":             {staff.Update(fields{"venueIds": []uuid.UUID{uuid.New()}}), "422 not_found venueIds"},
+		"restricting the owner's role": {hall.GetRolePermission(api.RoleStaff).Update(fields{"role": "owner"}), "422 invalid_field role"},
+	} {
+		t.Run(name, func(t *testing.T) { assert.Equal(t, test.expected, hall.Owner.Push(test.change).GetOutcome()) })
+	}
+}
+
+func TestEmailInvitationBindsWhateverItsLetterCase(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	invitation := hall.Owner.Save(synctest.Create("member", fields{"role": "staff", "email": "Meera@Example.com"}))
+
+	session, err := hall.Server.Auth.StartSession(t.Context(), auth.Address{Email: new("meera@example.com")}, "")
+
+	require.NoError(t, err)
+	assert.Equal(t, session.UserID.String(), hall.Owner.Find(invitation)["userId"])
+}
+
+func TestRevokedInvitationDoesNotBind(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	hall.Owner.Save(synctest.Create("member", fields{"role": "staff", "phone": "9000000009", "active": false}))
+
+	assert.Empty(t, hall.Server.SignIn("9000000009").Session.Memberships)
+}
+
+func TestRevokedMemberGets401OnTheNextSync(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	staff := hall.AddMember(api.RoleStaff)
+
+	hall.Owner.Save(synctest.GetMember(staff).Update(fields{"active": false}))
+
+	assert.Equal(t, http.StatusUnauthorized, staff.Get("/sync").Status)
+}
+
+func TestMemberWhoLeftGets401AndCanBeInvitedAgain(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	staff := hall.AddMember(api.RoleStaff)
+
+	staff.Post("/account/leave", nil).RequireSuccess()
+
+	assert.Equal(t, http.StatusUnauthorized, staff.Get("/sync").Status)
+	phone := hall.Owner.Find(synctest.GetMember(staff))["phone"].(string)
+	hall.Owner.Save(synctest.Create("member", fields{"role": "manager", "phone": phone}))
+	assert.Len(t, hall.Server.SignIn(phone).Session.Memberships, 1)
+}
+
+func TestGrantedPermissionAppliesToTheNextRequest(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	staff := hall.AddMember(api.RoleStaff)
+
+	hall.Owner.Save(hall.GetRolePermission(api.RoleStaff).Update(fields{"flags": []string{"booking.write"}}))
+
+	assert.Equal(t, "200", staff.Push(hall.BuildBooking()).GetOutcome())
+}
