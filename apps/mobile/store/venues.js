@@ -24,9 +24,7 @@ const listActiveRecords = (records, entity, venueId) =>
 
 /** Returns the form values of a venue's slots, to start another venue with. */
 export function selectSlotCopies(records, venueId) {
-  return sortSlots(listActiveRecords(records, 'slot', venueId)).map((slot) =>
-    pick(slot, SLOT_FIELDS),
-  );
+  return selectActiveSlots(records, venueId).map((slot) => pick(slot, SLOT_FIELDS));
 }
 
 /**
@@ -64,4 +62,9 @@ export function countUpcomingBookings(records, { venueId, slotId }, today) {
     ? records.listBy('booking', 'slotIds', slotId)
     : records.listBy('booking', 'venueId', venueId);
   return bookings.filter(({ date, status }) => date >= today && status !== 'cancelled').length;
+}
+
+/** Lists a venue's slots that can be booked, by start time. */
+export function selectActiveSlots(records, venueId) {
+  return sortSlots(listActiveRecords(records, 'slot', venueId));
 }

@@ -37,7 +37,7 @@ function NumericField({ control, name, onValueChange, parse, format, ...inputPro
     <InputField
       ref={ref}
       error={error}
-      selectTextOnFocus
+      selectTextOnFocus={typed === null && formattedValue !== ''}
       value={typed && typed.value === value ? typed.text : formattedValue}
       onChangeText={handleChangeText}
       {...inputProps}

@@ -11,6 +11,7 @@ const SECTIONS = {
   work: [
     { route: 'Bookings', icon: 'calendar-check-outline' },
     { route: 'DateFinder', icon: 'calendar-search' },
+    { route: 'EventSheet', icon: 'clipboard-text-outline' },
     { route: 'Customers', icon: 'account-heart-outline', requires: PRICE_PERMISSIONS },
     { route: 'Rooms', icon: 'bed-outline' },
     { route: 'Menu', icon: 'silverware-fork-knife' },
@@ -20,10 +21,11 @@ const SECTIONS = {
     { route: 'Reports', icon: 'chart-box-outline', requires: ['reports.read'] },
     { route: 'Team', icon: 'account-group-outline', requires: [] },
     { route: 'Venues', icon: 'office-building-outline', requires: ['settings.write'] },
-    { route: 'Import', icon: 'file-import-outline', requires: [] },
+    { route: 'Import', icon: 'file-import-outline', requires: ['booking.confirm'] },
   ],
   app: [
     { route: 'Settings', icon: 'cog-outline' },
+    { route: 'SyncChanges', icon: 'cloud-sync-outline' },
     { route: 'Help', icon: 'help-circle-outline' },
   ],
 };

@@ -1,1 +1,7 @@
-export default [];
+import { DevicesScreen } from './DevicesScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export default [
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'Devices', component: DevicesScreen },
+];

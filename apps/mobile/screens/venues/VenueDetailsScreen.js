@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { PhoneField, useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
+import { Button, Screen } from '../../components/ui';
+import { VenueBasicsFields, VenueGstFields } from '../../components/venues/VenueFields';
+import { venueBasicsShape, venueGstShape } from '../../components/venues/venueSchemas';
+import { allowBlank, phoneSchema } from '../../lib/i18n/validation';
+import { useServices } from '../../lib/services/ServicesContext';
+import { buildUpdate } from '../../lib/sync/changes';
+import { useActions } from '../../store/hooks';
+
+const schema = z.object({ ...venueBasicsShape, ...venueGstShape, phone: allowBlank(phoneSchema) });
+
+/** Edits what Setup asked about a venue, and its phone number. */
+export function VenueDetailsScreen({ venue, navigation }) {
+  const { t } = useTranslation();
+  const { snackbar } = useServices();
+  const { saveMutation } = useActions();
+  const [loadedVenue] = useState(venue);
+  const form = useAppForm({
+    schema,
+    defaultValues: { ...venue, gstin: venue.gstin ?? '', phone: venue.phone ?? '' },
+  });
+  useDiscardGuard(form);
+  const { submit, isSubmitting } = useSubmit(form, async (values) => {
+    await saveMutation([buildUpdate('venue', loadedVenue, values)]);
+    snackbar.show(t('common.saved'));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      leading="close"
+      title={t('venues.details')}
+      footer={<Button label={t('common.save')} loading={isSubmitting} onPress={submit} />}
+    >
+      <VenueBasicsFields control={form.control} />
+      <PhoneField control={form.control} name="phone" optional hint={t('venues.phoneHint')} />
+      <VenueGstFields form={form} />
+    </Screen>
+  );
+}
