@@ -35,18 +35,16 @@ export function createPusher({ api, queue, checkRunning, onProgress }) {
 
   return async function pushQueue() {
     let sentCount = 0;
-    for (
-      let entries = queue.listSendableEntries();
-      entries.length > 0;
-      entries = queue.listSendableEntries()
-    ) {
-      onProgress(sentCount / (sentCount + entries.length));
+    let entries = queue.listSendableEntries();
+    while (entries.length > 0) {
       const result = await pushBatch(takeBatch(entries, maxBatchCount));
       checkRunning();
       const outcomeCount = result.appliedMutationIds.length + (result.error ? 1 : 0);
       if (outcomeCount === 0) throw new AppError('internal', 'push reply names no mutation');
       await queue.recordPushResult(result);
       sentCount += outcomeCount;
+      entries = queue.listSendableEntries();
+      onProgress(sentCount / (sentCount + entries.length));
     }
     return sentCount;
   };
