@@ -113,7 +113,7 @@ export async function startGoServer(environment) {
         await stopProcess();
         await dropDatabase(databaseName);
         await copyDatabase(backupName, databaseName);
-        await runGo(['run', './cmd/toran', 'new-epoch'], { DATABASE_URL: databaseUrl });
+        await runGo(['run', './cmd/toran', 'renew-epoch'], { DATABASE_URL: databaseUrl });
         await startProcess();
       };
     },

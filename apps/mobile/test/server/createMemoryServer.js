@@ -69,6 +69,7 @@ export function createMemoryServer({ clock = Date, versionsPerPage = Infinity } 
       voidInvoice(getContext(request), request.id, request.body),
     ),
     'PUT /push-token': replyEmpty(getSession),
+    'PUT /documents/:id': replyEmpty(getSession),
     'GET /reminders': replyWith(() => []),
   };
 
