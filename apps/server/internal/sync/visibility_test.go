@@ -16,7 +16,7 @@ import (
 
 func TestEachRolePullsOnlyItsEntities(t *testing.T) {
 	hall := synctest.NewAccount(t)
-	saveEveryEntity(hall, hall.Venue)
+	hall.SaveEveryEntity(hall.Venue)
 	for role, expectedHidden := range map[api.Role][]string{
 		api.RoleManager:    nil,
 		api.RoleAccountant: nil,
@@ -34,7 +34,7 @@ func TestEachRolePullsOnlyItsEntities(t *testing.T) {
 
 func TestStaffPhoneHoldsNoAmountOrContactDetail(t *testing.T) {
 	hall := synctest.NewAccount(t)
-	wedding := saveEveryEntity(hall, hall.Venue)
+	wedding := hall.SaveEveryEntity(hall.Venue)
 	staff := hall.AddMember(api.RoleStaff)
 
 	for _, path := range []string{"/sync", "/bookings/" + wedding.ID.String() + "/history"} {
@@ -48,7 +48,7 @@ func TestStaffPhoneHoldsNoAmountOrContactDetail(t *testing.T) {
 func TestMemberPullsNothingOfAnotherVenueButItsCustomers(t *testing.T) {
 	hall := synctest.NewAccount(t)
 	other := hall.AddVenue()
-	saveEveryEntity(hall, other)
+	hall.SaveEveryEntity(other)
 
 	actual := hall.AddMember(api.RoleManager).Pull()
 
@@ -64,7 +64,7 @@ func TestPullHoldsNothingOfAnotherAccount(t *testing.T) {
 	expected := hall.Owner.Reinstall().Pull()
 	other := synctest.AddAccount(t, hall.Server)
 
-	saveEveryEntity(other, other.Venue)
+	other.SaveEveryEntity(other.Venue)
 
 	assert.Equal(t, expected, hall.Owner.Pull())
 }

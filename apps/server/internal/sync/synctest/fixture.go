@@ -177,3 +177,19 @@ func derive(source, change Change) Change {
 	change.ID = model.DeriveID(source.ID, change.Entity)
 	return change
 }
+
+// SaveEveryEntity gives location a confirmed booking and one record of each other entity. It returns the booking.
+func (a *Account) SaveEveryEntity(location *Venue) Change {
+	wedding := location.BuildBooking().With(Fields{"status": "confirmed", "discountPaise": 100})
+	suite, lead := location.BuildRoom("101"), location.BuildEnquiry()
+	a.Owner.Save(
+		wedding, BuildLineItem(wedding), BuildCateringOrder(wedding), BuildPayment(wedding),
+		suite, BuildAssignment(wedding, suite), lead, BuildQuotation(lead),
+		location.BuildPackage(), location.BuildMenuItem(),
+		Create("auspiciousDate", Fields{"date": EventDate, "name": "Muhurat", "kind": "muhurtam"}),
+	)
+	invoiceID := uuid.New()
+	a.Owner.Post("/invoices", api.InvoiceRequest{ID: invoiceID, BookingID: wedding.ID}).RequireSuccess()
+	a.Owner.Post("/credit-notes", api.CreditNoteRequest{ID: uuid.New(), InvoiceID: invoiceID, AmountPaise: 100, Reason: "Error"}).RequireSuccess()
+	return wedding
+}

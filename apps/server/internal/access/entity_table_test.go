@@ -1,0 +1,210 @@
+package access_test
+
+import (
+	"maps"
+	"net/http"
+	"slices"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"toran/server/api"
+	"toran/server/internal/access"
+	"toran/server/internal/apitest"
+	"toran/server/internal/schema"
+	"toran/server/internal/sync/synctest"
+)
+
+// entityRow says which roles may write an entity, with the default permissions.
+type entityRow struct {
+	buildCreate func(g *target) change
+	// getStored is set for an entity whose records no push creates.
+	getStored                    func(g *target) change
+	edit                         fields
+	creators, updaters, deleters roles
+	// isAccountWide is set for an entity that has no venue.
+	isAccountWide bool
+}
+
+func buildEmptyCreate(entity string) func(*target) change {
+	return func(*target) change { return synctest.Create(entity, fields{}) }
+}
+
+var entityTable = map[string]entityRow{
+	"account": {
+		buildCreate: func(*target) change { return synctest.Create("account", fields{"name": "Second"}) },
+		getStored:   func(g *target) change { return change{Entity: "account", ID: g.hall.Owner.AccountID()} },
+		edit:        fields{"name": "Renamed"}, updaters: onlyOwner, isAccountWide: true,
+	},
+	"member": {
+		buildCreate: func(g *target) change {
+			return synctest.Create("member", fields{"role": "staff", "phone": synctest.GeneratePhone(), "venueIds": []uuid.UUID{g.Record.ID}})
+		},
+		edit: fields{"role": "manager"}, creators: onlyOwner, updaters: onlyOwner, deleters: onlyOwner,
+	},
+	"rolePermission": {
+		buildCreate: func(*target) change {
+			return synctest.Create("rolePermission", fields{"role": "staff", "flags": []string{}})
+		},
+		getStored: func(g *target) change { return g.hall.GetRolePermission(staff) },
+		edit:      fields{"flags": []string{}}, updaters: onlyOwner, isAccountWide: true,
+	},
+	"venue": {
+		buildCreate: func(*target) change { return synctest.BuildVenue() },
+		edit:        fields{"capacity": 9}, creators: onlyOwner, updaters: onlyOwner, deleters: onlyOwner, isAccountWide: true,
+	},
+	"slot": {
+		buildCreate: func(g *target) change { return g.BuildSlot("15:00", "16:00").With(fields{"archived": true}) },
+		edit:        fields{"label": "Tea"}, creators: onlyOwner, updaters: onlyOwner, deleters: onlyOwner,
+	},
+	"auspiciousDate": {
+		buildCreate: func(*target) change {
+			return synctest.Create("auspiciousDate", fields{"date": synctest.EventDate, "name": "Muhurat", "kind": "muhurtam"})
+		},
+		edit: fields{"isHidden": true}, creators: onlyOwner, updaters: onlyOwner, deleters: onlyOwner, isAccountWide: true,
+	},
+	"customer": {
+		buildCreate: func(*target) change { return synctest.BuildCustomer() },
+		edit:        fields{"phone": "9000000002"}, creators: sellers, updaters: sellers, deleters: managers, isAccountWide: true,
+	},
+	"package": {
+		buildCreate: (*target).BuildPackage,
+		edit:        fields{"name": "Silver"}, creators: managers, updaters: managers, deleters: managers,
+	},
+	"room": {
+		buildCreate: (*target).buildFreeRoom,
+		edit:        fields{"type": "Suite"}, creators: managers, updaters: managers, deleters: managers,
+	},
+	"menuItem": {
+		buildCreate: (*target).BuildMenuItem,
+		edit:        fields{"veg": false}, creators: managers, updaters: managers, deleters: managers,
+	},
+	"booking": {
+		buildCreate: (*target).buildFreeBooking,
+		edit:        fields{"guests": 9}, creators: sellers, updaters: sellers, deleters: managers,
+	},
+	"lineItem": {
+		buildCreate: func(g *target) change { return synctest.BuildLineItem(g.saveBooking()) },
+		edit:        fields{"qty": 2}, creators: sellers, updaters: sellers, deleters: sellers,
+	},
+	"enquiry": {
+		buildCreate: (*target).BuildEnquiry,
+		edit:        fields{"stage": "lost"}, creators: sellers, updaters: sellers, deleters: managers,
+	},
+	"quotation": {
+		buildCreate: func(g *target) change { return synctest.BuildQuotation(g.hall.Owner.Save(g.BuildEnquiry())) },
+		edit:        fields{"terms": "None"}, creators: sellers, updaters: sellers, deleters: sellers,
+	},
+	"roomAssignment": {
+		buildCreate: func(g *target) change {
+			return synctest.BuildAssignment(g.saveBooking(), g.hall.Owner.Save(g.buildFreeRoom()))
+		},
+		edit: fields{"guestName": "Ravi"}, creators: sellers, updaters: sellers, deleters: sellers,
+	},
+	"cateringOrder": {
+		buildCreate: func(g *target) change { return synctest.BuildCateringOrder(g.saveBooking()) },
+		edit:        fields{"actualPlates": 9}, creators: sellers, updaters: sellers, deleters: sellers,
+	},
+	"payment": {
+		buildCreate: func(g *target) change { return synctest.BuildPayment(g.saveBooking()) },
+		edit:        fields{"voidedAt": apitest.StartTime, "voidReason": "Error"}, creators: bookkeepers, updaters: bookkeepers,
+	},
+	"invoice": {buildCreate: buildEmptyCreate("invoice"), getStored: (*target).saveInvoice, edit: fields{"grandTotal": 1}},
+	"creditNote": {
+		buildCreate: buildEmptyCreate("creditNote"),
+		getStored: func(g *target) change {
+			request := g.buildCreditNoteRequest()
+			g.hall.Owner.Post("/credit-notes", request).RequireSuccess()
+			return change{Entity: "creditNote", ID: request.ID}
+		},
+		edit: fields{"amountPaise": 1},
+	},
+}
+
+// buildChange returns a change of operation to a record of its own, and the roles that may push it.
+func (r entityRow) buildChange(g *target, operation string) (change, roles) {
+	if operation == "create" {
+		return r.buildCreate(g), r.creators
+	}
+	var stored change
+	if r.getStored != nil {
+		stored = r.getStored(g)
+	} else {
+		stored = g.hall.Owner.Save(r.buildCreate(g))
+	}
+	if operation == "update" {
+		return stored.Update(r.edit), r.updaters
+	}
+	return stored.Delete(), r.deleters
+}
+
+func TestEntityTableHasARowForEveryEntity(t *testing.T) {
+	assert.ElementsMatch(t, slices.Collect(maps.Keys(schema.GetEntities())), slices.Collect(maps.Keys(entityTable)))
+}
+
+func TestEntityTable(t *testing.T) {
+	scene := newWorld(t, apitest.NewServer(t))
+	for entity, row := range entityTable {
+		for _, operation := range []string{"create", "update", "delete"} {
+			t.Run(entity+"/"+operation, func(t *testing.T) {
+				checkOwnVenue(t, scene, row, operation)
+				if !row.isAccountWide {
+					checkOtherVenue(t, scene, row, operation)
+				}
+				// The create of an account-wide record names no id of another account.
+				if !row.isAccountWide || operation != "create" {
+					checkOtherAccount(t, scene, row, operation)
+				}
+			})
+		}
+	}
+}
+
+// getRefusalStatus returns 422 where a role that writes payments tries to delete one, and otherwise 403.
+func getRefusalStatus(pushed change, role api.Role) int {
+	if pushed.Entity == "payment" && pushed.Operation == "delete" && slices.Contains(bookkeepers, role) {
+		return http.StatusUnprocessableEntity
+	}
+	return http.StatusForbidden
+}
+
+func checkOwnVenue(t *testing.T, scene world, row entityRow, operation string) {
+	for _, role := range everyone {
+		pushed, allowedRoles := row.buildChange(scene.own, operation)
+		expected := getRefusalStatus(pushed, role)
+		if slices.Contains(allowedRoles, role) {
+			expected = http.StatusOK
+		}
+
+		assert.Equal(t, expected, scene.devices[role].Push(pushed).Status, "%s at their own venue", role)
+	}
+}
+
+func checkOtherVenue(t *testing.T, scene world, row entityRow, operation string) {
+	pushed, _ := row.buildChange(scene.otherVenue, operation)
+	for role := range access.DefaultPermissions {
+		assert.Equal(t, getRefusalStatus(pushed, role), scene.devices[role].Push(pushed).Status, "%s at another venue", role)
+	}
+}
+
+func checkOtherAccount(t *testing.T, scene world, row entityRow, operation string) {
+	pushed, _ := row.buildChange(scene.otherAccount, operation)
+	for _, role := range everyone {
+		actual := scene.devices[role].Push(pushed)
+
+		require.NotNil(t, actual.Error, "%s in another account", role)
+		assert.Contains(t, []api.ErrorCode{api.ErrorCodeForbidden, api.ErrorCodeNotFound}, actual.Error.Code, "%s in another account", role)
+	}
+}
+
+func TestSettingsWriteDoesNotReachAnotherVenue(t *testing.T) {
+	scene := newWorld(t, apitest.NewServer(t))
+	scene.devices[owner].Save(scene.own.hall.GetRolePermission(manager).Update(fields{"flags": []string{"settings.write"}}))
+	other := scene.otherVenue
+
+	for _, pushed := range []change{other.Record.Update(fields{"capacity": 9}), other.Record.Delete(), other.Morning.Delete()} {
+		assert.Equal(t, "403 forbidden", scene.devices[manager].Push(pushed).GetOutcome(), "%s %s", pushed.Operation, pushed.Entity)
+	}
+}
