@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy';
 import { findConflictingBooking } from '../lib/domain/availability';
 import { countDaysBetween } from '../lib/domain/dates';
 import { shiftInstalments } from '../lib/domain/instalments';
-import { buildUpdate } from '../lib/sync/changes';
+import { buildUpdate, mergeChanges } from '../lib/sync/changes';
 import { planRoomShift } from './rooms';
 
 function getMovedFields({ booking, date }) {
@@ -50,11 +50,10 @@ export function planDateMove(records, moves, today) {
       dayCount: countDaysBetween(booking.date, date),
     })),
   );
-  const changes = [
-    ...changedMoves.map((move) => buildUpdate('booking', move.booking, getMovedFields(move))),
-    buildInstalmentChange(records, moves, today),
-    ...roomShift.changes,
-  ].filter(Boolean);
+  const changes = mergeChanges(
+    changedMoves.map((move) => buildUpdate('booking', move.booking, getMovedFields(move))),
+    [buildInstalmentChange(records, moves, today), ...roomShift.changes],
+  );
 
   return {
     changes,

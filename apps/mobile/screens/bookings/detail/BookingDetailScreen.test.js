@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildLineItem, buildPayment } from '../../../test/factories';
+import { buildHall } from '../../../test/hall';
+import { press, renderApp } from '../../../test/renderApp';
+
+const hall = buildHall();
+
+function renderDetail(booking, { records, ...options } = {}) {
+  const lineItem = [buildLineItem({ bookingId: booking.id })];
+  return renderApp({
+    route: 'BookingDetail',
+    params: { bookingId: booking.id },
+    records: { ...hall.records, booking: [booking], lineItem, ...records },
+    ...options,
+  });
+}
+
+it('shows staff the event and no amount', async () => {
+  await renderDetail(hall.buildBooking(), { role: 'staff' });
+
+  expect(screen.getByText('Anil Kulkarni wedding')).toBeOnTheScreen();
+  expect(screen.queryByText(/₹/)).toBeNull();
+});
+
+it('does not offer to delete a booking with a payment', async () => {
+  const booking = hall.buildBooking();
+  await renderDetail(booking, { records: { payment: [buildPayment({ bookingId: booking.id })] } });
+
+  await press('More actions');
+
+  expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+it('shows a past confirmed booking as completed', async () => {
+  await renderDetail(hall.buildBooking({ date: '2026-11-30' }));
+
+  expect(screen.getByText('Completed')).toBeOnTheScreen();
+});
+
+it('extends an expired hold by 3 days from today', async () => {
+  await renderDetail(hall.buildBooking({ status: 'tentative', holdUntil: '2026-11-28' }));
+
+  await press('Extend to Fri, 4 Dec');
+
+  expect(screen.getByText('On hold until Fri, 4 Dec')).toBeOnTheScreen();
+});
+
+it('says that a deleted booking is gone', async () => {
+  await renderDetail(hall.buildBooking(), { records: { booking: [], lineItem: [] } });
+
+  expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
+});

@@ -1,0 +1,54 @@
+import { applyChanges, buildCustomer, buildRecords } from '../test/factories';
+import { buildHall, buildRawUpdate } from '../test/hall';
+import { selectBookingList } from './bookingList';
+
+const today = '2026-12-10';
+const hall = buildHall();
+const rao = buildCustomer({ name: 'Rao Textiles', phone: '9876500000' });
+const wedding = hall.buildBooking({ date: '2026-12-12' });
+const bookings = [
+  wedding,
+  hall.buildBooking({ date: '2026-12-11', eventType: 'Sangeet', parentBookingId: wedding.id }),
+  hall.buildBooking({ date: today, eventType: 'Conference', customerId: rao.id }),
+  hall.buildBooking({ date: '2026-11-30', eventType: 'Birthday' }),
+  hall.buildBooking({ date: '2027-01-05', eventType: 'Reception', status: 'tentative' }),
+  hall.buildBooking({ date: '2026-12-20', eventType: 'Haldi', status: 'cancelled' }),
+  hall.buildBooking({ date: '2026-12-25', eventType: 'Repairs', isBlock: true, customerId: null }),
+  hall.buildBooking({ date: '2026-12-15', eventType: 'Elsewhere', venueId: 'other' }),
+];
+
+const createRecords = () =>
+  buildRecords({ ...hall.records, customer: [hall.customer, rao], booking: bookings });
+
+function listEventTypes(options, records = createRecords()) {
+  const scope = { venueIds: [hall.venue.id], today, filter: 'all' };
+  return selectBookingList(records, { ...scope, ...options }).map(({ eventType }) => eventType);
+}
+
+it.each([
+  ['upcoming', ['Conference', 'Sangeet', 'Repairs', 'Reception']],
+  ['today', ['Conference']],
+  ['month', ['Conference', 'Sangeet']],
+  ['tentative', ['Reception']],
+  ['past', ['Birthday']],
+  ['cancelled', ['Haldi']],
+])('lists the %s bookings of the venue, a wedding once', (filter, expected) => {
+  expect(listEventTypes({ filter })).toEqual(expected);
+});
+
+it.each([
+  ['part of a name', 'TEXT', ['Conference']],
+  ['a pasted phone number', '+91 98765-00000', ['Conference']],
+  ['a name and an event', 'birth kulk', ['Birthday']],
+])('searches by %s', (_, searchText, expected) => {
+  expect(listEventTypes({ searchText })).toEqual(expected);
+});
+
+it('finds a booking by the new name of its customer', () => {
+  const records = createRecords();
+  listEventTypes({}, records);
+
+  const renamed = applyChanges(records, [buildRawUpdate('customer', rao, { name: 'Rao Exports' })]);
+
+  expect(listEventTypes({ searchText: 'exports' }, renamed)).toEqual(['Conference']);
+});
