@@ -1,0 +1,76 @@
+import { buildRoom, buildRoomAssignment } from '../test/factories';
+import { buildHall } from '../test/hall';
+import { ApiClient, expect, test } from './support/fixtures';
+
+function buildHotel() {
+  const { venue, room, records, buildBooking } = buildHall();
+  const booking = buildBooking();
+  const otherRoom = buildRoom({ venueId: venue.id, number: '102', ratePaise: 9_000_00 });
+  const stay = {
+    roomId: room.id,
+    bookingId: booking.id,
+    checkIn: '2040-12-10',
+    checkOut: '2040-12-12',
+  };
+  return {
+    booking,
+    otherRoom,
+    assignment: buildRoomAssignment(stay),
+    records: { ...records, room: [room, otherRoom], booking: [booking] },
+  };
+}
+
+async function chooseRoom101(app) {
+  await app.pickDateTime('Check-in', '2040-12-11');
+  await app.pickDateTime('Check-out', '2040-12-13');
+  await app.press(/^101/, 'checkbox');
+}
+
+test('Acceptance check 9: Room overlap', async ({ app }) => {
+  const { booking, assignment, records } = buildHotel();
+  const owner = await ApiClient.createAccount({ ...records, roomAssignment: [assignment] });
+  await app.signIn(owner, 'RoomAssignmentForm', { bookingId: booking.id });
+
+  await chooseRoom101(app);
+
+  await expect(app.getText('The dates overlap for 1 room')).toBeVisible();
+  await expect(
+    app.getText('Room 101 is already assigned to Sunita Kulkarni for 10 – 12 Dec.'),
+  ).toBeVisible();
+  await expect(app.getControl('Save')).toBeDisabled();
+});
+
+test('resolves an overlap that is found on sync by taking another room', async ({ app }) => {
+  const { booking, otherRoom, assignment, records } = buildHotel();
+  const owner = await ApiClient.createAccount(records);
+  await app.signIn(owner, 'Rooms', { bookingId: booking.id });
+  await app.press('Assign rooms');
+  await app.goOffline();
+  await chooseRoom101(app);
+  await app.press('Save');
+  await owner.createRecords({ roomAssignment: [assignment] });
+  await app.goOnline();
+
+  await app.press(/^101 · .*Resolve$/);
+  await app.press('102 · Deluxe', 'radio');
+  await app.press('Use this room');
+
+  await expect
+    .poll(() => owner.listRecords('lineItem'))
+    .toMatchObject([{ description: 'Room 102', qty: 2, unitPaise: 9_000_00, gstRatePct: 18 }]);
+  expect(await owner.listRecords('roomAssignment')).toContainEqual(
+    expect.objectContaining({ roomId: otherRoom.id, checkIn: '2040-12-11' }),
+  );
+});
+
+test('adds a range of rooms in one go', async ({ app }) => {
+  const owner = await ApiClient.createAccount({ ...buildHall().records, room: [] });
+  await app.signIn(owner, 'Rooms');
+
+  await app.press('Add rooms');
+  await app.fill('Room numbers', '101-110');
+  await app.fill('Rate per night', '3000');
+  await app.press('Save');
+
+  await expect.poll(() => owner.listRecords('room')).toHaveLength(10);
+});
