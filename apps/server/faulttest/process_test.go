@@ -26,7 +26,7 @@ type process struct {
 	isReady      func() bool
 	logFile      *os.File
 	command      *exec.Cmd
-	exited       chan error
+	exited       chan struct{}
 }
 
 // startProcess returns once isReady holds. It sends stopSignal when the test ends.
@@ -67,10 +67,13 @@ func (p *process) start() {
 }
 
 func (p *process) launch() {
-	command, exited := p.buildCommand(), make(chan error, 1)
+	command, exited := p.buildCommand(), make(chan struct{})
 	command.Stdout, command.Stderr = p.logFile, p.logFile
 	require.NoError(p.t, command.Start())
-	go func() { exited <- command.Wait() }()
+	go func() {
+		p.t.Logf("%s exited: %v", filepath.Base(command.Path), command.Wait())
+		close(exited)
+	}()
 	p.command, p.exited = command, exited
 }
 

@@ -39,6 +39,10 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 		return fmt.Errorf("parse REDIS_URL: %w", err)
 	}
 
+	if err := os.MkdirAll(settings.FilesDirectory, 0o700); err != nil {
+		return fmt.Errorf("create FILES_DIRECTORY: %w", err)
+	}
+
 	options.DB, err = database.Open(settings.Database.URL, settings.Database.MaxConnections)
 	if err != nil {
 		return err

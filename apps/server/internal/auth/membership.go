@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -38,6 +39,9 @@ func (s *Service) ListMemberships(ctx context.Context, userID uuid.UUID) ([]api.
 
 // CreateAccount creates an account that the caller owns, and switches to it.
 func (s *Service) CreateAccount(ctx context.Context, caller Caller, creation api.AccountCreation) (api.Session, error) {
+	if strings.TrimSpace(creation.Name) == "" {
+		return api.Session{}, apperror.NewInvalidField("name", "name must not be blank")
+	}
 	if err := account.Create(ctx, s.Engine, caller.UserID, creation.ID, creation.Name); err != nil {
 		return api.Session{}, err
 	}

@@ -47,10 +47,15 @@ func (r inputRoute) send(client *apitest.Client, parameters map[string]string, b
 	return client.Send(r.method, path+"?"+query.Encode(), r.contentType, body)
 }
 
-// listInputRoutes leaves out logout, which takes no input and would end the test's session.
-func listInputRoutes(t *testing.T, samples map[string]any) (routes []inputRoute) {
+func loadAPIDocument(t *testing.T) *openapi3.T {
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	require.NoError(t, err)
+	return document
+}
+
+// listInputRoutes leaves out logout, which takes no input and would end the test's session.
+func listInputRoutes(t *testing.T, samples map[string]any) (routes []inputRoute) {
+	document := loadAPIDocument(t)
 	document.Paths.Delete("/auth/logout")
 	for path, pathItem := range document.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
@@ -98,6 +103,7 @@ func assertNoServerError(t *testing.T, response apitest.Response, subject, input
 }
 
 func TestNoRouteAnswersMalformedInputWithAServerError(t *testing.T) {
+	t.Parallel()
 	owner, records := createDemoOwner(t)
 	samples := map[string]any{
 		"id": records["invoice"]["id"], "invoiceId": records["invoice"]["id"], "bookingId": records["booking"]["id"],
@@ -129,10 +135,15 @@ func TestNoRouteAnswersMalformedInputWithAServerError(t *testing.T) {
 }
 
 func TestNoPushedFieldAnswersAMalformedValueWithAServerError(t *testing.T) {
+	t.Parallel()
 	owner, records := createDemoOwner(t)
+	entitySchemas := loadAPIDocument(t).Components.Schemas["Records"].Value.Properties
 
 	for entity, record := range records {
-		for name := range record {
+		for name, field := range entitySchemas[entity].Value.Items.Value.Properties {
+			if field.Value.ReadOnly {
+				continue
+			}
 			for _, value := range malformedValues {
 				change := apitest.BuildUpdate(entity, record["id"].(string), apitest.Fields{name: json.RawMessage(value)})
 				assertNoServerError(t, owner.Post("/sync/push", apitest.BuildPush(change)), entity+"."+name, value)

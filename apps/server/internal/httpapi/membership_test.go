@@ -44,6 +44,12 @@ func TestAccountCreationRefusesAnotherOwnersID(t *testing.T) {
 	assert.Equal(t, http.StatusConflict, response.Status)
 }
 
+func TestAccountCreationRefusesABlankName(t *testing.T) {
+	response := apitest.NewServer(t).SignIn(userPhone).Post("/accounts", api.AccountCreation{ID: uuid.New(), Name: "  "})
+
+	assert.Equal(t, new("name"), response.GetError().Field)
+}
+
 func TestUserWithoutAnAccountCannotSync(t *testing.T) {
 	assert.Equal(t, http.StatusUnauthorized, apitest.NewServer(t).SignIn(userPhone).Get("/sync").Status)
 }

@@ -5,7 +5,6 @@ import (
 	"crypto/rand"
 	"fmt"
 	"log/slog"
-	"net/http"
 	"runtime/debug"
 	"strings"
 	"time"
@@ -79,19 +78,6 @@ func limitDuration(next echo.HandlerFunc) echo.HandlerFunc {
 		c.SetRequest(request.WithContext(ctx))
 		defer c.SetRequest(request)
 		return next(c)
-	}
-}
-
-func limitBody(maxBytes int64) echo.MiddlewareFunc {
-	return func(next echo.HandlerFunc) echo.HandlerFunc {
-		return func(c echo.Context) error {
-			request := c.Request()
-			if request.ContentLength > maxBytes {
-				return &http.MaxBytesError{Limit: maxBytes}
-			}
-			request.Body = http.MaxBytesReader(c.Response(), request.Body, maxBytes)
-			return next(c)
-		}
 	}
 }
 

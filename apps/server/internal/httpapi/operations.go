@@ -8,13 +8,9 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/labstack/echo/v4"
+	"golang.org/x/sync/semaphore"
 
 	"toran/server/api"
-)
-
-const (
-	megabyte            = 1 << 20
-	defaultMaxBodyBytes = 64 << 10
 )
 
 // largeBodyLimits names the operations whose handlers parse and check their own body.
@@ -45,18 +41,21 @@ func (h *handlers) buildOperationMiddlewares() (map[string][]echo.MiddlewareFunc
 	// The chain authenticates by itself. With a security scheme the validator would buffer every body.
 	document.Security = nil
 	limitRate := buildRateLimiter(h.Settings.AuthRateLimitPerMinute)
+	inFlightBytes := semaphore.NewWeighted(maxInFlightBodyBytes)
 	middlewares := map[string][]echo.MiddlewareFunc{}
 	for path, pathItem := range document.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			route := &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: operation}
-			middlewares[operation.OperationID] = h.buildRouteMiddlewares(route, limitRate)
+			middlewares[operation.OperationID] = h.buildRouteMiddlewares(route, limitRate, inFlightBytes)
 		}
 	}
 	return middlewares, nil
 }
 
 // buildRouteMiddlewares authenticates before it reads the body, so that strangers cannot fill the memory.
-func (h *handlers) buildRouteMiddlewares(route *routers.Route, limitRate echo.MiddlewareFunc) []echo.MiddlewareFunc {
+func (h *handlers) buildRouteMiddlewares(
+	route *routers.Route, limitRate echo.MiddlewareFunc, inFlightBytes *semaphore.Weighted,
+) []echo.MiddlewareFunc {
 	var chain []echo.MiddlewareFunc
 	operationID := route.Operation.OperationID
 	if operationID != "openEventSocket" {
@@ -77,5 +76,5 @@ func (h *handlers) buildRouteMiddlewares(route *routers.Route, limitRate echo.Mi
 	if !hasLargeBody {
 		maxBodyBytes = defaultMaxBodyBytes
 	}
-	return append(chain, limitBody(maxBodyBytes), validateRequest(route, hasLargeBody))
+	return append(chain, limitBody(maxBodyBytes, inFlightBytes), validateRequest(route, hasLargeBody))
 }

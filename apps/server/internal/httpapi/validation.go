@@ -12,11 +12,11 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
-	"github.com/google/uuid"
 	"github.com/labstack/echo/v4"
 
 	"toran/server/api"
 	"toran/server/internal/apperror"
+	"toran/server/internal/schema"
 )
 
 // validateRequest checks a request's parameters against route, and its body unless isBodyExcluded.
@@ -25,7 +25,7 @@ func validateRequest(route *routers.Route, isBodyExcluded bool) echo.MiddlewareF
 		ExcludeRequestBody:  isBodyExcluded,
 		SkipSettingDefaults: true,
 		SchemaValidationOptions: []openapi3.SchemaValidationOption{
-			openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
+			openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateID)),
 		},
 	}
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
@@ -46,6 +46,11 @@ func validateRequest(route *routers.Route, isBodyExcluded bool) echo.MiddlewareF
 			return next(c)
 		}
 	}
+}
+
+func validateID(text string) error {
+	_, err := schema.ParseID(text)
+	return err
 }
 
 // validateQueryText refuses the text that PostgreSQL cannot store or compare.
