@@ -21,6 +21,7 @@ function flattenMessages(node, prefix = '') {
 
 const readMessages = (language) => new Map(flattenMessages(readCatalogues(language)));
 
+/** Reads the production code without its JSDoc comments. */
 function readSourceCode() {
   return SOURCE_DIRECTORIES.map((name) => path.resolve(__dirname, '..', name))
     .flatMap((directory) =>
@@ -28,7 +29,8 @@ function readSourceCode() {
     )
     .filter((filePath) => /(?<!\.test)\.js$/.test(filePath))
     .map((filePath) => fs.readFileSync(filePath, 'utf8'))
-    .join('\n');
+    .join('\n')
+    .replace(/\/\*\*[^]*?\*\//g, '');
 }
 
 /** Lists each string that starts with a namespace. A template's expressions match any text. */

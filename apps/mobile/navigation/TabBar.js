@@ -32,7 +32,14 @@ export function TabBar({ state, navigation, insets }) {
                 color={color}
               />
             </View>
-            <Text variant="small" color={color} align="center" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="small"
+              color={color}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
+            >
               {label}
             </Text>
           </Touchable>
@@ -50,6 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
+    paddingHorizontal: 1,
   },
-  pill: { width: 54, alignItems: 'center', paddingVertical: 3, borderRadius: radii.pill },
+  pill: { width: 52, alignItems: 'center', paddingVertical: 3, borderRadius: radii.pill },
 });

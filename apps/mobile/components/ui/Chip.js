@@ -47,7 +47,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 5,
+  },
   chip: {
     minHeight: 38,
     minWidth: sizes.touchTarget,
@@ -57,7 +62,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: 4,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     borderWidth: 1,
   },
   label: { flexShrink: 1 },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
-import { Row } from './Layout';
 import { Text } from './Text';
 
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
@@ -15,7 +14,7 @@ export function ScreenHeader({ title, subtitle, leading, onBack, actions }) {
   const navigation = useNavigation();
   const hasLeadingButton = leading !== 'none';
   return (
-    <Row gap="xs" style={[styles.header, !hasLeadingButton && styles.inset]}>
+    <View style={[styles.header, !hasLeadingButton && styles.inset]}>
       {hasLeadingButton && (
         <IconButton
           icon={LEADING_ICONS[leading]}
@@ -29,14 +28,18 @@ export function ScreenHeader({ title, subtitle, leading, onBack, actions }) {
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
-      <View style={styles.actions}>{actions}</View>
-    </Row>
+      {actions}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, padding: spacing.xs },
-  inset: { paddingLeft: spacing.lg },
-  titles: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  inset: { paddingLeft: spacing.md },
+  titles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -27,6 +27,6 @@ export function SectionHeader({ title, actionLabel, actionIcon, onAction }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 48, marginTop: -4, marginBottom: -8 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
   action: { maxWidth: '55%' },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
 import { textStyles } from '../../theme';
@@ -16,7 +17,18 @@ export function Text({ variant = 'body', color, align, style, ...textProps }) {
   return (
     <PaperText
       {...textProps}
-      style={[textStyles[variant], { color: resolvedColor }, align && { textAlign: align }, style]}
+      style={[
+        styles.text,
+        textStyles[variant],
+        { color: resolvedColor },
+        align && { textAlign: align },
+        style,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a long word break instead of widening its row.
+  text: { minWidth: 0 },
+});

@@ -67,7 +67,8 @@ function HeroTrigger({ name, ...buttonProps }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: 148, marginRight: spacing.md },
+  // In a narrow header the chip gives up its width before the title does.
+  chip: { flexShrink: 10_000, minWidth: 84, maxWidth: 180, marginRight: spacing.md },
   hero: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

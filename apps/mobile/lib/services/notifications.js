@@ -3,15 +3,16 @@ import * as Notifications from 'expo-notifications';
 const CHANNEL_ID = 'reminders';
 
 export const notifications = {
-  /** Asks for permission, unless the user has answered before. */
+  /** Asks for permission, while the system still allows asking. */
   async requestPermission(channelName) {
     // Android 13 shows the permission prompt only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: channelName,
       importance: Notifications.AndroidImportance.DEFAULT,
     });
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+    // Android reports the status `denied` before the first prompt too, so it cannot be used here.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
 
   /** @param {{ id: string, title: string, body: string, data: object, fireAtMs: number }[]} entries */
