@@ -32,7 +32,7 @@ func TestDeleteAccountRemovesOnlyThatAccountsFiles(t *testing.T) {
 	require.NoError(t, store.DeleteAccount(t.Context(), deletedAccountID))
 
 	_, err := store.Read(t.Context(), deletedAccountID, documentID)
-	assert.ErrorIs(t, err, fs.ErrNotExist)
+	require.ErrorIs(t, err, fs.ErrNotExist)
 	_, err = store.Read(t.Context(), otherAccountID, documentID)
 	assert.NoError(t, err)
 }

@@ -3,12 +3,16 @@ package importer_test
 import (
 	"archive/zip"
 	"bytes"
+	"errors"
 	"os"
+	"runtime"
+	"slices"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
 	"golang.org/x/text/encoding/unicode"
 
 	"toran/server/api"
@@ -55,6 +59,17 @@ func buildArchive(t *testing.T, expandedByteCount int) string {
 	_, err = entry.Write(make([]byte, expandedByteCount))
 	require.NoError(t, err)
 	require.NoError(t, archive.Close())
+	return buffer.String()
+}
+
+// buildSharedStringWorkbook returns a small workbook in which the cells of one row share one long string.
+func buildSharedStringWorkbook(t *testing.T, cellCount int) string {
+	t.Helper()
+	workbook := excelize.NewFile()
+	row := slices.Repeat([]string{strings.Repeat("a", 30_000)}, cellCount)
+	require.NoError(t, workbook.SetSheetRow("Sheet1", "A1", &row))
+	buffer, err := workbook.WriteToBuffer()
+	require.NoError(t, errors.Join(err, workbook.Close()))
 	return buffer.String()
 }
 
@@ -173,6 +188,18 @@ func TestParseRefusesFile(t *testing.T) {
 			assert.Equal(t, testCase.expected, apperror.GetCode(err))
 		})
 	}
+}
+
+func TestParseRefusesRepeatedSharedStringWithoutExpandingIt(t *testing.T) {
+	content := []byte(buildSharedStringWorkbook(t, 2_000))
+	var before, after runtime.MemStats
+	runtime.ReadMemStats(&before)
+
+	_, err := importer.Parse(content, nil)
+
+	runtime.ReadMemStats(&after)
+	assert.Equal(t, api.ErrorCodeFileTooLarge, apperror.GetCode(err))
+	assert.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(10<<20))
 }
 
 // FuzzParse checks that any input gives either a client error or entries that are valid or marked.

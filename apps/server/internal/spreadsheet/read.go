@@ -30,6 +30,18 @@ var (
 // ErrTooManyRows reports a file with more than MaxDataRowCount rows.
 var ErrTooManyRows = apperror.New(api.ErrorCodeFileTooLarge, "the file must not exceed %d rows", MaxDataRowCount)
 
+var errExpandsTooFar = apperror.New(api.ErrorCodeFileTooLarge, "the file must not expand beyond %d bytes", MaxExpandedBytes)
+
+// budget is what the rest of a file may still hold. A blank cell counts as one byte, because a
+// small workbook can skip thousands of columns in every row.
+type budget struct {
+	rowCount, byteCount int
+}
+
+func newBudget() *budget {
+	return &budget{rowCount: maxRowCount, byteCount: MaxExpandedBytes}
+}
+
 // Table is one worksheet, or a whole text file, without its blank rows.
 type Table struct {
 	// SheetName is empty for a text file.
@@ -71,23 +83,27 @@ func Read(content []byte) ([]Table, error) {
 	}
 }
 
-// appendRow adds row unless it is blank. rowLimit is the number of rows that the table may hold.
-func (t *Table) appendRow(row Row, rowLimit int) error {
+// appendRow adds row unless it is blank.
+func (t *Table) appendRow(row Row, remaining *budget) error {
 	cellCount := 0
 	for index, cell := range row.Cells {
+		remaining.byteCount -= len(cell) + 1
 		row.Cells[index] = strings.TrimSpace(cell)
 		if row.Cells[index] != "" {
 			cellCount = index + 1
 		}
 	}
 	switch {
+	case remaining.byteCount < 0:
+		return errExpandsTooFar
 	case cellCount == 0:
 		return nil
 	case cellCount > MaxColumnCount:
 		return apperror.New(api.ErrorCodeFileTooLarge, "row %d must not exceed %d columns", row.Number, MaxColumnCount)
-	case len(t.Rows) >= rowLimit:
+	case remaining.rowCount == 0:
 		return ErrTooManyRows
 	}
+	remaining.rowCount--
 	row.Cells = slices.Clone(row.Cells[:cellCount])
 	t.Rows = append(t.Rows, row)
 	return nil

@@ -77,7 +77,7 @@ func selectDelimiter(text string) rune {
 
 func readRecords(reader *csv.Reader) (Table, error) {
 	var table Table
-	quotedLineBreakCount := 0
+	remaining, quotedLineBreakCount := newBudget(), 0
 	for {
 		record, err := reader.Read()
 		if errors.Is(err, io.EOF) {
@@ -91,7 +91,7 @@ func readRecords(reader *csv.Reader) (Table, error) {
 		for _, field := range record {
 			quotedLineBreakCount += strings.Count(field, "\n")
 		}
-		if err := table.appendRow(row, maxRowCount); err != nil {
+		if err := table.appendRow(row, remaining); err != nil {
 			return Table{}, err
 		}
 	}

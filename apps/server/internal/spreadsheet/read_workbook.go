@@ -1,7 +1,6 @@
 package spreadsheet
 
 import (
-	"archive/zip"
 	"bytes"
 	"errors"
 	"regexp"
@@ -24,7 +23,7 @@ func readWorkbook(content []byte) ([]Table, error) {
 }
 
 func readWorksheets(content []byte) (tables []Table, err error) {
-	if err := checkExpandedSize(content); err != nil {
+	if err := checkExpansion(content); err != nil {
 		return nil, err
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{RawCellValue: true})
@@ -37,7 +36,7 @@ func readWorksheets(content []byte) (tables []Table, err error) {
 	if err != nil {
 		return nil, err
 	}
-	rowLimit := maxRowCount
+	remaining := newBudget()
 	for _, sheetName := range workbook.GetSheetList() {
 		isVisible, err := workbook.GetSheetVisible(sheetName)
 		if err != nil {
@@ -47,33 +46,15 @@ func readWorksheets(content []byte) (tables []Table, err error) {
 			continue
 		}
 		table := Table{SheetName: sheetName, IsDate1904: properties.Date1904 != nil && *properties.Date1904}
-		if err := readWorksheetRows(workbook, &table, rowLimit); err != nil {
+		if err := readWorksheetRows(workbook, &table, remaining); err != nil {
 			return nil, err
 		}
-		rowLimit -= len(table.Rows)
 		tables = append(tables, table)
 	}
 	return tables, nil
 }
 
-// checkExpandedSize sums the sizes in the archive's directory, which archive/zip enforces on read.
-// Unlike excelize's own limit, it runs before anything is decompressed and returns a typed error.
-func checkExpandedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return err
-	}
-	remainingBytes := uint64(MaxExpandedBytes)
-	for _, entry := range archive.File {
-		if entry.UncompressedSize64 > remainingBytes {
-			return apperror.New(api.ErrorCodeFileTooLarge, "the workbook must not expand beyond %d bytes", MaxExpandedBytes)
-		}
-		remainingBytes -= entry.UncompressedSize64
-	}
-	return nil
-}
-
-func readWorksheetRows(workbook *excelize.File, table *Table, rowLimit int) (err error) {
+func readWorksheetRows(workbook *excelize.File, table *Table, remaining *budget) (err error) {
 	rows, err := workbook.Rows(table.SheetName)
 	if err != nil {
 		return err
@@ -88,7 +69,7 @@ func readWorksheetRows(workbook *excelize.File, table *Table, rowLimit int) (err
 		for index, cell := range cells {
 			cells[index] = expandExponent(cell)
 		}
-		if err := table.appendRow(Row{Number: rowNumber, Cells: cells}, rowLimit); err != nil {
+		if err := table.appendRow(Row{Number: rowNumber, Cells: cells}, remaining); err != nil {
 			return err
 		}
 	}
