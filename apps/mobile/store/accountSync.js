@@ -110,6 +110,8 @@ export function createAccountSync(
         }),
         services.appState.subscribe((value) => {
           isActive = value;
+          // The date may have changed in the background, and `useToday` reads it on a state change.
+          setStatus({});
           updateEngine();
         }),
       ];

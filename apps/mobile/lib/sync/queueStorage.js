@@ -3,25 +3,28 @@
 // carry the time and the epoch, so that the log is read only after a database restore.
 import attempt from 'lodash/attempt';
 import partition from 'lodash/partition';
-import {
-  FORMAT_VERSION,
-  getKeyPrefix,
-  listKeys,
-  readValues,
-  removeKeys,
-  writeValues,
-} from './storage';
+import { getKeyPrefix, listKeys, readValues, removeKeys, writeValues } from './storage';
 
+/** The queue exists only on the phone, so a new version must still read the earlier ones. */
+const QUEUE_FORMAT_VERSION = 1;
 const LOG_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 function serializeEntry({ sequence, mutation, rejection, isResent }) {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, sequence, mutation, rejection, isResent });
+  return JSON.stringify({
+    formatVersion: QUEUE_FORMAT_VERSION,
+    sequence,
+    mutation,
+    rejection,
+    isResent,
+  });
 }
 
 /** Returns null for a value that is damaged or in another format. */
 function parseEntry(text) {
   const { formatVersion, ...entry } = attempt(JSON.parse, text) ?? {};
-  return formatVersion === FORMAT_VERSION && Array.isArray(entry.mutation?.changes) ? entry : null;
+  return formatVersion === QUEUE_FORMAT_VERSION && Array.isArray(entry.mutation?.changes)
+    ? entry
+    : null;
 }
 
 /** Creates the persistence of one user's queue and replay log for one account. */

@@ -3,7 +3,6 @@
 import chunkArray from 'lodash/chunk';
 import { createServerRecords } from './serverRecords';
 import {
-  FORMAT_VERSION,
   MAX_VALUE_LENGTH,
   getKeyPrefix,
   listKeys,
@@ -20,6 +19,9 @@ import {
  * @property {number} accountVersion
  * @property {number} clockOffsetMs The server's time less the phone's.
  */
+
+/** Records that were stored under another version are pulled again. */
+const RECORDS_FORMAT_VERSION = 1;
 
 /** Bounds the text that is in memory, and crosses to native code, at once. */
 const CHUNKS_PER_BATCH = 16;
@@ -86,7 +88,7 @@ export function createRecordStorage({ storage, createId }, session) {
       runRead(async () => {
         writtenKeys = (await listKeys(storage, prefix)).filter((key) => key !== manifestKey);
         const manifest = JSON.parse(await storage.getItem(manifestKey));
-        if (manifest?.formatVersion !== FORMAT_VERSION) return null;
+        if (manifest?.formatVersion !== RECORDS_FORMAT_VERSION) return null;
         const serverRecords = await readChunks(manifest.chunks);
         committedKeys = listStorageKeys(serverRecords.listChunks());
         return { serverRecords, checkpoint: manifest.checkpoint };
@@ -103,7 +105,7 @@ export function createRecordStorage({ storage, createId }, session) {
       const storedChunks = chunks.flatMap(({ entity, storageKeys }) =>
         storageKeys.map((key) => ({ entity, name: key.slice(prefix.length) })),
       );
-      const manifest = { formatVersion: FORMAT_VERSION, checkpoint, chunks: storedChunks };
+      const manifest = { formatVersion: RECORDS_FORMAT_VERSION, checkpoint, chunks: storedChunks };
       await writeValues(storage, [[manifestKey, JSON.stringify(manifest)]]);
       committedKeys = listStorageKeys(chunks);
       await removeUnusedKeys(chunks);

@@ -1,8 +1,5 @@
 import { AppError } from '../api/errors';
 
-/** The version of the stored queue entries and record manifest. */
-export const FORMAT_VERSION = 1;
-
 /** Android reads at most 2 MB a value, and a character takes at most 3 bytes. */
 export const MAX_VALUE_LENGTH = 500_000;
 
