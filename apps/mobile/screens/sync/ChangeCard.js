@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ListRow, Pill, Stack, Text } from '../../components/ui';
+import { Card, ListRow, Pill, Row, Stack, Text } from '../../components/ui';
 import { getErrorKey } from '../../lib/api/errors';
 import { formatBookingTitle } from '../../lib/domain/bookings';
 import { formatDate, formatTimestamp } from '../../lib/domain/dateFormat';
@@ -42,7 +42,6 @@ export function ChangeCard({ syncChange }) {
         title={name || kind}
         subtitle={[name && kind, date && formatDate(t, date)].filter(Boolean).join(' · ')}
         value={paymentPaise > 0 ? formatRupees(paymentPaise) : undefined}
-        trailing={rejection && <Pill tone="danger" label={t(`sync.states.${state}`)} />}
       >
         <Text variant="caption">
           {t(`sync.operations.${change.operation}`, { time: formatTimestamp(t, savedAt) })}
@@ -55,7 +54,12 @@ export function ChangeCard({ syncChange }) {
       </ListRow>
       {rejection && (
         <Stack gap="xs" style={styles.rejection}>
-          <Text color="danger">{t(getErrorKey(rejection))}</Text>
+          <Row wrap>
+            <Pill tone="danger" label={t(`sync.states.${state}`)} />
+            <Text color="danger" style={styles.reason}>
+              {t(getErrorKey(rejection))}
+            </Text>
+          </Row>
           <RejectionActions syncChange={syncChange} />
         </Stack>
       )}
@@ -65,5 +69,6 @@ export function ChangeCard({ syncChange }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg },
+  reason: { flexShrink: 1 },
   rejection: { paddingBottom: spacing.sm },
 });
