@@ -1,1 +1,3 @@
-export default [];
+import { HelpScreen } from './HelpScreen';
+
+export default [{ name: 'Help', component: HelpScreen }];
