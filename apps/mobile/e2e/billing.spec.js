@@ -4,19 +4,13 @@ import { addDays, getToday } from '../lib/domain/dates';
 import { buildPayment } from '../test/factories';
 import { buildRawUpdate } from '../test/hall';
 import { createBilledAccount, readDocumentText } from './support/billing';
+import { getFigure } from './support/figures';
 import { expect, test } from './support/fixtures';
 
 const issueInvoice = (owner, bookingId) =>
   owner.call('POST', '/invoices', { id: randomUUID(), bookingId });
 const recordAdvance = (owner, bookingId, fields) =>
   owner.createRecords({ payment: [buildPayment({ bookingId, paidOn: getToday(), ...fields })] });
-
-/** Finds the row that holds a label and its value, and nothing else. */
-const getFigure = (app, label, value) =>
-  app
-    .getText(label)
-    .locator('..')
-    .filter({ hasText: `${label}${value}` });
 
 async function issueFromBooking(app, { owner, bookingId }) {
   await app.signIn(owner, 'BookingDetail', { bookingId });

@@ -1,0 +1,85 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildBilledBooking } from '../../test/bills';
+import { fill, flushUpdates, press, renderApp } from '../../test/renderApp';
+
+function renderInvoice({ role, ...overrides } = {}) {
+  const { recordsByEntity, booking } = buildBilledBooking(overrides);
+  return renderApp({
+    route: 'Invoice',
+    params: { bookingId: booking.id },
+    role,
+    records: recordsByEntity,
+  });
+}
+
+test('issues although details are missing', async () => {
+  await renderInvoice();
+  expect(screen.getByRole('button', { name: 'Your GSTIN' })).toBeVisible();
+  await press('Issue invoice');
+  expect(await screen.findByText('HALL/26-27/0001')).toBeVisible();
+});
+
+test('explains offline that issuing needs a connection', async () => {
+  const { services, server } = await renderInvoice();
+  await act(async () => services.network.setOnline(false));
+  await press('Issue invoice');
+  expect(services.snackbar.show).toHaveBeenCalledWith(
+    expect.stringContaining('needs a connection'),
+  );
+  expect(server.listRecords('invoice')).toEqual([]);
+});
+
+test('issues with the chosen place of supply', async () => {
+  const { server } = await renderInvoice({ customer: { stateCode: '29' } });
+  await press('Maharashtra', 'radio');
+  await press('Issue invoice');
+  await screen.findByText('HALL/26-27/0001');
+  expect(server.listRecords('invoice')).toMatchObject([{ placeOfSupply: '27', cgst: 9_000_00 }]);
+});
+
+test('does not issue a total that the user has not seen', async () => {
+  const { server, services } = await renderInvoice();
+  const [lineItem] = server.listRecords('lineItem');
+  const issueButton = screen.getByRole('button', { name: 'Issue invoice' });
+  server.putRecords({ lineItem: [{ ...lineItem, qty: 2 }] });
+  fireEvent.press(issueButton);
+  await flushUpdates();
+  expect(services.snackbar.show).toHaveBeenCalledWith(
+    'The total has changed. Check it before issuing.',
+  );
+});
+
+test("puts the customer's corrected address on the invoice", async () => {
+  const { server } = await renderInvoice({ role: 'accountant' });
+  await press("Customer's address");
+  await fill('Address', 'Kothrud, Pune');
+  await press('Save');
+  await press('Issue invoice');
+  await screen.findByText('HALL/26-27/0001');
+  expect(server.listRecords('invoice')[0].recipient.address).toBe('Kothrud, Pune');
+});
+
+test('reissues a void invoice under the next number', async () => {
+  await renderInvoice();
+  await press('Issue invoice');
+  await screen.findByText('HALL/26-27/0001');
+  await press('More actions');
+  await press('Void invoice');
+  await fill('Reason', 'Wrong name');
+  await press('Void invoice');
+  await press('Reissue');
+  await press('Issue invoice');
+  expect(await screen.findByText('HALL/26-27/0002')).toBeVisible();
+});
+
+test('does not offer to void an invoice that has a credit note', async () => {
+  await renderInvoice({ invoice: true, creditNotes: [{}] });
+  await press('More actions');
+  expect(screen.queryByRole('button', { name: 'Void invoice' })).toBeNull();
+});
+
+test('asks for an item when there is nothing to invoice', async () => {
+  await renderInvoice({ lineItems: [] });
+  expect(screen.getByText('Nothing to invoice')).toBeVisible();
+});
