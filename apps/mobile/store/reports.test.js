@@ -4,12 +4,19 @@ import {
   buildBooking,
   buildCreditNote,
   buildInvoice,
+  buildLineItem,
   buildPayment,
   buildRecords,
   buildSlot,
   buildVenue,
 } from '../test/factories';
-import { selectCollectionsReport, selectGstReport, selectOccupancyReport } from './reports';
+import { buildHall } from '../test/hall';
+import {
+  selectCollectionsReport,
+  selectDuesReport,
+  selectGstReport,
+  selectOccupancyReport,
+} from './reports';
 
 const venueId = buildVenue().id;
 const buildScope = (unit, date) => ({ venueIds: [venueId], period: getPeriod(unit, date) });
@@ -87,5 +94,23 @@ describe('selectGstReport', () => {
     const creditNote = [buildCreditNote({ venueId, issuedAt, taxes: [hallTax] })];
 
     expect(selectJanuary({ invoice: [invoice], creditNote }).totals.cgst).toBe(500);
+  });
+});
+
+describe('selectDuesReport', () => {
+  it('ages only the overdue instalment of a balance', () => {
+    const hall = buildHall();
+    const booking = hall.buildBooking({
+      instalments: [
+        { dueOn: '2027-01-01', amountPaise: 18_000_00 },
+        { dueOn: '2040-12-12', amountPaise: 100_000_00 },
+      ],
+    });
+    const lineItem = [buildLineItem({ bookingId: booking.id })];
+    const records = buildRecords({ ...hall.records, booking: [booking], lineItem });
+
+    const groups = selectDuesReport(records, { venueIds: [hall.venue.id] }, '2027-01-10');
+
+    expect(groups.map(({ amountPaise }) => amountPaise)).toEqual([100_000_00, 18_000_00, 0, 0, 0]);
   });
 });

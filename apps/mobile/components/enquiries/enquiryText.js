@@ -14,10 +14,9 @@ export const SOURCE_ICONS = {
 export function formatEnquirySummary(t, enquiry, today) {
   const { eventDate, eventType, guests, budgetPaise } = enquiry;
   const parts = [
-    eventType && formatEventType(t, eventType),
     eventDate && formatShortDate(t, eventDate, today),
     guests && formatGuests(t, guests),
     budgetPaise && formatRupees(budgetPaise),
   ];
-  return joinFacts(parts) || t('enquiries.noDetails');
+  return joinFacts(parts) || formatEventType(t, eventType) || t('enquiries.noDetails');
 }

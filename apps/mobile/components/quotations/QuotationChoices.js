@@ -8,7 +8,7 @@ import { selectSuggestedItems } from '../../store/quotations';
 import { DateAvailability } from '../bookings/DateAvailability';
 import { Field, NumberField } from '../form';
 import { PackageField } from '../packages/PackageField';
-import { ChipGroup } from '../ui';
+import { ChipGroup, Columns } from '../ui';
 
 /** A quotation's slots, guests and package. The slots and the package fill in its items. */
 export function QuotationChoices({ form, enquiry }) {
@@ -42,12 +42,14 @@ export function QuotationChoices({ form, enquiry }) {
         />
         <DateAvailability date={eventDate} venueId={venueId} />
       </Field>
-      <NumberField control={form.control} name="guests" label={t('enquiries.guests')} />
-      <PackageField
-        venueId={venueId}
-        value={packageId}
-        onChange={(chosenPackage) => setChoice('packageId', chosenPackage?.id ?? null)}
-      />
+      <Columns>
+        <NumberField control={form.control} name="guests" label={t('enquiries.guests')} />
+        <PackageField
+          venueId={venueId}
+          value={packageId}
+          onChange={(chosenPackage) => setChoice('packageId', chosenPackage?.id ?? null)}
+        />
+      </Columns>
     </>
   );
 }

@@ -15,7 +15,7 @@ export function CollectionsReport({ scope }) {
   const { netPaise, byKind, byMode, byMember } = selectCollectionsReport(
     records,
     scope,
-    useMember().id,
+    useMember()?.id,
   );
   if (byKind.length === 0) {
     return <EmptyState compact icon="cash-multiple" title={t('reports.collections.empty')} />;

@@ -10,42 +10,45 @@ import {
 import { formatRoomType, ROOM_TYPES } from '../../lib/domain/rooms';
 import { amountSchema, nameSchema } from '../../lib/i18n/validation';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
-import { useActions, useRecords } from '../../store/hooks';
-import { AmountField, FormSheet, TextField, useAppForm } from '../form';
+import { useActions, usePermittedVenues, useRecords } from '../../store/hooks';
+import { AmountField, FormSheet, SelectField, TextField, useAppForm } from '../form';
 import { CatalogRemovalButton } from '../operations/CatalogRemovalButton';
 import { PresetField } from '../operations/PresetField';
 
-function buildSchema(t, { otherRooms, isNew }) {
-  const takenNumbers = otherRooms.map(({ number }) => number.toLowerCase());
-
-  function checkNumbers(text, context) {
-    const { numbers, error } = isNew ? parseRoomNumbers(text) : { numbers: [text] };
+function buildSchema(t, records, room) {
+  function checkNumbers({ venueId, number: text }, context) {
+    const takenNumbers = records
+      .listBy('room', 'venueId', venueId)
+      .filter(({ id }) => id !== room?.id)
+      .map(({ number }) => number.toLowerCase());
+    const { numbers, error } = room ? { numbers: [text] } : parseRoomNumbers(text);
     const number = numbers.find((candidate) => takenNumbers.includes(candidate.toLowerCase()));
     const code = error ?? (number && 'exists');
     if (!code) return;
-    context.addIssue(t(`rooms.inventory.errors.${code}`, { number, maximum: MAX_ROOMS_PER_ENTRY }));
+    const message = t(`rooms.inventory.errors.${code}`, { number, maximum: MAX_ROOMS_PER_ENTRY });
+    context.addIssue({ code: 'custom', path: ['number'], message });
   }
 
-  const textSchema = isNew ? z.string() : z.string().trim().min(1).max(MAX_ROOM_NUMBER_LENGTH);
-  return z.object({
-    number: textSchema.superRefine(checkNumbers),
-    type: nameSchema,
-    ratePaise: amountSchema,
-  });
+  return z
+    .object({
+      venueId: z.string(),
+      number: room ? z.string().trim().min(1).max(MAX_ROOM_NUMBER_LENGTH) : z.string(),
+      type: nameSchema,
+      ratePaise: amountSchema,
+    })
+    .superRefine(checkNumbers);
 }
 
-/** Edits `room`, or without one adds a list or range of rooms to a venue. */
+/** Edits `room`, or without one adds a list or range of rooms. `venueId` is the suggested venue. */
 export function RoomSheet({ venueId, room, onClose }) {
   const { t } = useTranslation();
   const { saveMutation, createId } = useActions();
-  const rooms = useRecords().listBy('room', 'venueId', venueId);
+  const records = useRecords();
+  const venues = usePermittedVenues();
+  const rooms = records.list('room');
   const form = useAppForm({
-    schema: buildSchema(t, { otherRooms: rooms.filter(({ id }) => id !== room?.id), isNew: !room }),
-    defaultValues: {
-      number: room?.number ?? '',
-      type: room?.type ?? ROOM_TYPES.standard,
-      ratePaise: room?.ratePaise ?? null,
-    },
+    schema: buildSchema(t, records, room),
+    defaultValues: room ?? { venueId, number: '', type: ROOM_TYPES.standard, ratePaise: null },
   });
   const { control } = form;
   const newCount = parseRoomNumbers(useWatch({ control, name: 'number' })).numbers.length;
@@ -56,12 +59,20 @@ export function RoomSheet({ venueId, room, onClose }) {
 
   function saveRooms(values) {
     if (room) return saveMutation([buildUpdate('room', room, values)]);
-    const buildRoom = (number) => buildCreate('room', createId(), { ...values, venueId, number });
+    const buildRoom = (number) => buildCreate('room', createId(), { ...values, number });
     return saveMutation(parseRoomNumbers(values.number).numbers.map(buildRoom));
   }
 
   return (
     <FormSheet form={form} title={title} onSave={saveRooms} onClose={onClose}>
+      {!room && venues.length > 1 && (
+        <SelectField
+          control={control}
+          name="venueId"
+          label={t('common.venue')}
+          options={venues.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
       <TextField
         control={control}
         name="number"

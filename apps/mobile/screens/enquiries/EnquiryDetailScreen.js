@@ -102,7 +102,7 @@ export function EnquiryDetailScreen({ navigation, route }) {
           <QuotationRow enquiry={enquiry} />
         </ListCard>
       )}
-      {canWrite && !booking && <EnquiryProgress enquiry={enquiry} />}
+      {canWrite && !enquiry.bookingId && <EnquiryProgress enquiry={enquiry} />}
       {booking && (
         <>
           <SectionHeader title={t('enquiries.booking')} />

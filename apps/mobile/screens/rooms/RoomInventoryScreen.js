@@ -11,18 +11,20 @@ import { formatRoomType } from '../../lib/domain/rooms';
 import { useRecords } from '../../store/hooks';
 import { selectRooms } from '../../store/rooms';
 
-/** A venue's rooms with their types and rates. */
+/** The chosen venues' rooms with their types and rates. */
 export function RoomInventoryScreen() {
   const { t } = useTranslation();
-  const { venue, venueIds } = useVenueSelection({ allowAll: false });
-  const rooms = sortBy(selectRooms(useRecords(), venueIds), 'archived');
+  const { venue, venueIds } = useVenueSelection();
+  const records = useRecords();
+  const rooms = sortBy(selectRooms(records, venueIds), 'archived');
+  const getVenueTitle = ({ venueId }) => (venue ? '' : records.get('venue', venueId).name);
   const [sheet, setSheet] = useState(null);
 
   return (
     <Screen
       title={t('rooms.inventory.title')}
       scroll={false}
-      actions={<VenuePicker allowAll={false} />}
+      actions={<VenuePicker />}
       floatingButton={
         rooms.length > 0 && (
           <FloatingButton label={t('rooms.inventory.add')} onPress={() => setSheet({})} />
@@ -32,7 +34,7 @@ export function RoomInventoryScreen() {
       <List
         grouped
         data={rooms}
-        getSectionTitle={({ archived }) => (archived ? t('common.archived') : '')}
+        getSectionTitle={(room) => (room.archived ? t('common.archived') : getVenueTitle(room))}
         renderItem={({ item: room }) => (
           <ListRow
             icon="bed-outline"
@@ -43,9 +45,11 @@ export function RoomInventoryScreen() {
             onPress={() => setSheet({ room })}
           />
         )}
-        empty={<NoRoomsState venueId={venue?.id} />}
+        empty={<NoRoomsState venueId={venueIds[0]} />}
       />
-      {sheet && <RoomSheet venueId={venue.id} room={sheet.room} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <RoomSheet venueId={rooms[0]?.venueId} room={sheet.room} onClose={() => setSheet(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildHall } from '../../test/hall';
+import { press, renderApp } from '../../test/renderApp';
+
+const readyRow = { rowNumber: 2, status: 'ready', customerName: 'Patil family' };
+
+async function renderImport({ size = 100, role } = {}) {
+  const context = await renderApp({ records: buildHall().records, route: 'Import', role });
+  const { documentPicker, files } = context.services;
+  documentPicker.pickDocument.mockResolvedValue({ uri: 'file:///a.csv', name: 'a.csv', size });
+  files.readBytes.mockResolvedValue(new Uint8Array(1));
+  context.server.setRoute('POST /imports/preview', () => ({
+    status: 200,
+    body: { columns: [], rows: [readyRow, readyRow] },
+  }));
+  return context;
+}
+
+test('refuses a file over 10 MB without reading it', async () => {
+  const { services } = await renderImport({ size: 11 * 1024 * 1024 });
+
+  await press('Choose file');
+
+  expect(await screen.findByText(/^This file is too large/)).toBeTruthy();
+  expect(services.files.readBytes).not.toHaveBeenCalled();
+});
+
+test('continues an import that failed part of the way', async () => {
+  const { server } = await renderImport();
+  const responses = [
+    { status: 200, body: { importedCount: 1, remainingCount: 1 } },
+    { status: 503, body: { error: { code: 'unavailable', message: 'database is down' } } },
+    { status: 200, body: { importedCount: 1, remainingCount: 0 } },
+  ];
+  server.setRoute('POST /imports', () => responses.shift());
+
+  await press('Choose file');
+  await press('Import 2 bookings');
+  await press('Retry');
+
+  expect(await screen.findByText('2 bookings imported')).toBeTruthy();
+});
+
+test('is not open to the front desk', async () => {
+  await renderImport({ role: 'frontdesk' });
+
+  expect(screen.getByText('This is not part of your role')).toBeTruthy();
+});

@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildRoom, buildRoomAssignment } from '../../test/factories';
+import { buildHall } from '../../test/hall';
+import { fill, press, renderApp } from '../../test/renderApp';
+
+const hall = buildHall();
+const booking = hall.buildBooking();
+const stay = { bookingId: booking.id, checkIn: booking.date, checkOut: '2040-12-13' };
+const assignment = buildRoomAssignment({ ...stay, roomId: hall.room.id });
+const otherRooms = ['102', '103'].map((number) => buildRoom({ venueId: hall.venue.id, number }));
+const records = {
+  ...hall.records,
+  room: [hall.room, ...otherRooms],
+  booking: [booking],
+  roomAssignment: [assignment],
+};
+
+const renderForm = (params) =>
+  renderApp({ records, role: 'frontdesk', route: 'RoomAssignmentForm', params });
+
+test('assigns and bills every free room at once', async () => {
+  const { actions, server } = await renderForm({ bookingId: booking.id });
+
+  await press('Select all free');
+  await press('Save');
+  await act(actions.syncNow);
+
+  const actual = server.listRecords('lineItem').map(({ description }) => description);
+  expect(actual).toEqual(['Room 102', 'Room 103']);
+});
+
+test('frees a room that has unsaved edits after one question', async () => {
+  const { store } = await renderForm({ assignmentId: assignment.id });
+
+  await fill('Guest name', 'Ravi');
+  await press('Free this room');
+  await press('Free this room');
+
+  expect(store.getState().records.list('roomAssignment')).toEqual([]);
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
