@@ -40,7 +40,7 @@ export function listExtras({ lineItems }) {
 }
 
 /**
- * Builds the changes that bill the plates served and the extras. New extras go on the last function.
+ * Builds the changes that bill the plates served and the extras. New extras go on the main function.
  * @param {object} records
  * @param {{ bill: Bill, loadedExtras: Schemas['LineItem'][] }} context `loadedExtras` is what the
  *   form started with, so that a line added meanwhile on another phone is not deleted.
@@ -49,7 +49,9 @@ export function listExtras({ lineItems }) {
  * @returns {Schemas['Change'][]}
  */
 export function buildChargeChanges(records, { bill, loadedExtras }, { meals, extras }, createId) {
-  const bookingId = bill.functions.at(-1).id;
+  const { id: bookingId } = bill.functions.includes(bill.booking)
+    ? bill.booking
+    : bill.functions[0];
   const updateExtra = (loaded) => {
     const extra = extras.find(({ id }) => id === loaded.id);
     return extra

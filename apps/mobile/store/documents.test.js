@@ -97,6 +97,10 @@ describe('a receipt', () => {
     );
   });
 
+  test('shows the UPI id', () => {
+    expect(readText(buildReceiptPdf([{}]))).toContain('Pay by UPI shubham@bank');
+  });
+
   test('is provisional without a number', () => {
     expect(readText(buildReceiptPdf([{ receiptNo: undefined }]))).toContain('Provisional');
   });

@@ -16,7 +16,7 @@ export function InstalmentList({ schedule }) {
     if (outstandingPaise === 0) return t('payments.paidInFull');
     const isPartlyPaid = outstandingPaise !== amountPaise;
     const remainder =
-      isPartlyPaid && t('payments.amountDue', { amount: formatRupees(outstandingPaise) });
+      isPartlyPaid && t('payments.instalments.left', { amount: formatRupees(outstandingPaise) });
     return [formatUrgency(t, dueOn, today), remainder].filter(Boolean).join(' · ');
   }
 

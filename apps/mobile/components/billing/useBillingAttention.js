@@ -31,16 +31,18 @@ export function useBillingAttention(venueIds) {
     const { overdue } = selectDueGroups(records, venueIds, today);
     const refunds = selectRefundsDue(records, venueIds);
     const unbilled = can('invoice.issue') ? selectUnbilledEvents(records, venueIds, today) : [];
-    const latestNames = unbilled
-      .slice(-NAMED_CUSTOMER_COUNT)
-      .map(({ customerId }) => records.get('customer', customerId)?.name);
+    const formatNames = (bills) =>
+      bills
+        .slice(-NAMED_CUSTOMER_COUNT)
+        .map(({ customerId }) => records.get('customer', customerId)?.name)
+        .join(', ');
     return [
       overdue.length > 0 && {
         key: 'overdue',
         icon: 'cash-clock',
         tone: 'danger',
         title: t('payments.attention.overdue', { count: overdue.length }),
-        subtitle: t('payments.amountDue', { amount: formatRupees(sumBalances(overdue)) }),
+        subtitle: formatNames(overdue),
         onPress: () => navigation.navigate('Payments', { list: 'dues' }),
       },
       unbilled.length > 0 && {
@@ -48,7 +50,7 @@ export function useBillingAttention(venueIds) {
         icon: 'file-clock-outline',
         tone: 'warning',
         title: t('payments.attention.unbilled', { count: unbilled.length }),
-        subtitle: latestNames.join(', '),
+        subtitle: formatNames(unbilled),
         onPress: () => navigation.navigate('UnbilledEvents'),
       },
       refunds.length > 0 && {

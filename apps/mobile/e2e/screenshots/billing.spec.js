@@ -24,6 +24,9 @@ const LINE_ITEMS = [
   },
 ];
 
+// Each test captures several screens in every variant.
+test.slow();
+
 async function captureWhenVisible({ app, capture }, text, name) {
   await expect(app.getText(text)).toBeVisible();
   await capture(name);

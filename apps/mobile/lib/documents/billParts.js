@@ -139,9 +139,9 @@ function renderQrCode(text) {
 }
 
 /**
- * Renders the UPI id as text beside its QR code, or nothing without an id or an amount to pay.
+ * Renders the UPI id as text beside its QR code, or nothing without an id or when nothing is due.
  * @param {Schemas['Supplier']} supplier
- * @param {{ amountPaise: number, note: string }} request
+ * @param {{ amountPaise?: number, note: string }} request Without `amountPaise`, the payer types one.
  * @returns {Markup | null}
  */
 export function renderUpiRequest({ upiId, name }, { amountPaise, note }) {
@@ -151,7 +151,7 @@ export function renderUpiRequest({ upiId, name }, { amountPaise, note }) {
     <div>
       <h3>Pay by UPI</h3>
       <p><b>${upiId}</b></p>
-      <p class="muted">Scan to pay ${formatRupees(amountPaise)}</p>
+      <p class="muted">Scan to pay ${amountPaise && formatRupees(amountPaise)}</p>
     </div>
   </section>`;
 }

@@ -6,6 +6,11 @@ export const STYLES = html`<style>
   @page {
     size: A4;
     margin: 12mm 12mm 14mm;
+    @bottom-right {
+      content: counter(page) ' / ' counter(pages);
+      color: ${colors.secondaryText};
+      font: 8pt sans-serif;
+    }
   }
   * {
     box-sizing: border-box;

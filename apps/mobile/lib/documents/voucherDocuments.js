@@ -9,6 +9,7 @@ import {
   renderAmountInWords,
   renderClosing,
   renderSummary,
+  renderUpiRequest,
 } from './billParts';
 import { html } from './html';
 import {
@@ -47,6 +48,7 @@ function renderVoucherBody({
   amountPaise,
   taxes,
   placeOfSupply,
+  upiRequest,
 }) {
   const isTaxed = taxes.length > 0;
   const taxRows = isTaxed
@@ -72,6 +74,7 @@ function renderVoucherBody({
       [
         renderAmountInWords(amountPaise),
         renderSection('Details', renderDetails([...details, ...taxDetails])),
+        upiRequest,
       ],
     ),
     renderClosing(supplier),
@@ -124,6 +127,8 @@ export function buildReceiptDocument({ payment, supplier, recipient, event, refu
         ['Reference:', payment.reference],
         ...receiptDetails,
       ],
+      // A receipt is stored once, so its QR code carries no balance that could go out of date.
+      upiRequest: kind === 'payment' && renderUpiRequest(supplier, { note: recipient.name }),
     }),
   });
   return { html: page, fileName: buildFileName(title, receiptNo || paidOn) };

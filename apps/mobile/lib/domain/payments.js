@@ -33,7 +33,8 @@ export function isRefundKind(kind) {
  * @returns {Schemas['Payment'][]}
  */
 export function sortPayments(payments) {
-  const getSortKey = ({ paidOn, createdAt, id }) => `${paidOn}${createdAt ?? '~'}${id}`;
+  const getSortKey = ({ paidOn, createdAt, kind, id }) =>
+    `${paidOn}${createdAt ?? '~'}${kind}${id}`;
   return [...payments].sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
 }
 

@@ -8,11 +8,11 @@ function encodeText(text) {
 }
 
 /**
- * Builds the link that a UPI app reads from a QR code.
- * @param {{ upiId: string, payeeName: string, amountPaise: number, note: string }} request
+ * Builds the link that a UPI app reads from a QR code. Without an amount, the payer types one.
+ * @param {{ upiId: string, payeeName: string, amountPaise?: number, note: string }} request
  * @returns {string}
  */
 export function buildUpiLink({ upiId, payeeName, amountPaise, note }) {
-  const amount = (amountPaise / PAISE_PER_RUPEE).toFixed(2);
-  return `upi://pay?pa=${upiId}&pn=${encodeText(payeeName)}&am=${amount}&cu=INR&tn=${encodeText(note)}`;
+  const amount = amountPaise ? `&am=${(amountPaise / PAISE_PER_RUPEE).toFixed(2)}` : '';
+  return `upi://pay?pa=${upiId}&pn=${encodeText(payeeName)}${amount}&cu=INR&tn=${encodeText(note)}`;
 }

@@ -17,7 +17,7 @@ export function InvoiceCard({ invoice, balance }) {
   return (
     <Card style={styles.card}>
       <View style={[styles.stripe, { backgroundColor: colors.primary }]} />
-      <Row align="flex-start" justify="space-between">
+      <Row wrap align="flex-start">
         <View style={styles.supplier}>
           <Text variant="section">{supplier.name}</Text>
           {supplier.gstin ? (
@@ -67,7 +67,7 @@ export function InvoiceCard({ invoice, balance }) {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.lg + spacing.xs },
   stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: 5 },
-  supplier: { flex: 1 },
-  number: { maxWidth: '55%' },
+  supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  number: { marginLeft: 'auto', maxWidth: '100%' },
   parties: { padding: spacing.md, borderRadius: radii.input },
 });

@@ -13,7 +13,7 @@ export function RemovableCard({ title, removeLabel, onRemove, children }) {
         </Text>
         <IconButton icon="trash-can-outline" label={removeLabel} onPress={onRemove} />
       </Row>
-      <Columns>{children}</Columns>
+      <Columns minWidth={140}>{children}</Columns>
     </Card>
   );
 }

@@ -1,12 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, IconButton, Row, Stat, Text } from '../../components/ui';
+import { Card, IconButton, Row, Text } from '../../components/ui';
 import { formatMonth, formatMonthName } from '../../lib/domain/dateFormat';
 import { addMonths, getMonthKey, splitDate } from '../../lib/domain/dates';
 import { formatRupees } from '../../lib/domain/money';
 import { usePermissions, useRecords, useToday } from '../../store/hooks';
 import { selectMonthlyRevenue } from '../../store/payments';
+import { spacing } from '../../theme';
 import { RevenueChart } from './RevenueChart';
 
 /** Chooses the month of the Payments tab, with its revenue and the chart for those who may see them. */
@@ -31,34 +33,36 @@ export function RevenueCard({ venueIds, monthKey, onChange }) {
     onChange(nextMonthKey);
   }
 
+  const hasRevenue = months.some((charted) => charted.revenuePaise !== 0);
   return (
-    <Card>
-      <Row wrap gap="xs" justify="space-between">
-        {showsRevenue ? (
-          <Stat
-            variant="display"
-            label={t('payments.collectedIn', { month })}
-            value={formatRupees(revenuePaise)}
-          />
-        ) : (
-          <Text variant="section">{month}</Text>
-        )}
-        <Row gap="xs">
-          <IconButton
-            icon="chevron-left"
-            color="primary"
-            label={t('payments.previousMonth')}
-            onPress={() => stepMonth(-1)}
-          />
-          <IconButton
-            icon="chevron-right"
-            color="primary"
-            label={t('payments.nextMonth')}
-            onPress={() => stepMonth(1)}
-          />
-        </Row>
+    <Card style={styles.card}>
+      <Row gap="xs" style={styles.header}>
+        <Text variant={showsRevenue ? 'caption' : 'section'} style={styles.month}>
+          {showsRevenue ? t('payments.collectedIn', { month }) : month}
+        </Text>
+        <IconButton
+          icon="chevron-left"
+          color="primary"
+          label={t('payments.previousMonth')}
+          onPress={() => stepMonth(-1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          color="primary"
+          label={t('payments.nextMonth')}
+          onPress={() => stepMonth(1)}
+        />
       </Row>
-      {showsRevenue && <RevenueChart months={months} monthKey={monthKey} onSelect={onChange} />}
+      {showsRevenue && <Text variant="display">{formatRupees(revenuePaise)}</Text>}
+      {showsRevenue && hasRevenue && (
+        <RevenueChart months={months} monthKey={monthKey} onSelect={onChange} />
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  header: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  month: { flex: 1 },
+});

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
-import { Rect } from 'react-native-svg';
+import { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { formatMonthName, formatShortMonthName } from '../../lib/domain/dateFormat';
 import { formatCompactAmount, formatRupees } from '../../lib/domain/money';
@@ -10,6 +10,8 @@ import { fontFamilies, spacing, useTheme } from '../../theme';
 
 const CHART_HEIGHT = 150;
 const MIN_BAR_HEIGHT = 3;
+const BAR_RADIUS = 6;
+const LABEL_SIZE = 12;
 
 /** A bar for each of `months`. Tapping one selects its month. */
 export function RevenueChart({ months, monthKey, onSelect }) {
@@ -21,18 +23,31 @@ export function RevenueChart({ months, monthKey, onSelect }) {
     (month) => `${formatMonthName(t, month.monthKey)} ${formatRupees(month.revenuePaise)}`,
   );
 
-  function renderBar({ bar }) {
-    const height = Math.max(bar.height, MIN_BAR_HEIGHT);
-    const fill = bar.raw.monthKey === monthKey ? colors.primary : colors.chartBar;
+  function renderBar({ bar: { x, y, width: barWidth, height: barHeight, raw } }) {
+    const height = Math.max(barHeight, MIN_BAR_HEIGHT);
+    const top = y + barHeight - height;
+    const isSelected = raw.monthKey === monthKey;
     return (
-      <Rect
-        x={bar.x}
-        y={bar.y + bar.height - height}
-        width={bar.width}
-        height={height}
-        rx={Math.min(6, height / 2)}
-        fill={fill}
-      />
+      <G>
+        <Rect
+          x={x}
+          y={top}
+          width={barWidth}
+          height={height}
+          rx={Math.min(BAR_RADIUS, height / 2)}
+          fill={isSelected ? colors.primary : colors.chartBar}
+        />
+        <SvgText
+          x={x + barWidth / 2}
+          y={top - spacing.xs}
+          textAnchor="middle"
+          fontSize={LABEL_SIZE}
+          fontFamily={fontFamilies.medium}
+          fill={isSelected ? colors.text : colors.secondaryText}
+        >
+          {formatCompactAmount(raw.revenuePaise)}
+        </SvgText>
+      </G>
     );
   }
 
@@ -47,12 +62,12 @@ export function RevenueChart({ months, monthKey, onSelect }) {
           height={CHART_HEIGHT}
           yDomain={[Math.min(0, ...amounts), Math.max(1, ...amounts)]}
           barWidthRatio={0.85}
-          showValuesOnTopOfBars
           showHorizontalGridLines={false}
           showYAxisLabels={false}
           labelStrategy="show"
           formatXLabel={(_, index) => formatShortMonthName(t, months[index].monthKey)}
-          formatYLabel={formatCompactAmount}
+          // The chart reserves room for its axis labels even when they are hidden.
+          formatYLabel={() => ''}
           renderBar={renderBar}
           interaction={{ mode: 'tap', onSelect: ({ raw }) => onSelect(raw.monthKey) }}
           tooltip={false}
@@ -62,7 +77,7 @@ export function RevenueChart({ months, monthKey, onSelect }) {
             plotBackground: colors.surface,
             text: colors.text,
             mutedText: colors.secondaryText,
-            typography: { fontFamily: fontFamilies.medium, axisLabelSize: 12 },
+            typography: { fontFamily: fontFamilies.medium, axisLabelSize: LABEL_SIZE },
           }}
         />
       )}
@@ -71,5 +86,5 @@ export function RevenueChart({ months, monthKey, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, marginHorizontal: -spacing.md, marginBottom: -spacing.sm },
+  chart: { height: CHART_HEIGHT, marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
 });
