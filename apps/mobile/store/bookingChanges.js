@@ -50,17 +50,15 @@ function getBookingFields(draft) {
  * Builds the one mutation of a new booking: customer, booking, items and the won enquiry.
  * @param {object} records
  * @param {object} draft
- * @param {{ parentBookingId?: string, enquiryId?: string, today: string, createId: () => string }} context
- * @returns {{ bookingId: string, changes: object[] }}
+ * @param {{ bookingId: string, parentBookingId?: string, enquiryId?: string, today: string, createId: () => string }} context
  */
 export function buildNewBookingChanges(records, draft, context) {
-  const { parentBookingId, enquiryId, today, createId } = context;
+  const { bookingId, parentBookingId, enquiryId, today, createId } = context;
   const venue = records.get('venue', draft.venueId);
   const customer = buildCustomerChanges(draft.customer, { venue, createId });
-  const bookingId = createId();
   const { totalPaise } = selectDraftTotals(records, draft, {});
   const plan = parentBookingId ? [] : venue.instalmentPlan;
-  const changes = [
+  return [
     ...customer.changes,
     buildCreate('booking', bookingId, {
       ...getBookingFields(draft),
@@ -72,7 +70,6 @@ export function buildNewBookingChanges(records, draft, context) {
     ...buildLineItemChanges(bookingId, [], draft.items, createId),
     ...(enquiryId ? [buildEnquiryWonChange(enquiryId, bookingId)] : []),
   ];
-  return { bookingId, changes };
 }
 
 /**
@@ -80,7 +77,6 @@ export function buildNewBookingChanges(records, draft, context) {
  * @param {object} records
  * @param {object} draft
  * @param {{ bookingId: string, initialDraft: object, createId: () => string }} context
- * @returns {{ bookingId: string, changes: object[] }}
  */
 export function buildEditedBookingChanges(records, draft, { bookingId, initialDraft, createId }) {
   const venue = records.get('venue', draft.venueId);
@@ -90,15 +86,14 @@ export function buildEditedBookingChanges(records, draft, { bookingId, initialDr
     id: bookingId,
     customerId: initialDraft.customer.id,
   };
-  const changes = [
+  return [
     ...customer.changes,
     buildUpdate('booking', initialBooking, {
       ...getBookingFields(draft),
       customerId: customer.customerId,
     }),
     ...buildLineItemChanges(bookingId, initialDraft.items, draft.items, createId),
-  ];
-  return { bookingId, changes: changes.filter(Boolean) };
+  ].filter(Boolean);
 }
 
 /** Builds the changes that confirm tentative `functions`. */

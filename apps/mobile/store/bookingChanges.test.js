@@ -26,7 +26,8 @@ const listOperations = (changes) =>
 
 function saveNewBooking(records, params, values) {
   const draft = { ...selectNewDraft(records, params, context), guests: 300, ...values };
-  const { bookingId, changes } = buildNewBookingChanges(records, draft, { ...params, ...context });
+  const bookingId = randomUUID();
+  const changes = buildNewBookingChanges(records, draft, { ...params, ...context, bookingId });
   const saved = applyChanges(records, changes);
   return { changes, saved, booking: saved.get('booking', bookingId) };
 }
@@ -100,7 +101,7 @@ describe('a saved booking', () => {
 
   function buildEdit(values) {
     const options = { bookingId: booking.id, initialDraft, createId: randomUUID };
-    return buildEditedBookingChanges(records, { ...initialDraft, ...values }, options).changes;
+    return buildEditedBookingChanges(records, { ...initialDraft, ...values }, options);
   }
 
   it('sends only the edited fields, cleared ones included', () => {

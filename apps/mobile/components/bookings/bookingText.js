@@ -2,8 +2,17 @@ import { formatBookingTitle } from '../../lib/domain/bookings';
 import { groupDigits } from '../../lib/domain/money';
 import { selectBookingSlots } from '../../store/bookings';
 
+const MAX_FIGURE_LENGTH = 18;
+
+/** Keeps a short figure, such as "180 guests" or "6 pm – 1 am", on one line. */
+function preventFigureWrap(fact) {
+  const isFigure = fact.length <= MAX_FIGURE_LENGTH && /\d/.test(fact);
+  return isFigure ? fact.replace(/ /g, '\u00a0') : fact;
+}
+
 /** Joins the facts of a caption, leaving out empty ones: "Lotus Hall · Evening". */
-export const joinFacts = (facts) => facts.filter(Boolean).join(' · ');
+export const joinFacts = (facts) =>
+  facts.filter(Boolean).map(String).map(preventFigureWrap).join(' · ');
 
 /** Formats slots as "Morning, Evening". */
 export const formatSlotLabels = (slots) => slots.map(({ label }) => label).join(', ');

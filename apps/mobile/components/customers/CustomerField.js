@@ -6,9 +6,10 @@ import { buildCustomerValues } from '../../lib/domain/customers';
 import { formatPhone } from '../../lib/domain/phone';
 import { selectCustomerSuggestions } from '../../store/customers';
 import { useRecords } from '../../store/hooks';
-import { PhoneField, PickerField, TextField } from '../form';
-import { ListCard, ListRow, Stack, Text } from '../ui';
+import { PhoneField, TextField } from '../form';
+import { ListCard, ListRow, Stack } from '../ui';
 import { CustomerBillingFields } from './CustomerBillingFields';
+import { SelectedCustomer } from './SelectedCustomer';
 
 /**
  * Finds a saved customer, or takes a new one, in the form's `customer` value (`customerSchema`).
@@ -31,11 +32,9 @@ export function CustomerField({ form, venueStateCode, isLocked, autoFocus }) {
 
   if (id) {
     return (
-      <PickerField
-        label={t('bookings.customer.label')}
-        text={name}
-        accessory={<Text color="secondaryText">{formatPhone(phone)}</Text>}
-        disabled
+      <SelectedCustomer
+        name={name}
+        phone={phone}
         onClear={isLocked ? undefined : () => setCustomer()}
       />
     );

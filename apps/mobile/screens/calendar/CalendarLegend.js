@@ -16,11 +16,15 @@ export function CalendarLegend() {
           <Pill key={status} tone={tone} label={t(`calendar.statuses.${status}`)} />
         ))}
       </Row>
-      <Row gap="xs">
-        <Icon name={AUSPICIOUS_ICONS.muhurtam} size={14} color="auspicious" />
-        <Text variant="caption">{t('calendar.muhurat')}</Text>
-        <Icon name={AUSPICIOUS_ICONS.festival} size={14} color="auspicious" />
-        <Text variant="caption">{t('calendar.festival')}</Text>
+      <Row wrap justify="center" gap="md" style={styles.group}>
+        <Row gap="xs">
+          <Icon name={AUSPICIOUS_ICONS.muhurtam} size={14} color="auspicious" />
+          <Text variant="caption">{t('calendar.muhurat')}</Text>
+        </Row>
+        <Row gap="xs">
+          <Icon name={AUSPICIOUS_ICONS.festival} size={14} color="auspicious" />
+          <Text variant="caption">{t('calendar.festival')}</Text>
+        </Row>
       </Row>
     </Row>
   );

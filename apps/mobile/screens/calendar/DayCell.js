@@ -21,7 +21,7 @@ export function DayCell({ date, marking, onPress }) {
   const { colors, tones } = useTheme();
   if (!marking) return <View style={styles.target} />;
 
-  const { status, slotStates, isMuhurat, isFestival, isToday, isSelected } = marking;
+  const { status, slotStates, isMuhurat, isFestival, isToday, isSelected, isCombined } = marking;
   const tone = DATE_STATUS_TONES[status];
   const { background } = tones[tone];
   const facts = [
@@ -49,7 +49,7 @@ export function DayCell({ date, marking, onPress }) {
         >
           {date.day}
         </Text>
-        <SlotIndicators slotStates={slotStates} tone={tone} />
+        <SlotIndicators slotStates={slotStates} tone={tone} isCombined={isCombined} />
         {isMuhurat && <Marker kind="muhurtam" style={styles.muhurat} />}
         {isFestival && <Marker kind="festival" style={styles.festival} />}
       </View>

@@ -19,6 +19,7 @@ export function MonthGrid({ venues, monthKey, selectedDate, onMonthChange, onSel
   const today = useToday();
   const markedDates = mapValues(selectMonthCells(records, venues, monthKey), (cell, date) => ({
     ...cell,
+    isCombined: venues.length > 1,
     isToday: date === today,
     isSelected: date === selectedDate,
   }));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Chip,
@@ -74,17 +74,18 @@ function MonthPicker({ value, onChange, onClose }) {
       {years.map((year) => (
         <Stack key={year} gap="sm">
           <Text variant="label">{year}</Text>
-          <ChipRow>
+          <View style={styles.months}>
             {Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index)).map((key) => (
-              <Chip
-                key={key}
-                label={formatShortMonthName(t, key)}
-                aria-label={formatMonth(t, key)}
-                selected={key === value}
-                onPress={() => selectMonth(key)}
-              />
+              <View key={key} style={styles.month}>
+                <Chip
+                  label={formatShortMonthName(t, key)}
+                  aria-label={formatMonth(t, key)}
+                  selected={key === value}
+                  onPress={() => selectMonth(key)}
+                />
+              </View>
             ))}
-          </ChipRow>
+          </View>
         </Stack>
       ))}
     </Sheet>
@@ -100,5 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  months: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  month: { width: '25%', paddingHorizontal: spacing.xs },
   titleText: { flexShrink: 1 },
 });

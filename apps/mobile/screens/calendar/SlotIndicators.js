@@ -4,14 +4,16 @@ import { useTheme } from '../../theme';
 
 const FILL_WIDTHS = { free: '0%', tentative: '50%', booked: '100%' };
 const MAX_INDICATOR_COUNT = 9;
+const MAX_COMBINED_INDICATOR_COUNT = 4;
 const INDICATORS_PER_ROW = 3;
 
 /**
  * One bar for each slot: hollow when free, half filled when held, filled when booked. Beyond what
- * fits a cell, one bar shows the share of slots that are taken.
+ * fits a cell, which is less for several venues (`isCombined`), one bar shows
+ * the share of slots that are taken.
  */
-export function SlotIndicators({ slotStates, tone }) {
-  if (slotStates.length > MAX_INDICATOR_COUNT) {
+export function SlotIndicators({ slotStates, tone, isCombined }) {
+  if (slotStates.length > (isCombined ? MAX_COMBINED_INDICATOR_COUNT : MAX_INDICATOR_COUNT)) {
     const takenCount = slotStates.filter((state) => state !== 'free').length;
     return <Bar tone={tone} width={24} fillWidth={`${(100 * takenCount) / slotStates.length}%`} />;
   }

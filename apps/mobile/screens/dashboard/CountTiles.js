@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 
-import { Columns, StatTile } from '../../components/ui';
+import { Row, StatTile } from '../../components/ui';
 import { groupDigits } from '../../lib/domain/money';
 import { selectEventsOnDate, selectMonthBookingCount } from '../../store/dashboard';
 import { selectOpenEnquiryCount } from '../../store/enquiries';
@@ -18,7 +18,7 @@ export function CountTiles({ venueIds }) {
   const events = selectEventsOnDate(records, venueIds, today);
 
   return (
-    <Columns gap="sm" minWidth={88}>
+    <Row wrap align="stretch">
       <StatTile
         icon="party-popper"
         label={t('dashboard.eventsToday')}
@@ -46,6 +46,6 @@ export function CountTiles({ venueIds }) {
           onPress={() => navigation.navigate('EventSheet', { date: today })}
         />
       )}
-    </Columns>
+    </Row>
   );
 }

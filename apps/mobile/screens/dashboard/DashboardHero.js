@@ -21,7 +21,7 @@ export function DashboardHero({ venueIds }) {
   const { can } = usePermissions();
 
   return (
-    <Stack gap="xs" style={styles.hero}>
+    <Stack style={styles.hero}>
       <Row gap="xs">
         <Stack grow gap="xs">
           <Text variant="caption" color="onHeroSecondary">
@@ -84,8 +84,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.lg,
   },
-  amounts: { paddingRight: spacing.md, paddingBottom: spacing.sm },
+  amounts: { paddingRight: spacing.md },
   tile: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
 });

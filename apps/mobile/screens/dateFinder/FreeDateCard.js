@@ -11,7 +11,7 @@ import { formatRupees } from '../../lib/domain/money';
 import { usePermissions, useToday } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 
-const COLLAPSED_OFFER_COUNT = 4;
+const COLLAPSED_OFFER_COUNT = 6;
 
 /** A date with its free slots and their prices. Hold opens the booking form on one. */
 export function FreeDateCard({ freeDate: { date, isMuhurat, offers }, guests, showsVenue }) {

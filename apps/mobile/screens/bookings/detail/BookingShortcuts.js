@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useShareConfirmation } from '../../../components/billing/useShareConfirmation';
-import { useAsyncAction } from '../../../components/form';
+import { useContactActions } from '../../../components/customers/useContactActions';
 import { ActionTile, Row } from '../../../components/ui';
 import { getParentBookingId } from '../../../lib/domain/bookings';
-import { useServices } from '../../../lib/services/ServicesContext';
 import { usePermissions, useRecords } from '../../../store/hooks';
 
 /** The shortcuts under a booking's summary that the member's role allows. */
@@ -14,10 +13,9 @@ export function BookingShortcuts({ booking }) {
   const navigation = useNavigation();
   const records = useRecords();
   const { can } = usePermissions();
-  const { linking } = useServices();
   const parentId = getParentBookingId(booking);
-  const phone = records.get('customer', booking.customerId)?.phone;
-  const call = useAsyncAction(() => linking.openUrl(`tel:+91${phone}`));
+  const customer = records.get('customer', booking.customerId);
+  const { dialNumber } = useContactActions(customer);
   const shareConfirmation = useShareConfirmation(parentId);
   const isLive = booking.status !== 'cancelled' && !booking.rejection;
   const isBillable = isLive && Boolean(records.get('booking', parentId));
@@ -26,7 +24,7 @@ export function BookingShortcuts({ booking }) {
     .some(({ status }) => status === 'issued');
 
   const shortcuts = [
-    phone && { icon: 'phone-outline', label: t('common.call'), onPress: call.run },
+    customer?.phone && { icon: 'phone-outline', label: t('common.call'), onPress: dialNumber },
     isLive &&
       shareConfirmation && {
         icon: 'whatsapp',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EventTypeField } from '../../../components/bookings/EventTypeField';
 import { CustomerField } from '../../../components/customers/CustomerField';
 import { useDiscardGuard, useSubmit } from '../../../components/form';
-import { Screen } from '../../../components/ui';
+import { Notice, Screen } from '../../../components/ui';
 import {
   buildEditedBookingChanges,
   buildHoldReleaseChanges,
@@ -26,7 +26,7 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
   const records = useRecords();
   const today = useToday();
   const { saveMutation, createId } = useActions();
-  const { form, draft, initialDraft, totals, handlePlacementChange } = useBookingForm({
+  const { bookingId, form, draft, initialDraft, totals, handlePlacementChange } = useBookingForm({
     params,
     booking,
     parent,
@@ -34,21 +34,21 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
   });
   const venue = records.get('venue', draft.venueId);
   const parentBookingId = params.parentBookingId ?? booking?.parentBookingId;
-  const slotConflicts = useSlotConflicts({ ...draft, id: booking?.id });
+  const slotConflicts = useSlotConflicts({ ...draft, id: bookingId });
   const isCustomerLocked =
     Boolean(parentBookingId ?? params.enquiryId) ||
     (booking && selectHasMoneyRecords(records, selectFunctions(records, booking)));
+  const hasStrandedRooms =
+    draft.date !== initialDraft.date &&
+    records.listBy('roomAssignment', 'bookingId', bookingId).length > 0;
 
   useDiscardGuard(form);
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
     if (!(await slotConflicts.confirmRelease())) return false;
-    const { bookingId, changes } = booking
-      ? buildEditedBookingChanges(records, values, {
-          bookingId: booking.id,
-          initialDraft,
-          createId,
-        })
-      : buildNewBookingChanges(records, values, { ...params, today, createId });
+    const context = { ...params, bookingId, initialDraft, today, createId };
+    const changes = booking
+      ? buildEditedBookingChanges(records, values, context)
+      : buildNewBookingChanges(records, values, context);
     await saveMutation([...buildHoldReleaseChanges(slotConflicts.conflicts), ...changes]);
     if (booking || parent) navigation.goBack();
     else navigation.replace('BookingDetail', { bookingId });
@@ -76,10 +76,11 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
       />
       <PlacementFields
         form={form}
-        booking={{ id: booking?.id, parentBookingId }}
+        booking={{ id: bookingId, parentBookingId }}
         slotConflicts={slotConflicts}
         onChange={handlePlacementChange}
       />
+      {hasStrandedRooms && <Notice tone="warning" message={t('bookings.form.roomsStay')} />}
       <EventTypeField control={form.control} name="eventType" />
       <PricingFields form={form} draft={draft} venue={venue} hasDiscount={!parentBookingId} />
       <StatusFields control={form.control} draft={draft} isNew={!booking} />

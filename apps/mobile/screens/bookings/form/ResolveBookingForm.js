@@ -86,7 +86,11 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
       <ListCard>
         <BookingRow booking={booking} onPress={undefined} />
       </ListCard>
-      <Text color="secondaryText">{t(getErrorKey(entry.rejection))}</Text>
+      <Text color="secondaryText">
+        {entry.rejection.code === 'slot_conflict'
+          ? t('bookings.resolve.explanation')
+          : t(getErrorKey(entry.rejection))}
+      </Text>
       <PlacementFields form={form} booking={booking} slotConflicts={slotConflicts} />
       {isNew ? (
         <Button variant="danger" label={t('bookings.cancel.action')} onPress={cancelBooking.run} />

@@ -13,7 +13,7 @@ function getTotalLabel(t, { functionCount, chargesGst }) {
 export function SaveFooter({ label, totals, slotConflicts, isSubmitting, onSave }) {
   const { t } = useTranslation();
   return (
-    <Row wrap justify="space-between">
+    <Row wrap gap="md">
       <Stat
         variant="title"
         color="text"
@@ -32,5 +32,5 @@ export function SaveFooter({ label, totals, slotConflicts, isSubmitting, onSave 
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '100%', marginLeft: 'auto' },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

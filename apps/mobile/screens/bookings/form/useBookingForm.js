@@ -11,7 +11,7 @@ import {
   selectNewDraft,
   selectSuggestedLines,
 } from '../../../store/bookingDraft';
-import { usePermissions, useRecords, useToday } from '../../../store/hooks';
+import { useActions, usePermissions, useRecords, useToday } from '../../../store/hooks';
 import { createBookingSchema } from './bookingSchema';
 
 function useSuggestedLines(form, suggestions) {
@@ -33,12 +33,16 @@ export function useBookingForm({ params, booking, parent, defaultVenueId }) {
   const records = useRecords();
   const today = useToday();
   const canConfirm = usePermissions().can('booking.confirm');
+  const { createId } = useActions();
+  // Known before saving, so that the saved booking is never taken for a clash with its own draft.
+  const [bookingId] = useState(() => booking?.id ?? createId());
   const [initialDraft] = useState(() =>
     booking
       ? selectExistingDraft(records, booking)
       : selectNewDraft(records, params, { defaultVenueId, today, canConfirm }),
   );
-  const getTotals = (values) => selectDraftTotals(records, values, { booking, parent });
+  const getTotals = (values) =>
+    selectDraftTotals(records, values, { booking: records.get('booking', bookingId), parent });
   const form = useAppForm({ schema: createBookingSchema(getTotals), defaultValues: initialDraft });
   const draft = useWatch({ control: form.control });
   useSuggestedLines(form, selectSuggestedLines(records, draft, booking));
@@ -52,5 +56,5 @@ export function useBookingForm({ params, booking, parent, defaultVenueId }) {
     if (venueId !== draft.venueId) form.setValue('packageId', null);
   }
 
-  return { form, draft, initialDraft, totals: getTotals(draft), handlePlacementChange };
+  return { bookingId, form, draft, initialDraft, totals: getTotals(draft), handlePlacementChange };
 }

@@ -59,7 +59,7 @@ function HistoryRow({ row: { icon, lines, memberName, occurredAt } }) {
   return (
     <ListRow icon={icon} title={title}>
       {details.map((line, lineIndex) => (
-        <Text key={lineIndex} variant="chip">
+        <Text key={lineIndex} variant="caption" color="text">
           {line}
         </Text>
       ))}

@@ -1,7 +1,8 @@
-import { formatSlotLabels } from '../../../components/bookings/bookingText';
+import { formatSlotLabels, joinFacts } from '../../../components/bookings/bookingText';
 import { formatEventType } from '../../../lib/domain/bookings';
 import { formatDate } from '../../../lib/domain/dateFormat';
 import { formatRupees } from '../../../lib/domain/money';
+import { calculateGrossPaise } from '../../../lib/domain/tax';
 import { selectBookingSlots, selectFunctions } from '../../../store/bookings';
 
 const ENTITY_ICONS = {
@@ -111,12 +112,19 @@ function describeCreditNoteChange({ label, fields }, { t }) {
 }
 
 function describeDetailChange(change, context) {
-  const { entity, operation, label, fields, previousFields } = change;
+  const { entity, id, operation, label, fields, previousFields } = change;
   const { t, records } = context;
-  const roomId = fields.roomId ?? previousFields?.roomId;
+  const summary = { ...previousFields, ...fields };
+  const roomId = summary.roomId ?? records.get(entity, id)?.roomId;
   const name = records.get('room', roomId)?.number ?? label;
   return [
-    t(`bookings.history.changes.${entity}.${operation}`, { name }),
+    joinFacts([
+      t(`bookings.history.changes.${entity}.${operation}`, { name }),
+      operation === 'create' &&
+        fields.plates &&
+        t('bookings.history.plates', { count: fields.plates }),
+      operation !== 'update' && summary.unitPaise && formatRupees(calculateGrossPaise(summary)),
+    ]),
     ...(operation === 'update' ? describeFieldChanges(change, context) : []),
   ];
 }
