@@ -36,32 +36,39 @@ it('starts offline with its records and queue', async () => {
   expect(listPayments(phone)).toMatchObject([{ syncState: 'pending' }]);
 });
 
-it('equals the server after a kill at each storage write of a three-page pull', async () => {
-  let wasKilled = true;
-  for (let writeCount = 0; wasKilled; writeCount++) {
-    const phone = await createTestStore({ records, versionsPerPage: 1 });
-    const { server, services } = phone;
-    server.putRecords({ customer: Array.from({ length: 600 }, () => buildCustomer()) });
-    server.putRecords({ booking: [{ ...booking, guests: 10 }] });
-    server.putRecords({ room: [{ ...hall.room, number: '102' }] });
-    const hasFailed = failWritesAfter(services, writeCount);
-    await phone.actions.syncNow();
-    wasKilled = hasFailed();
-    await phone.actions.stop();
-    failWritesAfter(services, Infinity);
+it.each([
+  ['an update', () => {}],
+  ['a reset', (server) => server.createBackup()()],
+])(
+  'equals the server after a kill at each storage write of %s in several pages',
+  async (_, prepareServer) => {
+    let wasKilled = true;
+    for (let writeCount = 0; wasKilled; writeCount++) {
+      const phone = await createTestStore({ records, versionsPerPage: 1 });
+      const { server, services } = phone;
+      server.putRecords({ customer: Array.from({ length: 600 }, () => buildCustomer()) });
+      server.putRecords({ booking: [{ ...booking, guests: 10 }] });
+      server.putRecords({ room: [{ ...hall.room, number: '102' }] });
+      prepareServer(server);
+      const hasFailed = failWritesAfter(services, writeCount);
+      await phone.actions.syncNow();
+      wasKilled = hasFailed();
+      await phone.actions.stop();
+      failWritesAfter(services, Infinity);
 
-    const { store, actions } = await restartPhone(phone);
-    const { storageError } = store.getState().sync;
-    await actions.syncNow();
+      const { store, actions } = await restartPhone(phone);
+      const { storageError } = store.getState().sync;
+      await actions.syncNow();
 
-    expect(storageError).toBeNull();
-    for (const entity of ['customer', 'booking', 'room']) {
-      expect(sortBy(store.getState().records.list(entity), 'id')).toEqual(
-        sortBy(server.listRecords(entity), 'id'),
-      );
+      expect(storageError).toBeNull();
+      for (const entity of ['customer', 'booking', 'room']) {
+        expect(sortBy(store.getState().records.list(entity), 'id')).toEqual(
+          sortBy(server.listRecords(entity), 'id'),
+        );
+      }
     }
-  }
-});
+  },
+);
 
 it('keeps a queued payment among 10,000 bookings when the network changes during loading', async () => {
   const bookings = Array.from({ length: 9999 }, () => hall.buildBooking({ status: 'cancelled' }));

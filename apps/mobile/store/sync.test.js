@@ -231,6 +231,23 @@ describe('pulling', () => {
     expect(getBooking(phone)).not.toHaveProperty('discountPaise');
   });
 
+  it('continues a reset after the last page that arrived', async () => {
+    const phone = await createTestStore({ records, versionsPerPage: 1 });
+    const { actions, server } = phone;
+    server.createBackup()();
+    let requestCount = 0;
+    const pull = server.setRoute('GET /sync', (request) =>
+      ++requestCount === 2 ? { status: 503 } : pull(request),
+    );
+    await actions.refresh();
+
+    await actions.syncNow();
+
+    expect(requestCount).toBe(3);
+    expect(phone.store.getState().records.list('member')).toHaveLength(1);
+    expect(getBooking(phone)).toEqual(booking);
+  });
+
   it('pulls when the socket announces a new version', async () => {
     const phone = await createTestStore({ records });
     phone.server.putRecords({ booking: [{ ...booking, guests: 320 }] });

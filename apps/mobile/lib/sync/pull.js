@@ -1,15 +1,26 @@
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
+
 /** Returns a function that pulls until the replica has the server's latest version. */
 export function createPuller({ api, replica, clock, checkRunning, onProgress }) {
-  // Pages are staged until the last one, because a record may refer to one in a later page. They
-  // outlive a failed request, so that the next attempt continues after them.
-  let pages = [];
+  // Nothing shows before the last page, because a record may refer to one in a later page. What
+  // has arrived outlives a failed request, so that the next attempt continues after it.
+  let pull = null;
+
+  /** Stores a reset's pages while the server prepares the next one. */
+  async function stagePages() {
+    if (!pull?.reset) return;
+    await yieldToEventLoop();
+    for (const page of pull.pages.splice(0)) await pull.reset.addPage(page);
+  }
 
   async function fetchPages() {
     for (;;) {
-      const cursor = (pages[pages.length - 1] ?? replica.getCheckpoint())?.cursor ?? '';
-      const page = await api.sync.pullChanges(cursor);
+      const cursor = (pull ?? replica.getCheckpoint())?.cursor ?? '';
+      const staging = stagePages();
+      const page = await api.sync.pullChanges(cursor).finally(() => staging);
       checkRunning();
-      pages = page.isReset ? [page] : [...pages, page];
+      if (page.isReset || cursor === '') pull = { pages: [], reset: replica.beginReset() };
+      pull = { ...pull, cursor: page.cursor, pages: [...(pull?.pages ?? []), page] };
       if (!page.hasMore) return page;
       onProgress(page.accountVersion / page.latestVersion);
     }
@@ -17,7 +28,7 @@ export function createPuller({ api, replica, clock, checkRunning, onProgress }) 
 
   return async function pullChanges() {
     const previousCheckpoint = replica.getCheckpoint();
-    const { epoch, serverTime, accountVersion } = await fetchPages();
+    const { cursor, epoch, serverTime, accountVersion } = await fetchPages();
     const clockOffsetMs = Date.parse(serverTime) - clock.now();
 
     // After a restore, the server may have lost anything that it acknowledged or rejected against.
@@ -30,8 +41,8 @@ export function createPuller({ api, replica, clock, checkRunning, onProgress }) 
     }
     checkRunning();
 
-    replica.applyPull({ pages, isReset: pages[0].isReset || !previousCheckpoint, clockOffsetMs });
-    pages = [];
+    replica.applyPull({ cursor, epoch, accountVersion, clockOffsetMs }, pull);
+    pull = null;
     await replica.savePull();
   };
 }

@@ -1,7 +1,7 @@
 // A changed chunk is written under a new key. Writing the manifest, which names the current keys
 // and holds the cursor, then commits them all at once, so a kill at any point loses nothing.
 import chunkArray from 'lodash/chunk';
-import { createServerRecords } from './serverRecords';
+import { createServerRecords, isChunkFull } from './serverRecords';
 import {
   MAX_VALUE_LENGTH,
   getKeyPrefix,
@@ -79,6 +79,13 @@ export function createRecordStorage({ storage, createId }, session) {
     writtenKeys = [...usedKeys];
   }
 
+  async function writeChangedChunks(chunks, isSelected) {
+    // What failed saves left behind would otherwise take the space that the queue needs.
+    await removeUnusedKeys(chunks);
+    const changedChunks = chunks.filter((chunk) => !chunk.storageKeys && isSelected(chunk));
+    for (const batch of chunkArray(changedChunks, CHUNKS_PER_BATCH)) await writeChunks(batch);
+  }
+
   return {
     /**
      * Resolves to null when nothing is stored in this format, and rejects when it is unreadable.
@@ -94,13 +101,13 @@ export function createRecordStorage({ storage, createId }, session) {
         return { serverRecords, checkpoint: manifest.checkpoint };
       }),
 
+    /** Writes the full chunks of records that are still arriving, and commits nothing. */
+    stage: (serverRecords) => writeChangedChunks(serverRecords.listChunks(), isChunkFull),
+
     /** Stores `serverRecords`, which must not change meanwhile, and then `checkpoint`. */
     async save(serverRecords, checkpoint) {
       const chunks = serverRecords.listChunks();
-      // What failed saves left behind would otherwise take the space that the queue needs.
-      await removeUnusedKeys(chunks);
-      const changedChunks = chunks.filter(({ storageKeys }) => !storageKeys);
-      for (const batch of chunkArray(changedChunks, CHUNKS_PER_BATCH)) await writeChunks(batch);
+      await writeChangedChunks(chunks, () => true);
 
       const storedChunks = chunks.flatMap(({ entity, storageKeys }) =>
         storageKeys.map((key) => ({ entity, name: key.slice(prefix.length) })),

@@ -115,17 +115,35 @@ export async function loadReplica(services, session, onChange) {
         return mutations;
       }),
 
-    /** Shows the pages of a completed pull, all at once. With `isReset` they replace the records. */
-    applyPull({ pages, isReset, clockOffsetMs }) {
-      const { cursor, epoch, accountVersion } = pages[pages.length - 1];
-      checkpoint = { cursor, epoch, accountVersion, clockOffsetMs };
-      if (isReset) {
-        serverRecords = createServerRecords();
+    /** Starts the records that will replace the current ones, and stores them page by page. */
+    beginReset() {
+      const records = createServerRecords();
+      return {
+        records,
+        async addPage(page) {
+          records.applyPage(page);
+          await recordStorage.stage(records).catch((error) => {
+            storageError = error;
+          });
+        },
+      };
+    },
+
+    /**
+     * Shows a completed pull, all at once.
+     * @param {import('./recordStorage').Checkpoint} nextCheckpoint
+     * @param {{ pages: object[], reset?: { records: object } }} pull `pages` apply on top of the
+     *   records of `reset`, or else of the current ones.
+     */
+    applyPull(nextCheckpoint, { pages, reset }) {
+      checkpoint = nextCheckpoint;
+      if (reset) {
+        serverRecords = reset.records;
         savedCheckpoint = undefined;
       }
       pages.forEach(serverRecords.applyPage);
-      if (isReset) view = createRecordView(serverRecords);
-      view.rebase(listReplayedEntries(), isReset ? [] : pages.flatMap(listPageReferences));
+      if (reset) view = createRecordView(serverRecords);
+      view.rebase(listReplayedEntries(), reset ? [] : pages.flatMap(listPageReferences));
       onChange();
     },
 

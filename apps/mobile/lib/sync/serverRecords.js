@@ -9,6 +9,11 @@ import { ENTITIES } from '../domain/limits';
 
 const MAX_CHUNK_RECORD_COUNT = 500;
 
+/** Reports whether a chunk takes no further record. */
+export function isChunkFull({ recordsById }) {
+  return recordsById.size >= MAX_CHUNK_RECORD_COUNT;
+}
+
 /** Creates the phone's copy of the server's records, in chunks that fill in order of arrival. */
 export function createServerRecords() {
   const tables = Object.fromEntries(
@@ -32,8 +37,7 @@ export function createServerRecords() {
     let chunk = chunksByRecordId.get(record.id);
     if (!chunk) {
       chunk = chunks[chunks.length - 1];
-      if (!chunk || chunk.recordsById.size >= MAX_CHUNK_RECORD_COUNT)
-        chunk = addChunk(entity, [], null);
+      if (!chunk || isChunkFull(chunk)) chunk = addChunk(entity, [], null);
       chunksByRecordId.set(record.id, chunk);
     }
     chunk.recordsById.set(record.id, record);
