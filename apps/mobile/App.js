@@ -73,7 +73,7 @@ function DataProviders({ store, children }) {
 function InterfaceProviders({ theme, children }) {
   return (
     <PaperProvider theme={theme}>
-      <ErrorBoundary>
+      <ErrorBoundary leading="none">
         <ConfirmProvider>
           <Portal.Host>{children}</Portal.Host>
         </ConfirmProvider>

@@ -1,10 +1,12 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { ErrorState } from '../components/ui';
+import { ErrorState, Screen } from '../components/ui';
 
-/** Replaces a screen that threw with a way to start again. React logs the error. */
+/**
+ * Replaces content that threw with a recovery screen; React logs the error. Around a route, the
+ * rest of the app goes on. `screenProps` are passed to that screen.
+ */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -13,24 +15,21 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    if (!this.state.hasError) return this.props.children;
-    return <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />;
+    const { children, ...screenProps } = this.props;
+    if (!this.state.hasError) return children;
+    return <RecoveryScreen {...screenProps} onRetry={() => this.setState({ hasError: false })} />;
   }
 }
 
-function RecoveryScreen({ onRestart }) {
+function RecoveryScreen({ onRetry, ...screenProps }) {
   const { t } = useTranslation();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <Screen {...screenProps}>
       <ErrorState
         icon="restart-alert"
         message={t('common.states.crashMessage')}
-        onRetry={onRestart}
+        onRetry={onRetry}
       />
-    </ScrollView>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
-});

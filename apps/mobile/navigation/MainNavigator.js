@@ -5,6 +5,7 @@ import { DocumentUploader } from '../components/billing/DocumentUploader';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { NotPermittedState, Screen } from '../components/ui';
 import { usePermissions } from '../store/hooks';
+import { ErrorBoundary } from './ErrorBoundary';
 import { canOpenRoute, STACK_ROUTES, TAB_ROUTES } from './routes';
 import { TabBar } from './TabBar';
 import { useReminders } from './useReminders';
@@ -13,6 +14,8 @@ const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
 
+const renderInErrorBoundary = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+
 /** The screens of a member whose records have loaded. */
 export function MainNavigator() {
   const permissions = usePermissions();
@@ -20,7 +23,7 @@ export function MainNavigator() {
     <>
       <DocumentUploader />
       <SyncBanner>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderInErrorBoundary}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {STACK_ROUTES.map((route) => (
             <Stack.Screen
@@ -39,7 +42,11 @@ function TabNavigator() {
   const permissions = usePermissions();
   useReminders();
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(barProps) => <TabBar {...barProps} />}>
+    <Tabs.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderInErrorBoundary}
+      tabBar={(barProps) => <TabBar {...barProps} />}
+    >
       {TAB_ROUTES.filter((route) => canOpenRoute(route, permissions)).map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}

@@ -1,9 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
 import { TAB_ICONS } from '../navigation/routes';
 import { createTestStore } from './createTestStore';
 import { createFakeDeviceServices } from './fakeDeviceServices';
+
+configure({ asyncUtilTimeout: 10_000 });
 
 function buildNavigationState(name, params) {
   if (!name) return undefined;

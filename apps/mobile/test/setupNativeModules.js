@@ -32,3 +32,11 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+// BottomTabView sets state from its own timer after each transition, which no test can wrap in act.
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isTabTimerWarning =
+    String(message).includes('not wrapped in act') && values[0] === 'BottomTabView';
+  if (!isTabTimerWarning) logError(message, ...values);
+};

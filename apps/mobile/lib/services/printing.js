@@ -3,14 +3,15 @@ import { printAsync, printToFileAsync } from 'expo-print';
 
 import { getCacheFile } from './files';
 
-const A4_POINTS = { width: 595, height: 842 };
+// In points. iOS takes its margins from here, and Android from the page's CSS.
+const A4_PAGE = { width: 595, height: 842, margins: { top: 34, right: 34, bottom: 40, left: 34 } };
 // iOS rejects with this code when the user closes the print dialog.
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 export const printing = {
   /** Renders `html` to an A4 PDF named `fileName`, and resolves with its URI. */
   async createPdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
     const namedFile = getCacheFile(fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     return namedFile.uri;
@@ -19,7 +20,7 @@ export const printing = {
   /** Opens the print dialog for `{ html }`, or for the PDF at `{ uri }`. */
   async print(source) {
     try {
-      await printAsync({ ...source, ...A4_POINTS });
+      await printAsync({ ...source, ...A4_PAGE });
     } catch (error) {
       if (error.code !== PRINT_CANCELLED_CODE) throw error;
     }
