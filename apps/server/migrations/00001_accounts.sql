@@ -18,6 +18,8 @@ CREATE TABLE account_versions (
 
 -- Every synced table starts with the same six columns. A deleted row stays as a tombstone, and
 -- field_times holds the time at which each field was last written, once the row has been updated.
+-- Secondary indexes are partial (IS NOT NULL) so that the planner cannot pick one for account_id
+-- alone. Without statistics it otherwise does, and a foreign key check then scans the whole account.
 CREATE TABLE accounts (
     account_id uuid NOT NULL REFERENCES account_versions ON DELETE CASCADE,
     id uuid NOT NULL,
@@ -33,8 +35,10 @@ CREATE TABLE accounts (
     CHECK (id = account_id)
 );
 
+-- This table, slot_occupancies and booking_history have no foreign key, whose check would cost as
+-- much as the insert. The trigger account_deleted removes their rows.
 CREATE TABLE applied_mutations (
-    account_id uuid NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
+    account_id uuid NOT NULL,
     id uuid NOT NULL,
     PRIMARY KEY (account_id, id)
 );
@@ -60,7 +64,7 @@ CREATE TABLE members (
         WHERE (active AND deleted_at IS NULL)
         DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX members_version ON members (account_id, version);
+CREATE INDEX members_version ON members (account_id, version) WHERE version IS NOT NULL;
 CREATE INDEX members_invited_phone ON members (phone) WHERE user_id IS NULL;
 CREATE INDEX members_invited_email ON members (email) WHERE user_id IS NULL;
 
@@ -76,7 +80,7 @@ CREATE TABLE role_permissions (
     PRIMARY KEY (account_id, id),
     UNIQUE (account_id, role)
 );
-CREATE INDEX role_permissions_version ON role_permissions (account_id, version);
+CREATE INDEX role_permissions_version ON role_permissions (account_id, version) WHERE version IS NOT NULL;
 
 -- +goose Down
 DROP TABLE role_permissions, members, applied_mutations, accounts, account_versions, users;

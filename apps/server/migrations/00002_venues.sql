@@ -31,7 +31,7 @@ CREATE TABLE venues (
         WHERE (deleted_at IS NULL)
         DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX venues_version ON venues (account_id, version);
+CREATE INDEX venues_version ON venues (account_id, version) WHERE version IS NOT NULL;
 
 -- A prefix that has numbered a document belongs to its venue for good.
 CREATE TABLE used_prefixes (
@@ -66,8 +66,8 @@ CREATE TABLE slots (
     PRIMARY KEY (account_id, id),
     FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE
 );
-CREATE INDEX slots_version ON slots (account_id, version);
-CREATE INDEX slots_venue_id ON slots (account_id, venue_id);
+CREATE INDEX slots_version ON slots (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX slots_venue_id ON slots (account_id, venue_id) WHERE venue_id IS NOT NULL;
 
 CREATE TABLE packages (
     account_id uuid NOT NULL,
@@ -83,8 +83,8 @@ CREATE TABLE packages (
     PRIMARY KEY (account_id, id),
     FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE
 );
-CREATE INDEX packages_version ON packages (account_id, version);
-CREATE INDEX packages_venue_id ON packages (account_id, venue_id);
+CREATE INDEX packages_version ON packages (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX packages_venue_id ON packages (account_id, venue_id) WHERE venue_id IS NOT NULL;
 
 CREATE TABLE rooms (
     account_id uuid NOT NULL,
@@ -101,8 +101,8 @@ CREATE TABLE rooms (
     PRIMARY KEY (account_id, id),
     FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE
 );
-CREATE INDEX rooms_version ON rooms (account_id, version);
-CREATE INDEX rooms_venue_id ON rooms (account_id, venue_id);
+CREATE INDEX rooms_version ON rooms (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX rooms_venue_id ON rooms (account_id, venue_id) WHERE venue_id IS NOT NULL;
 
 CREATE TABLE menu_items (
     account_id uuid NOT NULL,
@@ -120,8 +120,8 @@ CREATE TABLE menu_items (
     PRIMARY KEY (account_id, id),
     FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE
 );
-CREATE INDEX menu_items_version ON menu_items (account_id, version);
-CREATE INDEX menu_items_venue_id ON menu_items (account_id, venue_id);
+CREATE INDEX menu_items_version ON menu_items (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX menu_items_venue_id ON menu_items (account_id, venue_id) WHERE venue_id IS NOT NULL;
 
 CREATE TABLE auspicious_dates (
     account_id uuid NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
@@ -137,7 +137,7 @@ CREATE TABLE auspicious_dates (
     is_hidden boolean NOT NULL,
     PRIMARY KEY (account_id, id)
 );
-CREATE INDEX auspicious_dates_version ON auspicious_dates (account_id, version);
+CREATE INDEX auspicious_dates_version ON auspicious_dates (account_id, version) WHERE version IS NOT NULL;
 
 -- +goose Down
 DROP TABLE auspicious_dates, menu_items, rooms, packages, slots, used_prefixes, venues;

@@ -13,7 +13,7 @@ CREATE TABLE customers (
     address text NOT NULL,
     PRIMARY KEY (account_id, id)
 );
-CREATE INDEX customers_version ON customers (account_id, version);
+CREATE INDEX customers_version ON customers (account_id, version) WHERE version IS NOT NULL;
 
 CREATE TABLE bookings (
     account_id uuid NOT NULL,
@@ -45,16 +45,16 @@ CREATE TABLE bookings (
     FOREIGN KEY (account_id, package_id) REFERENCES packages ON DELETE CASCADE,
     FOREIGN KEY (account_id, parent_booking_id) REFERENCES bookings ON DELETE CASCADE
 );
-CREATE INDEX bookings_version ON bookings (account_id, version);
-CREATE INDEX bookings_venue_id_date ON bookings (account_id, venue_id, date);
-CREATE INDEX bookings_customer_id ON bookings (account_id, customer_id);
+CREATE INDEX bookings_version ON bookings (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX bookings_venue_id_date ON bookings (account_id, venue_id, date) WHERE venue_id IS NOT NULL;
+CREATE INDEX bookings_customer_id ON bookings (account_id, customer_id) WHERE customer_id IS NOT NULL;
 CREATE INDEX bookings_package_id ON bookings (account_id, package_id) WHERE package_id IS NOT NULL;
 CREATE INDEX bookings_parent_booking_id ON bookings (account_id, parent_booking_id) WHERE parent_booking_id IS NOT NULL;
 
 -- One row for each slot that a live booking takes. Only the triggers below write it, so no write to
 -- bookings can bypass its primary key. The key is deferred so that two bookings can swap slots.
 CREATE TABLE slot_occupancies (
-    account_id uuid NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
+    account_id uuid NOT NULL,
     venue_id uuid NOT NULL,
     date date NOT NULL,
     slot_id uuid NOT NULL,
@@ -108,8 +108,8 @@ CREATE TABLE line_items (
     PRIMARY KEY (account_id, id),
     FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE
 );
-CREATE INDEX line_items_version ON line_items (account_id, version);
-CREATE INDEX line_items_booking_id ON line_items (account_id, booking_id);
+CREATE INDEX line_items_version ON line_items (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX line_items_booking_id ON line_items (account_id, booking_id) WHERE booking_id IS NOT NULL;
 
 -- Append-only: one row for each mutation and each booking that it changed.
 CREATE TABLE booking_history (
@@ -117,13 +117,25 @@ CREATE TABLE booking_history (
     booking_id uuid NOT NULL,
     version bigint NOT NULL,
     mutation_index integer NOT NULL,
-    member_id uuid,
+    member_id uuid NOT NULL,
     occurred_at timestamptz NOT NULL,
     changes json NOT NULL,
-    PRIMARY KEY (account_id, booking_id, version, mutation_index),
-    FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE
+    PRIMARY KEY (account_id, booking_id, version, mutation_index)
 );
+
+-- +goose StatementBegin
+CREATE FUNCTION delete_account_logs() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM applied_mutations WHERE account_id = OLD.id;
+    DELETE FROM slot_occupancies WHERE account_id = OLD.id;
+    DELETE FROM booking_history WHERE account_id = OLD.id;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+
+CREATE TRIGGER account_deleted AFTER DELETE ON accounts FOR EACH ROW EXECUTE FUNCTION delete_account_logs();
 
 -- +goose Down
 DROP TABLE booking_history, line_items, slot_occupancies, bookings, customers;
-DROP FUNCTION update_slot_occupancies;
+DROP FUNCTION update_slot_occupancies, delete_account_logs CASCADE;

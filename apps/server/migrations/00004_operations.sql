@@ -24,9 +24,9 @@ CREATE TABLE enquiries (
     FOREIGN KEY (account_id, customer_id) REFERENCES customers ON DELETE CASCADE,
     FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE
 );
-CREATE INDEX enquiries_version ON enquiries (account_id, version);
-CREATE INDEX enquiries_venue_id ON enquiries (account_id, venue_id);
-CREATE INDEX enquiries_customer_id ON enquiries (account_id, customer_id);
+CREATE INDEX enquiries_version ON enquiries (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX enquiries_venue_id ON enquiries (account_id, venue_id) WHERE venue_id IS NOT NULL;
+CREATE INDEX enquiries_customer_id ON enquiries (account_id, customer_id) WHERE customer_id IS NOT NULL;
 CREATE INDEX enquiries_booking_id ON enquiries (account_id, booking_id) WHERE booking_id IS NOT NULL;
 
 CREATE TABLE quotations (
@@ -47,8 +47,8 @@ CREATE TABLE quotations (
     FOREIGN KEY (account_id, enquiry_id) REFERENCES enquiries ON DELETE CASCADE,
     FOREIGN KEY (account_id, package_id) REFERENCES packages ON DELETE CASCADE
 );
-CREATE INDEX quotations_version ON quotations (account_id, version);
-CREATE INDEX quotations_enquiry_id ON quotations (account_id, enquiry_id);
+CREATE INDEX quotations_version ON quotations (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX quotations_enquiry_id ON quotations (account_id, enquiry_id) WHERE enquiry_id IS NOT NULL;
 CREATE INDEX quotations_package_id ON quotations (account_id, package_id) WHERE package_id IS NOT NULL;
 
 CREATE TABLE room_assignments (
@@ -72,9 +72,9 @@ CREATE TABLE room_assignments (
         WHERE (deleted_at IS NULL)
         DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX room_assignments_version ON room_assignments (account_id, version);
-CREATE INDEX room_assignments_room_id ON room_assignments (account_id, room_id);
-CREATE INDEX room_assignments_booking_id ON room_assignments (account_id, booking_id);
+CREATE INDEX room_assignments_version ON room_assignments (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX room_assignments_room_id ON room_assignments (account_id, room_id) WHERE room_id IS NOT NULL;
+CREATE INDEX room_assignments_booking_id ON room_assignments (account_id, booking_id) WHERE booking_id IS NOT NULL;
 
 CREATE TABLE catering_orders (
     account_id uuid NOT NULL,
@@ -94,8 +94,8 @@ CREATE TABLE catering_orders (
     PRIMARY KEY (account_id, id),
     FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE
 );
-CREATE INDEX catering_orders_version ON catering_orders (account_id, version);
-CREATE INDEX catering_orders_booking_id ON catering_orders (account_id, booking_id);
+CREATE INDEX catering_orders_version ON catering_orders (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX catering_orders_booking_id ON catering_orders (account_id, booking_id) WHERE booking_id IS NOT NULL;
 
 -- +goose Down
 DROP TABLE catering_orders, room_assignments, quotations, enquiries;

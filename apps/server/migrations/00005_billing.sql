@@ -26,9 +26,9 @@ CREATE TABLE payments (
     FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE,
     FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE
 );
-CREATE INDEX payments_version ON payments (account_id, version);
-CREATE INDEX payments_booking_id ON payments (account_id, booking_id);
-CREATE INDEX payments_venue_id_paid_on ON payments (account_id, venue_id, paid_on);
+CREATE INDEX payments_version ON payments (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX payments_booking_id ON payments (account_id, booking_id) WHERE booking_id IS NOT NULL;
+CREATE INDEX payments_venue_id_paid_on ON payments (account_id, venue_id, paid_on) WHERE venue_id IS NOT NULL;
 CREATE UNIQUE INDEX payments_unique_number ON payments (account_id, receipt_no) WHERE receipt_no <> '';
 
 CREATE TABLE invoices (
@@ -59,13 +59,13 @@ CREATE TABLE invoices (
     grand_total bigint NOT NULL,
     has_pdf boolean NOT NULL,
     PRIMARY KEY (account_id, id),
-    CONSTRAINT invoices_unique_number UNIQUE (account_id, number),
+    CONSTRAINT invoices_unique_number UNIQUE (number, account_id),
     FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE,
     FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE
 );
-CREATE INDEX invoices_version ON invoices (account_id, version);
-CREATE INDEX invoices_booking_id ON invoices (account_id, booking_id);
-CREATE INDEX invoices_venue_id_issued_at ON invoices (account_id, venue_id, issued_at);
+CREATE INDEX invoices_version ON invoices (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX invoices_booking_id ON invoices (account_id, booking_id) WHERE booking_id IS NOT NULL;
+CREATE INDEX invoices_venue_id_issued_at ON invoices (account_id, venue_id, issued_at) WHERE venue_id IS NOT NULL;
 CREATE UNIQUE INDEX invoices_one_issued ON invoices (account_id, booking_id) WHERE status = 'issued';
 
 CREATE TABLE credit_notes (
@@ -85,15 +85,15 @@ CREATE TABLE credit_notes (
     taxes jsonb NOT NULL,
     has_pdf boolean NOT NULL,
     PRIMARY KEY (account_id, id),
-    CONSTRAINT credit_notes_unique_number UNIQUE (account_id, number),
+    CONSTRAINT credit_notes_unique_number UNIQUE (number, account_id),
     FOREIGN KEY (account_id, invoice_id) REFERENCES invoices ON DELETE CASCADE,
     FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE,
     FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE
 );
-CREATE INDEX credit_notes_version ON credit_notes (account_id, version);
-CREATE INDEX credit_notes_invoice_id ON credit_notes (account_id, invoice_id);
-CREATE INDEX credit_notes_booking_id ON credit_notes (account_id, booking_id);
-CREATE INDEX credit_notes_venue_id_issued_at ON credit_notes (account_id, venue_id, issued_at);
+CREATE INDEX credit_notes_version ON credit_notes (account_id, version) WHERE version IS NOT NULL;
+CREATE INDEX credit_notes_invoice_id ON credit_notes (account_id, invoice_id) WHERE invoice_id IS NOT NULL;
+CREATE INDEX credit_notes_booking_id ON credit_notes (account_id, booking_id) WHERE booking_id IS NOT NULL;
+CREATE INDEX credit_notes_venue_id_issued_at ON credit_notes (account_id, venue_id, issued_at) WHERE venue_id IS NOT NULL;
 
 -- Counters of receipts, refund vouchers and credit notes. The invoice counter is on venues.
 CREATE TABLE document_sequences (

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -26,11 +25,8 @@ const historySQL = `
 	ORDER BY h.version DESC, h.mutation_index DESC, b.parent_booking_id NULLS FIRST, b.date`
 
 type historyRow struct {
-	Version       int64
-	MutationIndex int
-	OccurredAt    time.Time
-	Changes       []api.HistoryChange `gorm:"serializer:json"`
-	MemberName    string
+	model.BookingHistory
+	MemberName string
 }
 
 // ListHistory returns what actor may see of the changes to booking id and its functions, newest first.

@@ -42,3 +42,9 @@ type RolePermission struct {
 	Role  api.Role         `json:"role"`
 	Flags []api.Permission `json:"flags" gorm:"serializer:json"`
 }
+
+// AppliedMutation records that a mutation is stored, so that a replay of it changes nothing.
+type AppliedMutation struct {
+	AccountID uuid.UUID
+	ID        uuid.UUID
+}

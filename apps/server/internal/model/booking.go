@@ -1,6 +1,8 @@
 package model
 
 import (
+	"time"
+
 	"github.com/google/uuid"
 
 	"toran/server/api"
@@ -78,3 +80,17 @@ type LineItem struct {
 	SourceID      *uuid.UUID   `json:"sourceId"`
 	CreationOrder int64        `json:"creationOrder"`
 }
+
+// BookingHistory holds what one mutation changed of one booking. MemberID is the nil UUID for a job.
+type BookingHistory struct {
+	AccountID     uuid.UUID
+	BookingID     uuid.UUID
+	Version       int64
+	MutationIndex int
+	MemberID      uuid.UUID
+	OccurredAt    time.Time
+	Changes       []api.HistoryChange `gorm:"serializer:json"`
+}
+
+// TableName implements GORM's Tabler.
+func (BookingHistory) TableName() string { return "booking_history" }

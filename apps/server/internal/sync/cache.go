@@ -3,9 +3,10 @@ package sync
 import (
 	"fmt"
 	"reflect"
+	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
+	"gorm.io/gorm"
 
 	"toran/server/internal/model"
 )
@@ -66,7 +67,7 @@ func (c *cache) getLookup(condition string, getKeys func(record model.Record) []
 }
 
 func (c *cache) getIDLookup() *lookup {
-	return c.getLookup(`r."id" = key.id`, nil)
+	return c.getLookup("r.id = key.id", nil)
 }
 
 func (c *cache) getFieldLookup(fieldName string) *lookup {
@@ -84,19 +85,19 @@ func (c *cache) getFieldLookup(fieldName string) *lookup {
 	})
 }
 
-// request adds key to the next load, and reports whether its records are already loaded.
-func (l *lookup) request(key Key) bool {
-	isLoaded, isRequested := l.isLoaded[key]
-	if !isRequested {
+// request adds key to the lookup's next query.
+func (l *lookup) request(key Key) {
+	if _, isRequested := l.isLoaded[key]; !isRequested {
 		l.isLoaded[key] = false
 		l.requestedKeys = append(l.requestedKeys, key)
 	}
-	return isLoaded
 }
 
 // requestID is request for the record whose id is id.
-func (c *cache) requestID(id uuid.UUID) bool {
-	return c.entries[id] != nil || c.getIDLookup().request(Key{ID: id})
+func (c *cache) requestID(id uuid.UUID) {
+	if c.entries[id] == nil {
+		c.getIDLookup().request(Key{ID: id})
+	}
 }
 
 // list returns the live records of a loaded key.
@@ -117,39 +118,36 @@ func (c *cache) list(l *lookup, key Key) []model.Record {
 	return records
 }
 
-func (c *cache) queueRequests(batch *pgx.Batch, accountID uuid.UUID) {
-	for _, l := range c.lookups {
-		if len(l.requestedKeys) == 0 {
-			continue
-		}
-		ids := make([]uuid.UUID, len(l.requestedKeys))
-		var dates []string
-		for index, key := range l.requestedKeys {
-			l.isLoaded[key] = true
-			ids[index] = key.ID
-			if key.Date != "" {
-				dates = append(dates, string(key.Date))
-			}
-		}
-		l.requestedKeys = nil
-		// OFFSET 0 keeps the plan an index scan for each key, whatever the table's statistics say.
-		query := fmt.Sprintf(`SELECT found.* FROM unnest($2::uuid[], $3::text[]::date[]) AS key(id, date),
-			LATERAL (SELECT %s FROM %s r WHERE r.account_id = $1 AND %s OFFSET 0) found`,
-			c.columnList, c.tableName, l.condition)
-		batch.Queue(query, toArgument(accountID), toArguments(ids), dates).Query(c.addRows)
+// load reads the records of key, unless it has, together with those of every other requested key.
+func (c *cache) load(db *gorm.DB, accountID uuid.UUID, l *lookup, key Key) error {
+	if l.isLoaded[key] {
+		return nil
 	}
-}
-
-func (c *cache) addRows(rows pgx.Rows) error {
-	for rows.Next() {
-		record, err := c.scanRecord(rows)
-		if err != nil {
-			return err
+	l.request(key)
+	var ids model.IDs
+	var dates []string
+	for _, requested := range l.requestedKeys {
+		l.isLoaded[requested] = true
+		ids = append(ids, requested.ID)
+		if requested.Date != "" {
+			dates = append(dates, string(requested.Date))
 		}
+	}
+	l.requestedKeys = nil
+
+	// OFFSET 0 keeps the plan an index scan for each key, whatever the table's statistics say.
+	records, err := c.scan(db.Raw(fmt.Sprintf(`
+		SELECT found.* FROM unnest(?::uuid[], string_to_array(?, ',')::date[]) AS key(id, date),
+			LATERAL (SELECT %s FROM %s r WHERE r.account_id = ? AND %s OFFSET 0) found`,
+		c.columnList, c.tableName, l.condition), ids, strings.Join(dates, ","), accountID))
+	if err != nil {
+		return fmt.Errorf("load %s: %w", c.tableName, err)
+	}
+	for _, record := range records {
 		if id := record.GetSynced().ID; c.entries[id] == nil {
 			c.entries[id] = &entry{cache: c, record: record, stored: record}
 			c.revisions = append(c.revisions, record)
 		}
 	}
-	return rows.Err()
+	return nil
 }

@@ -1,112 +1,124 @@
 package sync
 
 import (
-	"context"
+	"bytes"
 	"fmt"
-	"math/bits"
+	"reflect"
 	"slices"
-	"strconv"
 	"strings"
 
-	"github.com/jackc/pgx/v5"
+	"github.com/goccy/go-json"
+
+	"toran/server/internal/model"
 )
 
-const (
-	// Each row count is a prepared statement of its own, so above exactRowCount only powers of two are used.
-	exactRowCount = 16
-	maxRowCount   = 128
-
-	recordMutationsSQL = `INSERT INTO applied_mutations (account_id, id) SELECT $1, unnest($2::uuid[])`
-	resetMembersSQL    = `UPDATE members SET reset_version = $2
-		WHERE account_id = $1 AND role <> 'owner' AND ($3 = ANY (venue_ids)) <> ($4 = ANY (venue_ids))`
+var (
+	historyTable         = newTable(reflect.TypeFor[model.BookingHistory]())
+	appliedMutationTable = newTable(reflect.TypeFor[model.AppliedMutation]())
 )
 
-// commit writes the finished mutations in one round trip. Without any write it leaves the version as it was.
-func (tx *Tx) commit() error {
-	batch, accountID := &pgx.Batch{}, toArgument(tx.Actor.AccountID)
+// writeStatement writes the rows of several tables in one round trip. Each table's rows are one JSON
+// parameter, so the statement's text, and so its plan, does not depend on their number.
+type writeStatement struct {
+	inserts   []string
+	arguments []any
+}
+
+// writeRows stores the finished mutations.
+func (tx *Tx) writeRows() error {
+	var statement writeStatement
 	for _, cache := range tx.caches {
-		if cache != nil {
-			cache.queueWrites(batch)
+		if cache == nil {
+			continue
+		}
+		// The updates go first, because one may free a unique key that an insert takes.
+		updated, inserted := cache.takeChangedRecords()
+		if err := statement.add(cache.table, append(updated, inserted...), len(updated) > 0); err != nil {
+			return err
 		}
 	}
-	queueInserts(batch, "booking_history", historyColumns, "", tx.historyRows)
-	if len(tx.appliedMutationIDs) > 0 {
-		batch.Queue(recordMutationsSQL, accountID, toArguments(tx.appliedMutationIDs))
+	if err := statement.add(historyTable, tx.historyRows, false); err != nil {
+		return err
 	}
-	for _, move := range slices.Compact(tx.moves) {
-		batch.Queue(resetMembersSQL, accountID, tx.version, toArgument(move.from), toArgument(move.to))
+	if err := statement.add(appliedMutationTable, tx.appliedMutations, false); err != nil {
+		return err
 	}
-	if batch.Len() == 0 {
-		tx.version--
-		return nil
-	}
-	batch.Queue("COMMIT")
-	// A client that disconnects now must not leave a committed version unannounced.
-	if err := tx.connection.send(context.WithoutCancel(tx.ctx), batch); err != nil {
+	if err := tx.db.Exec("WITH "+strings.Join(statement.inserts, ", ")+" SELECT", statement.arguments...).Error; err != nil {
 		return fmt.Errorf("write records: %w", err)
 	}
-	tx.engine.notifier.PublishVersion(tx.Actor.AccountID, tx.version)
+	return tx.resetMembers()
+}
+
+func (tx *Tx) resetMembers() error {
+	for _, move := range slices.Compact(tx.moves) {
+		err := tx.db.Exec(`UPDATE members SET reset_version = ?
+			WHERE account_id = ? AND role <> 'owner' AND (? = ANY (venue_ids)) <> (? = ANY (venue_ids))`,
+			tx.version, tx.Actor.AccountID, move.from, move.to).Error
+		if err != nil {
+			return fmt.Errorf("reset members: %w", err)
+		}
+	}
 	return nil
 }
 
-// queueWrites queues the updates before the inserts, because an update may free a unique key.
-func (c *cache) queueWrites(batch *pgx.Batch) {
-	var updatedRows, insertedRows [][]any
-	// The first revision of each record gives the order, so that a parent precedes its children.
+// takeChangedRecords returns each changed record once, and marks it as stored.
+func (c *cache) takeChangedRecords() (updated, inserted []any) {
 	for _, revision := range c.revisions {
-		written := c.entries[revision.GetSynced().ID]
-		if written.record == written.stored {
-			continue
+		changed := c.entries[revision.GetSynced().ID]
+		switch changed.stored {
+		case changed.record:
+		case nil:
+			inserted = append(inserted, changed.record)
+		default:
+			updated = append(updated, changed.record)
 		}
-		row := make([]any, len(c.columns))
-		for index, column := range c.columns {
-			row[index] = column.getArgument(written.record)
-		}
-		if written.stored == nil {
-			insertedRows = append(insertedRows, row)
-		} else {
-			updatedRows = append(updatedRows, row)
-		}
-		written.stored = written.record
+		changed.stored = changed.record
 	}
-	if len(updatedRows) > 0 {
-		queueInserts(batch, c.tableName, c.columnList, c.buildUpsertClause(), updatedRows)
-	}
-	queueInserts(batch, c.tableName, c.columnList, "", insertedRows)
+	return updated, inserted
 }
 
-func (t *table) buildUpsertClause() string {
+func (s *writeStatement) add(target *table, records []any, hasUpdates bool) error {
+	if len(records) == 0 {
+		return nil
+	}
+	rows, err := target.encodeRows(records)
+	if err != nil {
+		return fmt.Errorf("encode %s: %w", target.tableName, err)
+	}
+	insert := fmt.Sprintf("INSERT INTO %[1]s (%[2]s) SELECT %[2]s FROM json_populate_recordset(NULL::%[1]s, ?)",
+		target.tableName, target.columnList)
+	if hasUpdates {
+		insert += " ON CONFLICT (account_id, id) DO UPDATE SET " + target.buildAssignments()
+	}
+	s.inserts = append(s.inserts, "written_"+target.tableName+" AS ("+insert+")")
+	s.arguments = append(s.arguments, rows)
+	return nil
+}
+
+func (t *table) buildAssignments() string {
 	var assignments []string
 	for _, column := range t.columns {
 		if column.name != "accountId" && column.name != "id" {
 			assignments = append(assignments, column.column+" = excluded."+column.column)
 		}
 	}
-	return " ON CONFLICT (account_id, id) DO UPDATE SET " + strings.Join(assignments, ", ")
+	return strings.Join(assignments, ", ")
 }
 
-func queueInserts(batch *pgx.Batch, tableName, columnList, suffix string, rows [][]any) {
-	for len(rows) > 0 {
-		rowCount := min(len(rows), maxRowCount)
-		if rowCount > exactRowCount {
-			rowCount = 1 << (bits.Len(uint(rowCount)) - 1)
+// encodeRows returns records as a JSON array of objects that are keyed by column name.
+func (t *table) encodeRows(records []any) (string, error) {
+	var rows bytes.Buffer
+	encoder, separator := json.NewEncoder(&rows), `[{"`
+	for _, record := range records {
+		for _, column := range t.columns {
+			rows.WriteString(separator + column.column + `":`)
+			if err := encoder.Encode(column.getValue(record).Addr().Interface()); err != nil {
+				return "", err
+			}
+			separator = `,"`
 		}
-		values := buildPlaceholders(rowCount, len(rows[0]))
-		batch.Queue("INSERT INTO "+tableName+" ("+columnList+") VALUES "+values+suffix, slices.Concat(rows[:rowCount]...)...)
-		rows = rows[rowCount:]
+		separator = `},{"`
 	}
-}
-
-// buildPlaceholders returns "($1,$2),($3,$4)" for two rows of two columns.
-func buildPlaceholders(rowCount, columnCount int) string {
-	text := []byte("(")
-	for index := range rowCount * columnCount {
-		if index > 0 && index%columnCount == 0 {
-			text = append(text, "),("...)
-		} else if index > 0 {
-			text = append(text, ',')
-		}
-		text = strconv.AppendInt(append(text, '$'), int64(index+1), 10)
-	}
-	return string(append(text, ')'))
+	rows.WriteString("}]")
+	return rows.String(), nil
 }

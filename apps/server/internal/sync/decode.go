@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"reflect"
 	"slices"
+	"sync"
 	"time"
 
 	"github.com/goccy/go-json"
@@ -20,6 +21,7 @@ import (
 const (
 	maxMutationCount = 500
 	maxChangeCount   = 500
+	decodeChunkSize  = 32
 )
 
 // The wire types hold ids and times as text, so that an invalid one rejects only its own mutation.
@@ -70,13 +72,30 @@ func (e *Engine) decodePush(actor access.Actor, body []byte) ([]pushedMutation, 
 		return nil, apperror.New(api.ErrorCodeLimitExceeded, "mutation count (%d) must not exceed %d", count, maxMutationCount)
 	}
 	mutations := make([]pushedMutation, len(request.Mutations))
-	for index, wire := range request.Mutations {
-		mutations[index].err = e.decodeMutation(actor, wire, &mutations[index])
+	// Validation needs no lock and no database, so a large push spreads it over the cores.
+	var decoders sync.WaitGroup
+	for start := decodeChunkSize; start < len(mutations); start += decodeChunkSize {
+		decoders.Go(func() { e.decodeChunk(actor, request.Mutations[start:], mutations[start:]) })
 	}
+	e.decodeChunk(actor, request.Mutations, mutations)
+	decoders.Wait()
 	return mutations, nil
 }
 
+// decodeChunk decodes the first decodeChunkSize elements of wires into mutations.
+func (e *Engine) decodeChunk(actor access.Actor, wires []wireMutation, mutations []pushedMutation) {
+	for index, wire := range wires[:min(len(wires), decodeChunkSize)] {
+		mutations[index].err = e.decodeMutation(actor, wire, &mutations[index])
+	}
+}
+
 func (e *Engine) decodeMutation(actor access.Actor, wire wireMutation, mutation *pushedMutation) (err error) {
+	// Outside the request's goroutine, a panic would end the process.
+	defer func() {
+		if value := recover(); value != nil {
+			err = fmt.Errorf("decode mutation: panic: %v", value)
+		}
+	}()
 	mutation.wireID = wire.ID
 	if mutation.id, err = schema.ParseID(wire.ID); err != nil {
 		return apperror.NewInvalidField("id", "mutation id: %v", err)
@@ -179,6 +198,9 @@ func assignValue(target reflect.Value, value any) error {
 	case reflect.String, reflect.Bool, reflect.Int, reflect.Int64, reflect.Float64:
 		target.Set(reflect.ValueOf(value).Convert(target.Type()))
 		return nil
+	}
+	if id, ok := target.Addr().Interface().(*uuid.UUID); ok {
+		return id.Scan(value)
 	}
 	encoded, err := json.Marshal(value)
 	if err != nil {

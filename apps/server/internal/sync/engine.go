@@ -63,19 +63,13 @@ func (e *Engine) WriteNewAccount(ctx context.Context, actor access.Actor, write 
 }
 
 func (e *Engine) write(ctx context.Context, actor access.Actor, lockSQL string, write func(tx *Tx) error) error {
-	return e.withConnection(ctx, func(connection *connection) error {
-		tx := e.newTx(ctx, connection, actor, lockSQL)
-		if err := tx.load(); err != nil {
-			return err
-		}
+	_, err := e.transact(ctx, actor, lockSQL, func(tx *Tx) error {
 		if err := write(tx); err != nil {
 			return err
 		}
-		if err := tx.finishMutation(); err != nil {
-			return err
-		}
-		return tx.commit()
+		return tx.finishMutation()
 	})
+	return err
 }
 
 // DeleteAccount deletes every row of actor's account, and wakes its devices so that they sign out.

@@ -1,19 +1,14 @@
 package sync
 
 import (
-	"fmt"
 	"maps"
 
-	"github.com/goccy/go-json"
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 
 	"toran/server/api"
 	"toran/server/internal/access"
 	"toran/server/internal/model"
 )
-
-const historyColumns = "account_id, booking_id, version, mutation_index, member_id, occurred_at, changes"
 
 type historyDescription struct {
 	bookingID     uuid.UUID
@@ -22,7 +17,7 @@ type historyDescription struct {
 }
 
 // recordHistory adds one row for each booking whose records the current mutation changed.
-func (tx *Tx) recordHistory() error {
+func (tx *Tx) recordHistory() {
 	changesByBooking := map[uuid.UUID][]api.HistoryChange{}
 	for _, changed := range tx.mutation.changedEntries {
 		description, hasHistory := changed.cache.describe(changed.record)
@@ -33,18 +28,12 @@ func (tx *Tx) recordHistory() error {
 			changesByBooking[description.bookingID] = append(changesByBooking[description.bookingID], change)
 		}
 	}
-	memberID := pgtype.UUID{Bytes: tx.Actor.MemberID, Valid: tx.Actor.MemberID != uuid.Nil}
 	for bookingID, changes := range changesByBooking {
-		encodedChanges, err := json.Marshal(changes)
-		if err != nil {
-			return fmt.Errorf("encode history: %w", err)
-		}
-		tx.historyRows = append(tx.historyRows, []any{
-			toArgument(tx.Actor.AccountID), toArgument(bookingID), tx.version, tx.mutationIndex,
-			memberID, tx.ChangedAt, encodedChanges,
+		tx.historyRows = append(tx.historyRows, &model.BookingHistory{
+			AccountID: tx.Actor.AccountID, BookingID: bookingID, Version: tx.version, MutationIndex: tx.mutationIndex,
+			MemberID: tx.Actor.MemberID, OccurredAt: tx.ChangedAt, Changes: changes,
 		})
 	}
-	return nil
 }
 
 func buildHistoryChange(changed *entry, description historyDescription) (change api.HistoryChange, isVisible bool) {

@@ -65,11 +65,9 @@ func (tx *Tx) finishMutation() error {
 			return recordError{err, deferred.key.String()}
 		}
 	}
-	if err := tx.recordHistory(); err != nil {
-		return err
-	}
+	tx.recordHistory()
 	for _, changed := range tx.mutation.changedEntries {
-		changed.isChanged = false
+		changed.isChanged, tx.hasWrites = false, true
 	}
 	tx.moves = append(tx.moves, tx.mutation.moves...)
 	tx.mutation = mutationState{}
@@ -88,7 +86,7 @@ func (tx *Tx) validateEntry(changed *entry) error {
 	return cache.afterDelete(tx, changed.record)
 }
 
-// undoMutation puts back the records that the mutation replaced. Only commit may follow it.
+// undoMutation puts back the records that the mutation replaced. No further mutation may follow it.
 func (tx *Tx) undoMutation() {
 	for _, changed := range tx.mutation.changedEntries {
 		changed.record = changed.previous

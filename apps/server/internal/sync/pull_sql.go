@@ -17,18 +17,20 @@ func buildExtentSQL(entities []*Entity) string {
 	for _, entity := range entities {
 		if entity.schema != nil {
 			branches = append(branches, fmt.Sprintf(
-				`(SELECT version, '%s' AS entity FROM %s WHERE account_id = $1 AND version > $2 ORDER BY version LIMIT %d)`,
+				`(SELECT version, '%s' AS entity FROM %s
+				WHERE account_id = since.account_id AND version > since.version ORDER BY version LIMIT %d)`,
 				entity.name, entity.tableName, pageRowCount))
 		}
 	}
 	return fmt.Sprintf(`
-		SELECT coalesce((SELECT version FROM account_versions WHERE account_id = $1), 0),
-			count(*), coalesce(max(version), 0), array_agg(DISTINCT entity)
-		FROM (%s ORDER BY version LIMIT %d) changed`, strings.Join(branches, " UNION ALL "), pageRowCount)
+		SELECT count(*) AS row_count, coalesce(max(changed.version), 0) AS last_version,
+			json_agg(DISTINCT entity) AS entity_names
+		FROM (SELECT ?::uuid AS account_id, ?::bigint AS version) since,
+			LATERAL (%s ORDER BY version LIMIT %d) changed`, strings.Join(branches, " UNION ALL "), pageRowCount)
 }
 
-// buildPullSQL returns the query for the rows that actor may see. Each row has either the JSON of a
-// record or the id of a tombstone. A hidden field never leaves the database.
+// buildPullSQL returns the query for the rows that actor may see. It selects a JSON array of records
+// and one of deleted ids, or null for an empty one. A hidden field never leaves the database.
 func (e *Entity) buildPullSQL(actor access.Actor) string {
 	var fields []string
 	for _, column := range e.columns {
@@ -42,8 +44,7 @@ func (e *Entity) buildPullSQL(actor access.Actor) string {
 		fields = append(fields, value+` AS "`+column.name+`"`)
 	}
 	return fmt.Sprintf(`
-		SELECT CASE WHEN r.deleted_at IS NULL THEN row_to_json(fields) END,
-			CASE WHEN r.deleted_at IS NOT NULL THEN to_json(r.id) END
+		SELECT json_agg(fields) FILTER (WHERE r.deleted_at IS NULL), json_agg(r.id) FILTER (WHERE r.deleted_at IS NOT NULL)
 		FROM %s r, LATERAL (SELECT %s) fields
 		WHERE r.account_id = @account_id AND r.version > @since_version AND r.version <= @last_version
 			AND (r.deleted_at IS NULL OR r.version > @start_version) AND (%s)`,

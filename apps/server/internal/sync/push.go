@@ -7,15 +7,12 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"toran/server/api"
 	"toran/server/internal/access"
 	"toran/server/internal/apperror"
+	"toran/server/internal/model"
 )
-
-const findAppliedSQL = `SELECT key.id FROM unnest($2::uuid[]) AS key(id),
-	LATERAL (SELECT FROM applied_mutations r WHERE r.account_id = $1 AND r.id = key.id OFFSET 0) found`
 
 // Push applies the mutations of a JSON PushRequest in order, in one transaction, up to the first
 // rejection. The result carries that rejection; an error means that nothing was applied.
@@ -25,22 +22,21 @@ func (e *Engine) Push(ctx context.Context, actor access.Actor, body []byte) (api
 		return api.PushResult{}, err
 	}
 	var result api.PushResult
-	err = e.withConnection(ctx, func(connection *connection) (err error) {
-		tx := e.newTx(ctx, connection, actor, lockAccountSQL)
-		if result, err = tx.applyMutations(mutations); err != nil {
-			return err
-		}
-		err = tx.commit()
-		result.AccountVersion = tx.version
+	version, err := e.transact(ctx, actor, lockAccountSQL, func(tx *Tx) (err error) {
+		result, err = tx.applyMutations(mutations)
 		return err
 	})
+	result.AccountVersion = version
 	return result, err
 }
 
 func (tx *Tx) applyMutations(mutations []pushedMutation) (api.PushResult, error) {
 	result := api.PushResult{AppliedMutationIds: make([]uuid.UUID, 0, len(mutations))}
-	isApplied, err := tx.preload(mutations)
+	isApplied, err := tx.findApplied(mutations)
 	if err != nil {
+		return result, err
+	}
+	if err := tx.prefetchChanges(mutations); err != nil {
 		return result, err
 	}
 	for _, mutation := range mutations {
@@ -51,45 +47,56 @@ func (tx *Tx) applyMutations(mutations []pushedMutation) (api.PushResult, error)
 				return result, err
 			}
 			isApplied[mutation.id] = true
-			tx.appliedMutationIDs = append(tx.appliedMutationIDs, mutation.id)
+			tx.appliedMutations = append(tx.appliedMutations, &model.AppliedMutation{AccountID: tx.Actor.AccountID, ID: mutation.id})
 		}
 		result.AppliedMutationIds = append(result.AppliedMutationIds, mutation.id)
 	}
 	return result, nil
 }
 
-// preload locks the account and loads what the changes name. It returns the mutations applied before.
-func (tx *Tx) preload(mutations []pushedMutation) (map[uuid.UUID]bool, error) {
-	mutationIDs := make([]uuid.UUID, len(mutations))
+// findApplied returns the ids of the mutations that an earlier push applied.
+func (tx *Tx) findApplied(mutations []pushedMutation) (map[uuid.UUID]bool, error) {
+	ids := make(model.IDs, len(mutations))
 	for index, mutation := range mutations {
-		mutationIDs[index] = mutation.id
-		for _, change := range mutation.changes {
-			tx.getCache(change.entity.recordType).requestID(change.values.GetSynced().ID)
-			tx.prefetchReferences(change.entity, change.values)
-			if change.operation == api.ChangeOperationCreate {
-				change.entity.prefetch(tx, change.values)
-			}
-		}
+		ids[index] = mutation.id
+	}
+	var appliedIDs []uuid.UUID
+	err := tx.db.Raw(`SELECT key.id FROM unnest(?::uuid[]) AS key(id),
+		LATERAL (SELECT FROM applied_mutations r WHERE r.account_id = ? AND r.id = key.id OFFSET 0) found`,
+		ids, tx.Actor.AccountID).Scan(&appliedIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("find applied mutations: %w", err)
 	}
 	isApplied := map[uuid.UUID]bool{}
-	tx.batch.Queue(findAppliedSQL, toArgument(tx.Actor.AccountID), toArguments(mutationIDs)).Query(func(rows pgx.Rows) error {
-		var id uuid.UUID
-		_, err := pgx.ForEachRow(rows, []any{&id}, func() error { isApplied[id] = true; return nil })
-		return err
-	})
-	if err := tx.load(); err != nil {
-		return nil, err
-	}
-	// What the stored records refer to is requested too, and loaded if a rule reads any of it.
-	for _, mutation := range mutations {
-		for _, change := range mutation.changes {
-			if stored := tx.getCache(change.entity.recordType).entries[change.values.GetSynced().ID]; stored != nil {
-				tx.prefetchReferences(change.entity, stored.record)
-				change.entity.prefetch(tx, stored.record)
-			}
-		}
+	for _, id := range appliedIDs {
+		isApplied[id] = true
 	}
 	return isApplied, nil
+}
+
+// prefetchChanges requests what the changes will read, so that each lookup takes one query for the whole push.
+func (tx *Tx) prefetchChanges(mutations []pushedMutation) error {
+	var changes []pushedChange
+	for _, mutation := range mutations {
+		changes = append(changes, mutation.changes...)
+	}
+	for _, change := range changes {
+		tx.getCache(change.entity.recordType).requestID(change.values.GetSynced().ID)
+		tx.prefetchReferences(change.entity, change.values)
+	}
+	for _, change := range changes {
+		stored, err := tx.find(tx.getCache(change.entity.recordType), change.values.GetSynced().ID)
+		if err != nil {
+			return err
+		}
+		if stored != nil {
+			tx.prefetchReferences(change.entity, stored)
+			change.entity.prefetch(tx, stored)
+		} else if change.operation == api.ChangeOperationCreate {
+			change.entity.prefetch(tx, change.values)
+		}
+	}
+	return nil
 }
 
 func (tx *Tx) applyMutation(mutation pushedMutation) error {

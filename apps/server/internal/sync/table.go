@@ -7,19 +7,17 @@ import (
 	"sync"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	gormschema "gorm.io/gorm/schema"
 
 	"toran/server/internal/model"
 )
 
-// table is the mapping between a model and its SQL table, as GORM derives it.
+// table is GORM's schema of a model, with its fields indexed by JSON name.
 type table struct {
 	tableName  string
 	recordType reflect.Type
 	columns    []*field
-	// columnList holds the quoted names of columns, separated by commas.
+	// columnList holds the names of columns, separated by commas.
 	columnList string
 	// fields holds the fields by JSON name, including those that are not stored.
 	fields map[string]*field
@@ -27,8 +25,7 @@ type table struct {
 
 type field struct {
 	// name is the JSON name, or "-" for a column that only the server sees.
-	name string
-	// column is the quoted SQL name.
+	name      string
 	column    string
 	index     []int
 	valueType reflect.Type
@@ -39,19 +36,19 @@ func newTable(recordType reflect.Type) *table {
 	if err != nil {
 		panic(fmt.Errorf("parse model %s: %w", recordType, err))
 	}
-	result := &table{tableName: parsed.Table, recordType: recordType, fields: map[string]*field{}}
-	var columnNames []string
+	result := &table{
+		tableName: parsed.Table, recordType: recordType,
+		columnList: strings.Join(parsed.DBNames, ", "), fields: map[string]*field{},
+	}
 	for _, parsedField := range parsed.Fields {
+		name, _, _ := strings.Cut(parsedField.Tag.Get("json"), ",")
 		structField, _ := recordType.FieldByName(parsedField.Name)
-		name, _, _ := strings.Cut(structField.Tag.Get("json"), ",")
-		mapped := &field{name, pgx.Identifier{parsedField.DBName}.Sanitize(), structField.Index, structField.Type}
+		mapped := &field{name, parsedField.DBName, structField.Index, structField.Type}
 		result.fields[name] = mapped
-		if parsedField.DBName != "" {
+		if mapped.column != "" {
 			result.columns = append(result.columns, mapped)
-			columnNames = append(columnNames, mapped.column)
 		}
 	}
-	result.columnList = strings.Join(columnNames, ", ")
 	return result
 }
 
@@ -66,27 +63,7 @@ func (t *table) copyRecord(record model.Record) model.Record {
 	return clone.Interface().(model.Record)
 }
 
-func (t *table) scanRecord(rows pgx.Rows) (model.Record, error) {
-	record := t.newRecord()
-	targets := make([]any, len(t.columns))
-	for index, column := range t.columns {
-		// The underlying types take pgx's binary decoding instead of sql.Scanner's text.
-		switch target := column.getValue(record).Addr().Interface().(type) {
-		case *uuid.UUID:
-			targets[index] = (*[16]byte)(target)
-		case *model.IDs:
-			targets[index] = (*[]uuid.UUID)(target)
-		default:
-			targets[index] = target
-		}
-	}
-	if err := rows.Scan(targets...); err != nil {
-		return nil, fmt.Errorf("scan %s: %w", t.tableName, err)
-	}
-	return record, nil
-}
-
-func (f *field) getValue(record model.Record) reflect.Value {
+func (f *field) getValue(record any) reflect.Value {
 	return reflect.ValueOf(record).Elem().FieldByIndex(f.index)
 }
 
@@ -109,34 +86,4 @@ func (f *field) getIDs(record model.Record) []uuid.UUID {
 		return *value
 	}
 	return nil
-}
-
-// getArgument returns the field's value in the type that pgx encodes without a fallback.
-func (f *field) getArgument(record model.Record) any {
-	value := reflect.Indirect(f.getValue(record))
-	if !value.IsValid() {
-		return nil
-	}
-	switch typed := value.Addr().Interface().(type) {
-	case *uuid.UUID:
-		return toArgument(*typed)
-	case *model.IDs:
-		return toArguments(*typed)
-	}
-	if value.Kind() == reflect.String {
-		return value.String()
-	}
-	return value.Interface()
-}
-
-func toArgument(id uuid.UUID) pgtype.UUID {
-	return pgtype.UUID{Bytes: id, Valid: true}
-}
-
-func toArguments(ids []uuid.UUID) pgtype.FlatArray[pgtype.UUID] {
-	arguments := make([]pgtype.UUID, len(ids))
-	for index, id := range ids {
-		arguments[index] = toArgument(id)
-	}
-	return arguments
 }

@@ -19,6 +19,7 @@ func Save(tx *Tx, record model.Record) {
 	cache := tx.getCache(reflect.TypeOf(record).Elem())
 	saved := cache.copyRecord(record)
 	tx.save(cache, saved)
+	cache.prefetch(tx, saved)
 	reflect.ValueOf(record).Elem().Set(reflect.ValueOf(saved).Elem())
 }
 
