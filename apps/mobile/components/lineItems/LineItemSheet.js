@@ -13,7 +13,7 @@ import {
   useAppForm,
 } from '../form';
 import { Button, Columns, KeyValueRow } from '../ui';
-import { lineItemSchema } from './lineItemSchema';
+import { pricedItemSchema } from './lineItemSchema';
 import { calculateItemPaise } from './lineItemText';
 
 const NEW_ITEM = { kind: 'addon', description: '', qty: 1, unitPaise: null };
@@ -27,7 +27,7 @@ export function LineItemSheet({ item, venue, guests, allowPerGuest, onSave, onRe
     ...(allowPerGuest && { perGuest: false }),
     ...initialItem,
   };
-  const form = useAppForm({ schema: lineItemSchema, defaultValues });
+  const form = useAppForm({ schema: pricedItemSchema, defaultValues });
   const { control } = form;
   const values = useWatch({ control });
   const chargesGst = venue?.chargesGst !== false;
