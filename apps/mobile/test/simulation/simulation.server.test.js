@@ -5,7 +5,8 @@ import { countNights } from '../../lib/domain/rooms';
 import { START_TIMEOUT_MS, startGoServer } from '../goServer';
 import { runSimulation } from './runSimulation';
 
-const SEEDS = range(1, 1 + Number(process.env.SIMULATION_SEED_COUNT ?? 5));
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const SEEDS = range(FIRST_SEED, FIRST_SEED + Number(process.env.SIMULATION_SEED_COUNT ?? 5));
 
 /** Any other code, such as `duplicate_record`, means that a phone got in its own way. */
 const LEGITIMATE_REJECTION_CODES = [
