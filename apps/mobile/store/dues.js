@@ -45,7 +45,7 @@ function computeOpenBill({ id, parentBookingId }, records) {
 
 function compareOpenBills(a, b) {
   if (a.dueOn !== b.dueOn) return a.dueOn < b.dueOn ? -1 : 1;
-  return Number(a.bookingId > b.bookingId) - Number(a.bookingId < b.bookingId);
+  return a.bookingId < b.bookingId ? -1 : 1;
 }
 
 const getBookingId = ({ bookingId }) => bookingId;
@@ -70,11 +70,33 @@ const OPEN_BILLS = {
   watchedFields: { venue: ['stateCode', 'chargesGst', 'usesOwnPlaceOfSupply'] },
 };
 
-function selectOpenBills(records, venueIds, predicate) {
+function partitionBills(bills, venueIds) {
   const venueIdSet = new Set(venueIds);
-  return records
-    .derive(OPEN_BILLS)
-    .values.filter((bill) => predicate(bill) && venueIdSet.has(bill.venueId));
+  const lists = { dues: [], duesPaise: 0, refunds: [], deposits: [], uninvoiced: [] };
+  for (let index = 0; index < bills.length; index += 1) {
+    const bill = bills[index];
+    if (!venueIdSet.has(bill.venueId)) continue;
+    if (bill.balancePaise > 0) {
+      lists.dues.push(bill);
+      lists.duesPaise += bill.balancePaise;
+    }
+    if (bill.balancePaise < 0) lists.refunds.push(bill);
+    if (bill.depositHeldPaise > 0) lists.deposits.push(bill);
+    if (bill.billableAfter !== null) lists.uninvoiced.push(bill);
+  }
+  return lists;
+}
+
+// Home reads every list after each save, so they share one pass. Callers must not change them.
+const partitionsByBills = new WeakMap();
+
+function selectBillLists(records, venueIds) {
+  const { values: bills } = records.derive(OPEN_BILLS);
+  if (!partitionsByBills.has(bills)) partitionsByBills.set(bills, new Map());
+  const listsByVenues = partitionsByBills.get(bills);
+  const venuesKey = venueIds.join();
+  if (!listsByVenues.has(venuesKey)) listsByVenues.set(venuesKey, partitionBills(bills, venueIds));
+  return listsByVenues.get(venuesKey);
 }
 
 /**
@@ -84,7 +106,7 @@ function selectOpenBills(records, venueIds, predicate) {
  * @returns {OpenBill[]}
  */
 export function selectDues(records, venueIds) {
-  return selectOpenBills(records, venueIds, (bill) => bill.balancePaise > 0);
+  return selectBillLists(records, venueIds).dues;
 }
 
 /**
@@ -103,7 +125,7 @@ export function sumBalances(bills) {
  * @returns {number}
  */
 export function selectDuesPaise(records, venueIds) {
-  return sumBalances(selectDues(records, venueIds));
+  return selectBillLists(records, venueIds).duesPaise;
 }
 
 /**
@@ -127,7 +149,7 @@ export function selectDueGroups(records, venueIds, today) {
  * @returns {OpenBill[]}
  */
 export function selectRefundsDue(records, venueIds) {
-  return selectOpenBills(records, venueIds, (bill) => bill.balancePaise < 0);
+  return selectBillLists(records, venueIds).refunds;
 }
 
 /**
@@ -137,7 +159,7 @@ export function selectRefundsDue(records, venueIds) {
  * @returns {OpenBill[]}
  */
 export function selectDepositsHeld(records, venueIds) {
-  return selectOpenBills(records, venueIds, (bill) => bill.depositHeldPaise > 0);
+  return selectBillLists(records, venueIds).deposits;
 }
 
 /**
@@ -148,9 +170,5 @@ export function selectDepositsHeld(records, venueIds) {
  * @returns {OpenBill[]}
  */
 export function selectUnbilledEvents(records, venueIds, today) {
-  return selectOpenBills(
-    records,
-    venueIds,
-    (bill) => bill.billableAfter !== null && bill.billableAfter < today,
-  );
+  return selectBillLists(records, venueIds).uninvoiced.filter((bill) => bill.billableAfter < today);
 }

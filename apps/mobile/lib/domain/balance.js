@@ -5,7 +5,7 @@ import { getTaxTreatment } from './taxDefaults';
  * @typedef {import('../api/schema').components['schemas']} Schemas
  * @typedef {object} Bill The records that decide what a booking, with all its functions, owes.
  * @property {Schemas['Booking']} booking The parent booking.
- * @property {Schemas['Booking'][]} functions The parent and children that are not cancelled.
+ * @property {Schemas['Booking'][]} functions The parent and children that are not cancelled, by date.
  * @property {Schemas['LineItem'][]} lineItems The items of `functions`, in any order.
  * @property {Schemas['Venue']} venue
  * @property {Schemas['Customer']} [customer]

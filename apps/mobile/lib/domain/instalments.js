@@ -81,7 +81,7 @@ export function fitInstalments(instalments, totalPaise) {
  * @returns {ScheduledInstalment[]}
  */
 export function buildSchedule({ booking, functions }, { totalPaise, creditedPaise, paidPaise }) {
-  const firstDate = functions.map(({ date }) => date).sort()[0] ?? booking.date;
+  const firstDate = (functions[0] ?? booking).date;
   const hasPlan = functions.length > 0 && booking.instalments.length > 0;
   const instalments = hasPlan ? booking.instalments : [{ dueOn: firstDate, amountPaise: 0 }];
   let unappliedPaise = paidPaise;
