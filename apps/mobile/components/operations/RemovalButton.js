@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useActions } from '../../store/hooks';
 import { useAsyncAction } from '../form';
+import { leaveRemovedForm } from '../form/leaveRemovedForm';
 import { Button, useConfirm } from '../ui';
 
 /** Removes the record that `form` edits, after a confirmation, and leaves the screen. */
@@ -11,10 +12,8 @@ export function RemovalButton({ form, label, title, message, buildChanges }) {
   const { saveMutation } = useActions();
   const { run, isRunning } = useAsyncAction(async () => {
     if (!(await confirm({ title, message, confirmLabel: label, destructive: true }))) return;
-    // Unsaved edits go with the record, so the discard guard has nothing to ask about.
-    form.reset();
     await saveMutation(buildChanges());
-    navigation.goBack();
+    leaveRemovedForm(form, navigation);
   });
   return (
     <Button

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { TextField, useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
+import { leaveRemovedForm } from '../../components/form/leaveRemovedForm';
 import { CatalogRemovalButton } from '../../components/operations/CatalogRemovalButton';
 import { ComponentsField, componentsSchema } from '../../components/packages/ComponentsField';
 import { formatPackagePrice } from '../../components/packages/packageText';
@@ -70,7 +71,7 @@ export function PackageFormScreen({ navigation, route }) {
             entity="package"
             record={record}
             name={record.name}
-            onDone={navigation.goBack}
+            onDone={() => leaveRemovedForm(form, navigation)}
           />
         </>
       )}
