@@ -17,7 +17,7 @@ export function PlateFields({ form }) {
 
   return (
     <>
-      <Columns>
+      <Columns minWidth={140}>
         <NumberField
           control={control}
           name="plates"
@@ -34,7 +34,7 @@ export function PlateFields({ form }) {
       {isSplitValid && <Text variant="caption">{formatPlateSplit(t, { plates, vegPlates })}</Text>}
       {hasGuarantee ? (
         <>
-          <Columns>
+          <Columns minWidth={140}>
             <NumberField
               control={control}
               name="guaranteedPlates"

@@ -12,7 +12,7 @@ export function CustomerSummary({ customer: { phone, stateCode, gstin, address }
   const { paidPaise, duePaise, refundDuePaise } = history;
   return (
     <Card>
-      <Columns>
+      <Columns minWidth={140}>
         {phone && (
           <Stat variant="bodyStrong" label={t('common.phone')} value={formatPhone(phone)} />
         )}
@@ -23,7 +23,7 @@ export function CustomerSummary({ customer: { phone, stateCode, gstin, address }
       {can('payment.read') && history.bookings.length > 0 && (
         <>
           <Divider />
-          <Columns>
+          <Columns minWidth={140}>
             <Stat label={t('customers.paid')} value={formatRupees(paidPaise)} color="success" />
             <Stat
               label={t('customers.due')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatEventType } from '../../lib/domain/bookings';
 import { formatDate } from '../../lib/domain/dateFormat';
@@ -25,8 +26,8 @@ export function EnquirySummary({ enquiry }) {
 
   return (
     <Card>
-      <Row align="flex-start">
-        <Stack grow gap="xs">
+      <Row wrap align="flex-start">
+        <Stack gap="xs" style={styles.heading}>
           <Text variant="section" color="text">
             {[eventType && formatEventType(t, eventType), venue?.name].filter(Boolean).join(' · ')}
           </Text>
@@ -52,3 +53,5 @@ export function EnquirySummary({ enquiry }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { flexGrow: 1, flexBasis: 180 } });

@@ -42,7 +42,7 @@ export function QuotationChoices({ form, enquiry }) {
         />
         <DateAvailability date={eventDate} venueId={venueId} />
       </Field>
-      <Columns>
+      <Columns minWidth={140}>
         <NumberField control={form.control} name="guests" label={t('enquiries.guests')} />
         <PackageField
           venueId={venueId}

@@ -4,7 +4,7 @@ import { formatLostReason } from '../../lib/domain/enquiries';
 import { calculatePercent } from '../../lib/domain/reports';
 import { useRecords } from '../../store/hooks';
 import { selectConversionReport } from '../../store/reports';
-import { Columns, EmptyState, Stat } from '../ui';
+import { EmptyState, Row, Stat } from '../ui';
 import { BarList, ReportHeadline } from './ReportParts';
 
 const MAX_LISTED_REASONS = 10;
@@ -39,12 +39,12 @@ export function ConversionReport({ scope }) {
         label={t('reports.enquiries.total')}
         value={`${calculatePercent(wonCount, count)}%`}
       >
-        <Columns gap="xs" minWidth={60}>
+        <Row wrap gap="lg" justify="space-between">
           <Stat label={t('reports.enquiries.received')} value={count} />
           <Stat label={t('enquiries.stages.won')} value={wonCount} color="success" />
           <Stat label={t('enquiries.stages.lost')} value={lostCount} color="danger" />
           <Stat label={t('enquiries.stages.open')} value={count - wonCount - lostCount} />
-        </Columns>
+        </Row>
       </ReportHeadline>
       <BarList title={t('reports.enquiries.bySource')} rows={sourceRows} />
       <BarList title={t('reports.enquiries.lostReasons')} rows={reasonRows} />

@@ -89,7 +89,7 @@ export function EnquiryFormScreen({ navigation, route }) {
         </>
       ) : null}
       <EventTypeField optional control={control} name="eventType" />
-      <Columns>
+      <Columns minWidth={140}>
         <NumberField optional control={control} name="guests" label={t('enquiries.guests')} />
         <AmountField optional control={control} name="budgetPaise" label={t('enquiries.budget')} />
       </Columns>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '../../components/bookings/bookingText';
 import {
@@ -14,7 +15,7 @@ import { ComponentsField } from '../../components/packages/ComponentsField';
 import { QuotationChoices } from '../../components/quotations/QuotationChoices';
 import { QuotationTotals } from '../../components/quotations/QuotationTotals';
 import { useSharing } from '../../components/sharing/useSharing';
-import { Button, Columns, NotFoundState, Screen } from '../../components/ui';
+import { Button, NotFoundState, Row, Screen } from '../../components/ui';
 import { buildQuotationDocument } from '../../lib/documents/quotationDocument';
 import { formatDate } from '../../lib/domain/dateFormat';
 import { formatRupees } from '../../lib/domain/money';
@@ -96,7 +97,7 @@ function QuotationForm({ enquiry }) {
       subtitle={joinFacts([customer.name, enquiry.eventDate && formatDate(t, enquiry.eventDate)])}
       leading="close"
       footer={
-        <Columns gap="sm" minWidth={136}>
+        <Row wrap>
           <Button
             variant="secondary"
             label={t('common.save')}
@@ -104,11 +105,12 @@ function QuotationForm({ enquiry }) {
           />
           <Button
             icon="whatsapp"
+            style={styles.share}
             label={t('quotations.sharePdf')}
             loading={isSubmitting}
             onPress={() => submit({ shouldShare: true })}
           />
-        </Columns>
+        </Row>
       }
     >
       <QuotationChoices form={form} enquiry={enquiry} />
@@ -130,3 +132,5 @@ function QuotationForm({ enquiry }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ share: { flexGrow: 1 } });
