@@ -99,9 +99,11 @@ func authorizeFields(tx *sync.Tx, change sync.Change[model.Booking]) error {
 		return tx.Actor.Require(api.PermissionBookingDelete)
 	case change.Record.Status != previous.Status:
 		return tx.Actor.Require(api.PermissionBookingConfirm)
-	case previous.IsCancelled() && change.HasOnly("cancellationChargePaise") && tx.Actor.Can(api.PermissionPaymentWrite):
+	case previous.IsCancelled() && change.HasOnly("cancellationChargePaise"):
 		// Whoever records the refund decides how much is kept.
-		return nil
+		return tx.Actor.Require(api.PermissionBookingConfirm, api.PermissionPaymentWrite)
+	case previous.IsCancelled() && change.Has("cancellationChargePaise"):
+		return tx.Actor.Require(api.PermissionBookingConfirm)
 	default:
 		return RequireEdit(tx, previous)
 	}

@@ -32,14 +32,11 @@ var Entity = sync.Define(sync.Rules[model.Booking]{
 		GetLabel:      func(record *model.Booking) string { return record.EventType },
 		SummaryFields: []string{"venueId", "date", "slotIds", "eventType", "guests", "status", "parentBookingId"},
 	},
-	Prefetch:    func(tx *sync.Tx, record *model.Booking) { dayIndex.Prefetch(tx, getDayKey(record)) },
-	Apply:       applyBooking,
-	Validate:    validateBooking,
-	AfterDelete: unlinkEnquiries,
-	BeforeRestore: func(_ *sync.Tx, record *model.Booking) error {
-		record.Status = api.BookingStatusCancelled
-		return nil
-	},
+	Prefetch:      func(tx *sync.Tx, record *model.Booking) { dayIndex.Prefetch(tx, getDayKey(record)) },
+	Apply:         applyBooking,
+	Validate:      validateBooking,
+	AfterDelete:   unlinkEnquiries,
+	BeforeRestore: prepareRestore,
 })
 
 func applyBooking(tx *sync.Tx, change sync.Change[model.Booking]) error {
@@ -85,6 +82,23 @@ func validateBooking(tx *sync.Tx, previous, record *model.Booking) error {
 	if record.IsCancelled() && !previous.IsCancelled() {
 		return freeRooms(tx, record)
 	}
+	return nil
+}
+
+// prepareRestore brings a booking back as cancelled, because its slots may have been sold again.
+func prepareRestore(tx *sync.Tx, record *model.Booking) error {
+	record.Status = api.BookingStatusCancelled
+	if record.ParentBookingID == nil {
+		return nil
+	}
+	if err := sync.Restore[model.Booking](tx, *record.ParentBookingID); err != nil {
+		return err
+	}
+	parent, err := sync.Get[model.Booking](tx, *record.ParentBookingID)
+	if err != nil {
+		return err
+	}
+	record.CustomerID = parent.CustomerID
 	return nil
 }
 

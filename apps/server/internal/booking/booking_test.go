@@ -144,3 +144,22 @@ func TestMemberCannotReachAnotherVenueThroughAReference(t *testing.T) {
 		t.Run(name, func(t *testing.T) { assert.Equal(t, "403 forbidden", manager.Push(change).GetOutcome()) })
 	}
 }
+
+func TestFrontDeskCannotChangeTheCancellationChargeOfItsBooking(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	frontDesk := hall.AddMember(api.RoleFrontdesk)
+	wedding := frontDesk.Save(hall.BuildBooking())
+	hall.Owner.Save(wedding.Update(fields{"status": "cancelled", "cancellationChargePaise": 100}))
+
+	assert.Equal(t, "403 forbidden", frontDesk.Push(wedding.Update(fields{"cancellationChargePaise": 0})).GetOutcome())
+}
+
+func TestPaymentForADeletedFunctionIsKeptAfterTheCustomerChanged(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	parent, newCustomer := hall.BuildBooking(), synctest.BuildCustomer()
+	child := hall.BuildChild(parent)
+	hall.Owner.Save(parent, child, newCustomer)
+	hall.Owner.Save(child.Delete(), parent.Update(fields{"customerId": newCustomer.ID}))
+
+	assert.Equal(t, "200", hall.Owner.Push(synctest.BuildPayment(child)).GetOutcome())
+}

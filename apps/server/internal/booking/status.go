@@ -26,21 +26,28 @@ func validateInitialStatus(record *model.Booking) error {
 	return nil
 }
 
+// applyTransition checks a change of status against the status that previous has today, so that the
+// outcome does not depend on whether the completion job has run.
 func applyTransition(previous, record *model.Booking, today model.Date) error {
 	current, requested := previous.GetStatus(today), record.Status
-	switch {
-	case requested == previous.Status, requested == current, current == api.BookingStatusCompleted && requested == api.BookingStatusConfirmed:
-		// A repeated confirmation must not undo the stored completion.
-		if previous.Status == api.BookingStatusCompleted {
-			record.Status = previous.Status
-		}
-		return nil
-	case current == api.BookingStatusTentative && requested != api.BookingStatusCompleted,
-		current == api.BookingStatusConfirmed && requested == api.BookingStatusCancelled:
-		return nil
+	var isAllowed bool
+	switch current {
+	case api.BookingStatusTentative, api.BookingStatusConfirmed:
+		isAllowed = requested == current || requested == api.BookingStatusConfirmed || requested == api.BookingStatusCancelled
+	case api.BookingStatusCompleted:
+		isAllowed = requested == current || requested == api.BookingStatusConfirmed
 	default:
+		isAllowed = requested == current
+	}
+	if !isAllowed {
 		return apperror.New(api.ErrorCodeInvalidTransition, "status cannot change from %s to %s", current, requested).WithField("status")
 	}
+	if previous.Status == api.BookingStatusCompleted {
+		// Neither a late confirmation nor a postponement may leave the stored status at odds with the date.
+		record.Status = api.BookingStatusConfirmed
+		record.Status = record.GetStatus(today)
+	}
+	return nil
 }
 
 // CompletePast stores the status completed on every confirmed booking whose date has passed.

@@ -106,3 +106,13 @@ func TestCancellingFreesRoomsAndTheirLinesOnly(t *testing.T) {
 	assert.Nil(t, hall.Owner.Find(roomLine))
 	assert.NotNil(t, hall.Owner.Find(hallLine))
 }
+
+func TestPostponedCompletedBookingIsConfirmedAgain(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	past := hall.Owner.Save(hall.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"}))
+	require.NoError(t, booking.CompletePast(t.Context(), hall.Server.Engine))
+
+	hall.Owner.Save(past.Update(fields{"date": synctest.EventDate}))
+
+	assert.Equal(t, "confirmed", hall.Owner.Find(past)["status"])
+}

@@ -91,7 +91,7 @@ func ParseID(text string) (uuid.UUID, error) {
 	return id, nil
 }
 
-// ParseTimestamp parses an RFC 3339 timestamp within the supported years.
+// ParseTimestamp parses an RFC 3339 timestamp within the supported years, and returns it in UTC.
 func ParseTimestamp(text string) (time.Time, error) {
 	return parseTime(time.RFC3339, text)
 }
@@ -101,5 +101,5 @@ func parseTime(layout, text string) (time.Time, error) {
 	if err != nil || instant.Year() < minYear || instant.Year() > maxYear {
 		return time.Time{}, fmt.Errorf("%.50q must have the form %s, from %d to %d", text, layout, minYear, maxYear)
 	}
-	return instant, nil
+	return instant.UTC(), nil
 }

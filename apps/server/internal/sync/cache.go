@@ -135,9 +135,10 @@ func (c *cache) load(db *gorm.DB, accountID uuid.UUID, l *lookup, key Key) error
 	}
 	l.requestedKeys = nil
 
-	// OFFSET 0 keeps the plan an index scan for each key, whatever the table's statistics say.
+	// OFFSET 0 keeps the plan an index scan for each key, whatever the table's statistics say. The ids
+	// are cast from text because the driver would otherwise parse and encode them again.
 	records, err := c.scan(db.Raw(fmt.Sprintf(`
-		SELECT found.* FROM unnest(?::uuid[], string_to_array(?, ',')::date[]) AS key(id, date),
+		SELECT found.* FROM unnest(?::text::uuid[], string_to_array(?, ',')::date[]) AS key(id, date),
 			LATERAL (SELECT %s FROM %s r WHERE r.account_id = ? AND %s OFFSET 0) found`,
 		c.columnList, c.tableName, l.condition), ids, strings.Join(dates, ","), accountID))
 	if err != nil {

@@ -1,7 +1,6 @@
 package sync
 
 import (
-	"bytes"
 	"fmt"
 	"reflect"
 	"slices"
@@ -107,18 +106,14 @@ func (t *table) buildAssignments() string {
 
 // encodeRows returns records as a JSON array of objects that are keyed by column name.
 func (t *table) encodeRows(records []any) (string, error) {
-	var rows bytes.Buffer
-	encoder, separator := json.NewEncoder(&rows), `[{"`
-	for _, record := range records {
-		for _, column := range t.columns {
-			rows.WriteString(separator + column.column + `":`)
-			if err := encoder.Encode(column.getValue(record).Addr().Interface()); err != nil {
-				return "", err
-			}
-			separator = `,"`
+	// The rows are copied into a struct whose JSON names are the columns, which one Marshal then encodes.
+	rows := reflect.MakeSlice(reflect.SliceOf(t.rowType), len(records), len(records))
+	for rowIndex, record := range records {
+		row := rows.Index(rowIndex)
+		for columnIndex, column := range t.columns {
+			row.Field(columnIndex).Set(column.getValue(record))
 		}
-		separator = `},{"`
 	}
-	rows.WriteString("}]")
-	return rows.String(), nil
+	encoded, err := json.Marshal(rows.Interface())
+	return string(encoded), err
 }

@@ -199,8 +199,13 @@ func assignValue(target reflect.Value, value any) error {
 		target.Set(reflect.ValueOf(value).Convert(target.Type()))
 		return nil
 	}
-	if id, ok := target.Addr().Interface().(*uuid.UUID); ok {
-		return id.Scan(value)
+	switch typed := target.Addr().Interface().(type) {
+	case *uuid.UUID:
+		return typed.Scan(value)
+	case *time.Time:
+		instant, err := schema.ParseTimestamp(fmt.Sprint(value))
+		*typed = instant
+		return err
 	}
 	encoded, err := json.Marshal(value)
 	if err != nil {

@@ -60,7 +60,7 @@ func TestPulledRecordsMatchTheOpenAPISchema(t *testing.T) {
 
 	actual := apitest.Decode[fields](hall.Owner.Get("/sync"))
 
-	assert.NoError(t, document.Components.Schemas["PullPage"].Value.VisitJSON(actual, openapi3.VisitAsResponse()))
+	require.NoError(t, document.Components.Schemas["PullPage"].Value.VisitJSON(actual, openapi3.VisitAsResponse()))
 	for entity, list := range document.Components.Schemas["Records"].Value.Properties {
 		record := actual["records"].(fields)[entity].([]any)[0].(fields)
 		for field, property := range list.Value.Items.Value.Properties {

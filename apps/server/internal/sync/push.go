@@ -61,7 +61,7 @@ func (tx *Tx) findApplied(mutations []pushedMutation) (map[uuid.UUID]bool, error
 		ids[index] = mutation.id
 	}
 	var appliedIDs []uuid.UUID
-	err := tx.db.Raw(`SELECT key.id FROM unnest(?::uuid[]) AS key(id),
+	err := tx.db.Raw(`SELECT key.id FROM unnest(?::text::uuid[]) AS key(id),
 		LATERAL (SELECT FROM applied_mutations r WHERE r.account_id = ? AND r.id = key.id OFFSET 0) found`,
 		ids, tx.Actor.AccountID).Scan(&appliedIDs).Error
 	if err != nil {
@@ -103,7 +103,7 @@ func (tx *Tx) applyMutation(mutation pushedMutation) error {
 	if mutation.err != nil {
 		return mutation.err
 	}
-	tx.ChangedAt = mutation.updatedAt.UTC().Truncate(time.Millisecond)
+	tx.ChangedAt = mutation.updatedAt.Truncate(time.Millisecond)
 	if tx.ChangedAt.After(tx.Now) {
 		tx.ChangedAt = tx.Now
 	}

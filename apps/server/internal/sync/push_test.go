@@ -114,6 +114,15 @@ func TestTextIsStoredAsTyped(t *testing.T) {
 	assert.Equal(t, expected, hall.Owner.Find(wedding)["note"])
 }
 
+func TestTimestampWithAnOffsetThatPostgreSQLRefusesIsStoredInUTC(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	advance := hall.Owner.Save(synctest.BuildPayment(hall.Owner.Save(hall.BuildBooking())))
+
+	hall.Owner.Save(advance.Update(fields{"voidedAt": "2026-11-02T23:00:00+23:00", "voidReason": "Error"}))
+
+	assert.Equal(t, "2026-11-02T00:00:00.000Z", hall.Owner.Find(advance)["voidedAt"])
+}
+
 func TestInvalidChangeIsRejectedWithItsField(t *testing.T) {
 	hall := synctest.NewAccount(t)
 	wedding := hall.Owner.Save(hall.BuildBooking())

@@ -17,6 +17,8 @@ type table struct {
 	tableName  string
 	recordType reflect.Type
 	columns    []*field
+	// rowType is a struct of columns, each with its SQL name as its JSON name.
+	rowType reflect.Type
 	// columnList holds the names of columns, separated by commas.
 	columnList string
 	// fields holds the fields by JSON name, including those that are not stored.
@@ -40,6 +42,7 @@ func newTable(recordType reflect.Type) *table {
 		tableName: parsed.Table, recordType: recordType,
 		columnList: strings.Join(parsed.DBNames, ", "), fields: map[string]*field{},
 	}
+	var rowFields []reflect.StructField
 	for _, parsedField := range parsed.Fields {
 		name, _, _ := strings.Cut(parsedField.Tag.Get("json"), ",")
 		structField, _ := recordType.FieldByName(parsedField.Name)
@@ -47,8 +50,11 @@ func newTable(recordType reflect.Type) *table {
 		result.fields[name] = mapped
 		if mapped.column != "" {
 			result.columns = append(result.columns, mapped)
+			tag := reflect.StructTag(`json:"` + mapped.column + `"`)
+			rowFields = append(rowFields, reflect.StructField{Name: structField.Name, Type: structField.Type, Tag: tag})
 		}
 	}
+	result.rowType = reflect.StructOf(rowFields)
 	return result
 }
 

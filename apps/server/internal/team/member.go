@@ -44,7 +44,7 @@ func applyMember(_ *sync.Tx, change sync.Change[model.Member]) error {
 	if member.Phone == nil && member.Email == nil {
 		return apperror.NewInvalidField("phone", "a member needs a phone or an email")
 	}
-	if member.UserID != nil && !(reflect.DeepEqual(previous.Phone, member.Phone) && reflect.DeepEqual(previous.Email, member.Email)) {
+	if member.UserID != nil && (!reflect.DeepEqual(previous.Phone, member.Phone) || !reflect.DeepEqual(previous.Email, member.Email)) {
 		return apperror.NewInvalidField("phone", "phone and email cannot be changed after the member has signed in")
 	}
 	return nil
