@@ -1,7 +1,6 @@
 const { parseServerUrl } = require('./lib/services/serverUrl');
 
+// The address is not inlined in the bundle, because Metro's cache would keep an earlier build's.
 module.exports = function configureApp({ config }) {
-  // Stops a build that would produce an app with no usable server.
-  parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
-  return config;
+  return { ...config, extra: { serverUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL) } };
 };

@@ -1,17 +1,17 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 
 import { App } from './App';
 import { createExpoServices } from './lib/services/createExpoServices';
 import { createNetwork } from './lib/services/network';
 import { notifications } from './lib/services/notifications';
 import { createPushGateway } from './lib/services/pushGateway';
-import { parseServerUrl } from './lib/services/serverUrl';
 import { createSharing } from './lib/services/sharing';
 import { snackbar } from './lib/services/snackbar';
 import { sendWhatsAppFile } from './lib/services/whatsAppFiles';
 import { createAppStore } from './store/createAppStore';
 
-const serverUrl = parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
+const { serverUrl } = Constants.expoConfig.extra;
 
 const services = {
   ...createExpoServices(serverUrl),

@@ -90,4 +90,4 @@ function checkNativeProjects() {
 
 checkNativeProjects();
 checkBundles();
-console.log(`The bundles for ${serverUrl} are in ${OUTPUT_DIRECTORY}`);
+console.log(`The bundles are in ${OUTPUT_DIRECTORY}`);

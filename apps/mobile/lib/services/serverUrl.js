@@ -12,5 +12,5 @@ function parseServerUrl(url) {
   return url.replace(/\/+$/, '');
 }
 
-// CommonJS, because app.config.js runs the same check before a build.
+// CommonJS, because app.config.js requires it.
 module.exports = { parseServerUrl };
