@@ -43,7 +43,6 @@ type Dependencies struct {
 }
 
 type handlers struct {
-	ServerInterface
 	Dependencies
 }
 
