@@ -4,4 +4,5 @@
  */
 export const LANGUAGES = {
   en: { name: 'English', catalogues: require.context('./en') },
+  ta: { name: 'தமிழ்', catalogues: require.context('./ta') },
 };
