@@ -5,9 +5,8 @@ import { COURSES, formatCourse } from '../../lib/domain/catering';
 import { amountSchema, nameSchema } from '../../lib/i18n/validation';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
 import { useActions, useRecords } from '../../store/hooks';
-import { AmountField, ChipsField, FormSheet, TextField, useAppForm } from '../form';
-import { CatalogRemovalButton } from '../operations/CatalogRemovalButton';
-import { PresetField } from '../operations/PresetField';
+import { AmountField, ChipsField, FormSheet, PresetField, TextField, useAppForm } from '../form';
+import { CatalogRemovalButton } from '../catalog/CatalogRemovalButton';
 
 const schema = z.object({
   name: nameSchema,

@@ -3,8 +3,7 @@ import { z } from 'zod';
 
 import { formatLostReason, LOST_REASONS } from '../../lib/domain/enquiries';
 import { nameSchema } from '../../lib/i18n/validation';
-import { FormSheet, useAppForm } from '../form';
-import { PresetField } from '../operations/PresetField';
+import { FormSheet, PresetField, useAppForm } from '../form';
 
 const schema = z.object({ lostReason: nameSchema });
 

@@ -1,3 +1,4 @@
+export { AmountFooter } from './AmountFooter';
 export { ChipsField, Select, SelectField, StateField, SwitchField } from './ChoiceFields';
 export { DateField, TimeField } from './DateTimeFields';
 export { Field, FieldError } from './Field';
@@ -5,6 +6,8 @@ export { FormSheet } from './FormSheet';
 export { InputField } from './InputField';
 export { AmountField, NumberField } from './NumberFields';
 export { PickerField } from './PickerField';
+export { PresetField } from './PresetField';
+export { RemovalButton } from './RemovalButton';
 export { EmailField, GstinField, PhoneField, TextField } from './TextFields';
 export { useAppForm } from './useAppForm';
 export { useAsyncAction } from './useAsyncAction';

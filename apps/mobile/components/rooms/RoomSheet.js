@@ -11,9 +11,8 @@ import { formatRoomType, ROOM_TYPES } from '../../lib/domain/rooms';
 import { amountSchema, nameSchema } from '../../lib/i18n/validation';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
 import { useActions, usePermittedVenues, useRecords } from '../../store/hooks';
-import { AmountField, FormSheet, SelectField, TextField, useAppForm } from '../form';
-import { CatalogRemovalButton } from '../operations/CatalogRemovalButton';
-import { PresetField } from '../operations/PresetField';
+import { AmountField, FormSheet, PresetField, SelectField, TextField, useAppForm } from '../form';
+import { CatalogRemovalButton } from '../catalog/CatalogRemovalButton';
 
 function buildSchema(t, records, room) {
   function checkNumbers({ venueId, number: text }, context) {

@@ -18,6 +18,7 @@ export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { OptionPicker } from './OptionPicker';
 export { OverflowMenu } from './OverflowMenu';
+export { PeriodStepper } from './PeriodStepper';
 export { Pill } from './Pill';
 export { Screen } from './Screen';
 export { RefreshContext } from './screenContexts';

@@ -7,9 +7,13 @@ import { DishesField } from '../../components/catering/DishesField';
 import { PlateFields } from '../../components/catering/PlateFields';
 import { PlateRateFields } from '../../components/catering/PlateRateFields';
 import { PreferenceFields } from '../../components/catering/PreferenceFields';
-import { useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
-import { AmountFooter } from '../../components/operations/AmountFooter';
-import { RemovalButton } from '../../components/operations/RemovalButton';
+import {
+  AmountFooter,
+  RemovalButton,
+  useAppForm,
+  useDiscardGuard,
+  useSubmit,
+} from '../../components/form';
 import { NotFoundState, NotPermittedState, Screen } from '../../components/ui';
 import { formatBookingTitle } from '../../lib/domain/bookings';
 import { canEditCatering, countBilledPlates } from '../../lib/domain/catering';

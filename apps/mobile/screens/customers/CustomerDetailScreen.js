@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactTiles } from '../../components/customers/ContactTiles';
 import { CustomerSummary } from '../../components/customers/CustomerSummary';
-import { RecordList } from '../../components/operations/RecordList';
+import { RecordList } from '../../components/search/RecordList';
 import {
   ActionTile,
   Button,

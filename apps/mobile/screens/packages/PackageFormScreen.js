@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { TextField, useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
 import { leaveRemovedForm } from '../../components/form/leaveRemovedForm';
-import { CatalogRemovalButton } from '../../components/operations/CatalogRemovalButton';
+import { CatalogRemovalButton } from '../../components/catalog/CatalogRemovalButton';
 import { ComponentsField, componentsSchema } from '../../components/packages/ComponentsField';
 import { formatPackagePrice } from '../../components/packages/packageText';
 import { Button, Card, Screen, Stat, Text } from '../../components/ui';

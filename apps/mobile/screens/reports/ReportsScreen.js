@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PeriodStepper } from '../../components/operations/PeriodStepper';
 import { CollectionsReport } from '../../components/reports/CollectionsReport';
 import { ConversionReport } from '../../components/reports/ConversionReport';
 import { DuesReport } from '../../components/reports/DuesReport';
 import { GstReport } from '../../components/reports/GstReport';
 import { OccupancyReport } from '../../components/reports/OccupancyReport';
-import { ChipGroup, Screen, SegmentedControl, Stack } from '../../components/ui';
+import { ChipGroup, PeriodStepper, Screen, SegmentedControl, Stack } from '../../components/ui';
 import { useVenueSelection, VenuePicker } from '../../components/venues';
 import { formatLongDate, formatMonth } from '../../lib/domain/dateFormat';
 import { getFinancialYear, getMonthKey } from '../../lib/domain/dates';

@@ -2,9 +2,13 @@ import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
-import { AmountFooter } from '../../components/operations/AmountFooter';
-import { RemovalButton } from '../../components/operations/RemovalButton';
+import {
+  AmountFooter,
+  RemovalButton,
+  useAppForm,
+  useDiscardGuard,
+  useSubmit,
+} from '../../components/form';
 import { GuestFields } from '../../components/rooms/GuestFields';
 import { NoRoomsState } from '../../components/rooms/NoRoomsState';
 import { RoomChoiceField } from '../../components/rooms/RoomChoiceField';

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { PeriodStepper } from '../../components/operations/PeriodStepper';
 import { NoRoomsState } from '../../components/rooms/NoRoomsState';
 import { RoomGrid } from '../../components/rooms/RoomGrid';
 import { ROOM_COLUMN_WIDTH } from '../../components/rooms/RoomGridRow';
@@ -12,6 +11,7 @@ import {
   EmptyState,
   IconButton,
   List,
+  PeriodStepper,
   Screen,
   SegmentedControl,
   Stack,

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordList } from '../../components/operations/RecordList';
+import { RecordList } from '../../components/search/RecordList';
 import { EmptyState, NoResultsState, Screen, SearchField, Text } from '../../components/ui';
 import { MIN_QUERY_LENGTH } from '../../lib/domain/search';
 import { useRecords, useToday } from '../../store/hooks';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PeriodStepper } from '../../components/operations/PeriodStepper';
 import { useSharing } from '../../components/sharing/useSharing';
 import { EventSheet } from '../../components/sheets/EventSheet';
 import { KitchenSheet } from '../../components/sheets/KitchenSheet';
@@ -10,6 +9,7 @@ import {
   EmptyState,
   IconButton,
   NotFoundState,
+  PeriodStepper,
   Screen,
   SegmentedControl,
   Stack,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BillingSection } from '../../../components/billing/BillingSection';
 import { describeBooking } from '../../../components/bookings/bookingText';
-import { BookingOperations } from '../../../components/operations/BookingOperations';
+import { BookingArrangements } from '../../../components/bookings/BookingArrangements';
 import { Card, IconButton, Screen, Text } from '../../../components/ui';
 import { getBookingAbilities, getParentBookingId } from '../../../lib/domain/bookings';
 import { selectFunctions } from '../../../store/bookings';
@@ -55,7 +55,7 @@ export function BookingDetail({ booking }) {
           <BookingShortcuts booking={booking} />
           {functions.length > 1 && <FunctionTimeline booking={booking} functions={functions} />}
           <BookingItems booking={booking} onEdit={canEdit ? openForm : undefined} />
-          <BookingOperations bookingId={booking.id} />
+          <BookingArrangements bookingId={booking.id} />
           <BillingSection bookingId={getParentBookingId(booking)} />
         </>
       )}

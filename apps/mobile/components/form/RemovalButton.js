@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useActions } from '../../store/hooks';
-import { useAsyncAction } from '../form';
-import { leaveRemovedForm } from '../form/leaveRemovedForm';
 import { Button, useConfirm } from '../ui';
+import { leaveRemovedForm } from './leaveRemovedForm';
+import { useAsyncAction } from './useAsyncAction';
 
 /** Removes the record that `form` edits, after a confirmation, and leaves the screen. */
 export function RemovalButton({ form, label, title, message, buildChanges }) {

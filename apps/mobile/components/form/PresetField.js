@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field, useField } from '../form';
 import { Chip, ChipGroup, Input } from '../ui';
+import { Field } from './Field';
+import { useField } from './useField';
 
 /** Text that is one of `options`, chosen as a chip, or typed after choosing "Other". */
 export function PresetField({ control, name, label, options }) {

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../lib/services/ServicesContext';
 import { sizes } from '../../theme';
-import { IconButton, Row, Text, Touchable } from '../ui';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** Steps through days, months or years. Its label opens a date picker that starts at `date`. */
 export function PeriodStepper({ label, date, onStep, onPickDate }) {

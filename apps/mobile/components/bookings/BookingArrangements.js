@@ -11,7 +11,7 @@ import { ListCard, ListRow, Pill } from '../ui';
 const MAX_LISTED_ROOMS = 6;
 
 /** The food order, rooms and event sheet of one function, for Booking detail. */
-export function BookingOperations({ bookingId }) {
+export function BookingArrangements({ bookingId }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { can } = usePermissions();
