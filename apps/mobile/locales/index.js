@@ -4,5 +4,6 @@
  */
 export const LANGUAGES = {
   en: { name: 'English', catalogues: require.context('./en') },
+  hi: { name: 'हिन्दी', catalogues: require.context('./hi') },
   ta: { name: 'தமிழ்', catalogues: require.context('./ta') },
 };
