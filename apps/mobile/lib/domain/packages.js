@@ -9,15 +9,17 @@ import { getTaxDefault } from './taxDefaults';
 /**
  * Turns the components of a package or quotation into line item fields.
  * @param {Schemas['Component'][]} components
- * @param {{ guests?: number | null, venue?: Schemas['Venue'] }} context A per-guest quantity is
- *   multiplied by `guests`, or by 1 while the count is unknown.
+ * @param {{ guests?: number | null, plates?: number, venue?: Schemas['Venue'] }} context A per-guest
+ *   quantity is multiplied by `guests`, or by 1 while the count is unknown. For food, `plates` takes
+ *   precedence.
  * @returns {Omit<Schemas['Component'], 'perGuest'>[]}
  */
-export function expandComponents(components, { guests, venue }) {
+export function expandComponents(components, { guests, plates, venue }) {
+  const countServed = (kind) => (kind === 'food' && plates) || guests || 1;
   return components.map(({ kind, description, qty, unitPaise, gstRatePct, hsnSac, perGuest }) => ({
     kind,
     description,
-    qty: perGuest ? (Math.round(qty * 1000) * (guests || 1)) / 1000 : qty,
+    qty: perGuest ? (Math.round(qty * 1000) * countServed(kind)) / 1000 : qty,
     unitPaise,
     gstRatePct,
     hsnSac: hsnSac ?? getTaxDefault(kind, { venue, unitPaise }).hsnSac,
