@@ -65,9 +65,7 @@ func splitCredit(amountPaise int64, invoice *model.Invoice, earlierNotes []*mode
 	}
 	basis := ListLineRates(invoice.Lines)
 	for _, note := range earlierNotes {
-		for _, credited := range DecodeTaxes(note.Taxes) {
-			basis = append(basis, tax.RateAmounts{GstRatePct: credited.GstRatePct, Amounts: credited.Negate()})
-		}
+		basis = tax.Subtract(basis, DecodeTaxes(note.Taxes))
 	}
 	return encodeTaxes(tax.SplitOverRates(amountPaise, basis, invoice.PlaceOfSupply != invoice.Supplier.StateCode))
 }

@@ -1,6 +1,7 @@
 package billing
 
 import (
+	"cmp"
 	"context"
 	"strings"
 
@@ -110,7 +111,7 @@ func createInvoice(tx *sync.Tx, request api.InvoiceRequest) (*model.Invoice, err
 
 func copySupplier(venue *model.Venue) api.Supplier {
 	return api.Supplier{
-		Name: venue.Name, LegalName: venue.LegalName, Address: venue.Address, StateCode: venue.StateCode,
+		Name: venue.Name, LegalName: cmp.Or(venue.LegalName, venue.Name), Address: venue.Address, StateCode: venue.StateCode,
 		Gstin: venue.Gstin, Phone: venue.Phone, UpiID: venue.UpiID, ChargesGst: venue.ChargesGst,
 		TermsAndConditions: venue.TermsAndConditions,
 	}

@@ -215,3 +215,12 @@ func TestInvoiceRoutesRefuseMembersWithoutPermissionOrVenue(t *testing.T) {
 		assert.Equal(t, "404 not_found", getOutcome(otherOwner.Post(path, body)), path)
 	}
 }
+
+func TestInvoiceUsesVenueNameWithoutLegalName(t *testing.T) {
+	f := newFixture(t)
+	f.Owner.Save(f.Record.Update(fields{"name": "Lotus Hall", "legalName": ""}))
+
+	actual := f.issueInvoice(f.booking)
+
+	assert.Equal(t, "Lotus Hall", actual.Supplier.LegalName)
+}

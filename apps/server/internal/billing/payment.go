@@ -85,7 +85,8 @@ func splitReceipt(bill *Bill, payment *model.Payment) error {
 	return nil
 }
 
-// splitRefund reverses tax at the rates at which the booking's receipts collected it.
+// splitRefund reverses the tax that the booking's receipts collected and earlier refunds have left.
+// Any amount beyond that, such as an imported advance, carries no tax.
 func splitRefund(tx *sync.Tx, bill *Bill, refund *model.Payment) error {
 	payments, err := sync.ListBy[model.Payment](tx, "bookingId", bill.Booking.ID)
 	if err != nil {
@@ -94,16 +95,19 @@ func splitRefund(tx *sync.Tx, bill *Bill, refund *model.Payment) error {
 	slices.SortFunc(payments, func(left, right *model.Payment) int {
 		return cmp.Or(left.CreatedAt.Compare(right.CreatedAt), cmp.Compare(left.ReceiptNo, right.ReceiptNo))
 	})
-	var collected []tax.RateAmounts
+	var collected, reversed []tax.RateAmounts
 	for _, payment := range payments {
-		if IsTaxedReceipt(payment) && payment.VoidedAt == nil && len(payment.Taxes) > 0 {
+		switch {
+		case payment.VoidedAt != nil || len(payment.Taxes) == 0:
+		case IsRefund(payment):
+			reversed = append(reversed, DecodeTaxes(payment.Taxes)...)
+		default:
 			collected = append(collected, DecodeTaxes(payment.Taxes)...)
 			refund.PlaceOfSupply = payment.PlaceOfSupply
 		}
 	}
-	if len(collected) > 0 {
-		refund.Taxes = encodeTaxes(tax.SplitOverRates(refund.AmountPaise, collected, refund.PlaceOfSupply != bill.Venue.StateCode))
-	}
+	isInterState := refund.PlaceOfSupply != bill.Venue.StateCode
+	refund.Taxes = encodeTaxes(tax.SplitRefund(refund.AmountPaise, tax.Subtract(collected, reversed), isInterState))
 	return nil
 }
 

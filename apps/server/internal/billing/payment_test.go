@@ -52,6 +52,24 @@ func TestRefundReversesTaxAtRatesOfReceipts(t *testing.T) {
 	assert.Equal(t, &[]api.RateTax{buildTax(5, 20_000_00, 500_00)}, actual.Taxes)
 }
 
+func TestRefundReversesNoMoreTaxThanWasCollected(t *testing.T) {
+	f := newFixture(t)
+	f.savePayment(fields{"amountPaise": 59_000_00})
+	f.savePayment(fields{"kind": "refund", "amountPaise": 47_200_00})
+
+	actual := f.savePayment(fields{"kind": "refund", "amountPaise": 30_000_00})
+
+	assert.Equal(t, &[]api.RateTax{buildTax(18, 10_000_00, 900_00)}, actual.Taxes)
+}
+
+func TestRefundWithoutTaxedReceiptCarriesNoTax(t *testing.T) {
+	f := newFixture(t)
+
+	actual := f.savePayment(fields{"kind": "refund", "amountPaise": 30_000_00})
+
+	assert.Empty(t, *actual.Taxes)
+}
+
 func TestDepositCarriesNoTaxUntilApplied(t *testing.T) {
 	f := newFixture(t)
 

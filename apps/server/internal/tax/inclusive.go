@@ -1,5 +1,7 @@
 package tax
 
+import "slices"
+
 // StandardRatePct applies to an advance for a booking that has no priced items.
 const StandardRatePct = 18
 
@@ -19,7 +21,7 @@ func SplitOverRates(amountPaise int64, basis []RateAmounts, isInterState bool) [
 	rates := SumByRate(basis)
 	weights := make([]int64, len(rates))
 	for index, rate := range rates {
-		weights[index] = max(rate.InclusivePaise(), 0)
+		weights[index] = rate.InclusivePaise()
 	}
 	if sumPaise(weights) == 0 {
 		return []RateAmounts{SplitInclusive(amountPaise, StandardRatePct, isInterState)}
@@ -32,4 +34,26 @@ func SplitOverRates(amountPaise int64, basis []RateAmounts, isInterState bool) [
 		}
 	}
 	return splits
+}
+
+// Subtract returns what remains of each rate of basis after reversed. Rates with nothing left are
+// left out.
+func Subtract(basis, reversed []RateAmounts) []RateAmounts {
+	entries := slices.Clone(basis)
+	for _, entry := range reversed {
+		entries = append(entries, RateAmounts{GstRatePct: entry.GstRatePct, Amounts: entry.Negate()})
+	}
+	return slices.DeleteFunc(SumByRate(entries), func(rate RateAmounts) bool { return rate.InclusivePaise() <= 0 })
+}
+
+// SplitRefund is SplitOverRates for the part of amountPaise that collected covers.
+func SplitRefund(amountPaise int64, collected []RateAmounts, isInterState bool) []RateAmounts {
+	var collectedPaise int64
+	for _, rate := range collected {
+		collectedPaise += rate.InclusivePaise()
+	}
+	if collectedPaise == 0 {
+		return nil
+	}
+	return SplitOverRates(min(amountPaise, collectedPaise), collected, isInterState)
 }
