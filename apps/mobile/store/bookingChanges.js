@@ -2,9 +2,10 @@ import pick from 'lodash/pick';
 
 import { buildEnquiryWonChange } from '../lib/domain/enquiries';
 import { buildInstalments } from '../lib/domain/instalments';
-import { buildCreate, buildDelete, buildUpdate } from '../lib/sync/changes';
+import { buildCreate, buildDelete, buildUpdate, mergeChanges } from '../lib/sync/changes';
 import { selectDraftTotals } from './bookingDraft';
 import { buildCustomerChanges } from './customers';
+import { planDependantMove } from './moveDates';
 
 const LINE_FIELDS = ['kind', 'description', 'qty', 'unitPaise', 'gstRatePct', 'hsnSac'];
 const BOOKING_FIELDS = ['venueId', 'date', 'slotIds', 'eventType', 'guests', 'packageId', 'note'];
@@ -73,12 +74,26 @@ export function buildNewBookingChanges(records, draft, context) {
 }
 
 /**
+ * Plans the move of a saved booking's rooms and instalments when its draft has another date.
+ * @param {object} records
+ * @param {{ date: string }} draft
+ * @param {{ bookingId: string, initialDraft: object, today: string }} context
+ * @returns {{ changes: object[], roomConflicts: object[] }}
+ */
+export function planDraftMove(records, { date }, { bookingId, initialDraft, today }) {
+  const booking = records.get('booking', bookingId);
+  if (!booking || date === initialDraft.date) return { changes: [], roomConflicts: [] };
+  return planDependantMove(records, { booking, date }, today);
+}
+
+/**
  * Builds the changes for what the user edited, so that another phone's edits to other fields stay.
  * @param {object} records
  * @param {object} draft
- * @param {{ bookingId: string, initialDraft: object, createId: () => string }} context
+ * @param {{ bookingId: string, initialDraft: object, today: string, createId: () => string }} context
  */
-export function buildEditedBookingChanges(records, draft, { bookingId, initialDraft, createId }) {
+export function buildEditedBookingChanges(records, draft, context) {
+  const { bookingId, initialDraft, createId } = context;
   const venue = records.get('venue', draft.venueId);
   const customer = buildCustomerChanges(draft.customer, { venue, createId });
   const initialBooking = {
@@ -86,14 +101,15 @@ export function buildEditedBookingChanges(records, draft, { bookingId, initialDr
     id: bookingId,
     customerId: initialDraft.customer.id,
   };
-  return [
+  const editChanges = [
     ...customer.changes,
     buildUpdate('booking', initialBooking, {
       ...getBookingFields(draft),
       customerId: customer.customerId,
     }),
     ...buildLineItemChanges(bookingId, initialDraft.items, draft.items, createId),
-  ].filter(Boolean);
+  ];
+  return mergeChanges(editChanges, planDraftMove(records, draft, context).changes);
 }
 
 /** Builds the changes that confirm tentative `functions`. */
@@ -112,19 +128,4 @@ export function buildCancelChanges(functions) {
 export function buildDeleteBookingChanges(records, booking) {
   const children = records.listBy('booking', 'parentBookingId', booking.id);
   return [...children, booking].map(({ id }) => buildDelete('booking', id));
-}
-
-/** Builds one block for each of `dates`. */
-export function buildBlockChanges({ venueId, slotIds, reason }, dates, createId) {
-  return dates.map((date) =>
-    buildCreate('booking', createId(), {
-      venueId,
-      date,
-      slotIds,
-      eventType: reason,
-      guests: 1,
-      status: 'confirmed',
-      isBlock: true,
-    }),
-  );
 }

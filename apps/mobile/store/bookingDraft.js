@@ -21,12 +21,13 @@ import { selectConversionDraft } from './enquiries';
  * @param {object} records
  * @param {{ venueId: string, date: string, slotIds: string[], packageId?: string, guests?: number }} draft
  * @param {object} [booking] The saved booking. Its hall lines keep their prices while it stays at
- *   its venue, and an imported total already covers its hall.
+ *   its venue, an imported total already covers its hall, and a block is not charged.
  */
 export function selectSuggestedLines(records, draft, booking) {
   const venue = records.get('venue', draft.venueId);
   const context = { venue, date: draft.date, isMuhurat: selectIsMuhurat(records, draft.date) };
-  const slots = booking?.openingTotalPaise ? [] : selectBookingSlots(records, draft);
+  const slots =
+    booking?.openingTotalPaise || booking?.isBlock ? [] : selectBookingSlots(records, draft);
   const components = records.get('package', draft.packageId)?.components ?? [];
   const savedLines =
     booking?.venueId === venue.id ? selectBookingLineItems(records, booking.id) : [];

@@ -21,6 +21,10 @@ const FILTERS = {
 
 export const BOOKING_FILTERS = Object.keys(FILTERS);
 
+function selectStartTime(records, { slotIds }) {
+  return slotIds.map((slotId) => records.get('slot', slotId)?.start).sort()[0];
+}
+
 const BOOKING_ROWS = {
   entity: 'booking',
   compute: (booking, records) => {
@@ -29,6 +33,7 @@ const BOOKING_ROWS = {
     return {
       booking,
       date: booking.date,
+      startsAt: `${booking.date} ${selectStartTime(records, booking)}`,
       monthKey: getMonthKey(booking.date),
       status: booking.status,
       isBlock: booking.isBlock,
@@ -39,11 +44,12 @@ const BOOKING_ROWS = {
   dependencies: {
     customer: (customer, records) =>
       records.listBy('booking', 'customerId', customer.id).map(({ id }) => id),
+    slot: (slot, records) => records.listBy('booking', 'slotIds', slot.id).map(({ id }) => id),
   },
-  watchedFields: { customer: ['name', 'phone'] },
+  watchedFields: { customer: ['name', 'phone'], slot: ['start'] },
   compare: (first, second) => {
-    if (first.date === second.date) return 0;
-    return first.date < second.date ? -1 : 1;
+    if (first.startsAt === second.startsAt) return 0;
+    return first.startsAt < second.startsAt ? -1 : 1;
   },
 };
 
@@ -55,7 +61,7 @@ function createSearchTest(searchText) {
 }
 
 /**
- * Lists bookings by date. A wedding appears once, as its first function that matches, except under
+ * Lists bookings by date and time. A wedding appears once, as its first function that matches, except under
  * `today`, which lists every event of the day.
  * @param {object} records
  * @param {{ venueIds: string[], filter: string, searchText?: string, today: string }} options

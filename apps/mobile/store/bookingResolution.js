@@ -1,12 +1,31 @@
+import { countDaysBetween } from '../lib/domain/dates';
 import { applySuggestedLines } from '../lib/domain/suggestedLines';
 import { buildUpdate, mergeChanges } from '../lib/sync/changes';
 import { isHoldRelease } from '../lib/sync/rejections';
 import { buildHoldReleaseChanges, buildLineItemChanges } from './bookingChanges';
 import { selectExistingDraft, selectSuggestedLines } from './bookingDraft';
+import { buildOwnInstalmentChange, getMovedFields } from './moveDates';
+import { planRoomShift } from './rooms';
 
-/** Returns the draft of a rejected `booking` at another placement, with its hall lines repriced. */
-export function selectResolvedDraft(records, booking, placement) {
+/** The view hides a rejected mutation's updates and deletes of line items, so they are applied here. */
+function selectRequestedDraft(records, { mutation }, booking) {
   const draft = selectExistingDraft(records, booking);
+  const items = draft.items.flatMap((item) => {
+    const change = mutation.changes.find(({ id }) => id === item.id);
+    if (change?.operation === 'delete') return [];
+    return change?.operation === 'update' ? { ...item, ...change.fields } : item;
+  });
+  return { ...draft, items };
+}
+
+/**
+ * Returns the draft of a rejected booking at another placement, with its hall lines repriced.
+ * @param {object} records
+ * @param {object} entry The rejected queue entry.
+ * @param {{ booking: object, placement: object }} decision
+ */
+export function selectResolvedDraft(records, entry, { booking, placement }) {
+  const draft = selectRequestedDraft(records, entry, booking);
   const items = applySuggestedLines(
     draft.items,
     selectSuggestedLines(records, draft, booking),
@@ -15,30 +34,52 @@ export function selectResolvedDraft(records, booking, placement) {
   return { ...draft, ...placement, items };
 }
 
+/** Builds the changes that move a booking's rooms, which are assigned for `fromDate`, to `toDate`. */
+function buildRoomChanges(records, bookingId, fromDate, toDate) {
+  const dayCount = countDaysBetween(fromDate, toDate);
+  return planRoomShift(records, [{ bookingId, dayCount }]).changes;
+}
+
+function listKeptChanges(records, { mutation, rejection }, booking) {
+  const isObsolete = (change) =>
+    isHoldRelease(change) ||
+    (change.entity === 'enquiry' && rejection.code === 'enquiry_converted') ||
+    (change.entity === 'roomAssignment' &&
+      records.get('roomAssignment', change.id)?.bookingId === booking.id);
+  return mutation.changes.filter((change) => !isObsolete(change));
+}
+
 /**
- * Builds the changes that replace a rejected mutation, with its booking at another placement.
+ * Plans the move of a rejected booking, with its rooms and instalments, to another placement.
  * @param {object} records
  * @param {object} entry The rejected queue entry.
- * @param {{ booking: object, placement: object, releasedHolds: object[], createId: () => string }} decision
+ * @param {{ booking: object, placement: object, releasedHolds: object[], today: string, createId: () => string }} decision
+ * @returns {{ changes: object[], laterChanges: object[] }} `changes` replace the rejected mutation.
+ *   `laterChanges` move the rooms that are assigned further down the queue, and so are saved last.
  */
-export function buildResolutionChanges(records, { mutation, rejection }, decision) {
-  const { booking, placement, releasedHolds, createId } = decision;
-  const isEnquiryTaken = rejection.code === 'enquiry_converted';
-  const keptChanges = mutation.changes.filter(
-    (change) => !isHoldRelease(change) && !(isEnquiryTaken && change.entity === 'enquiry'),
-  );
-  const isHoldPastEvent = booking.holdUntil && booking.holdUntil > placement.date;
-  const savedLines = selectExistingDraft(records, booking).items;
-  const { items } = selectResolvedDraft(records, booking, placement);
-  return mergeChanges(
-    [...buildHoldReleaseChanges(releasedHolds), ...keptChanges],
+export function planResolution(records, entry, decision) {
+  const { booking, placement, releasedHolds, today, createId } = decision;
+  const move = { booking, date: placement.date };
+  const requestedLines = selectRequestedDraft(records, entry, booking).items;
+  const { items } = selectResolvedDraft(records, entry, decision);
+  const originalDate = (records.getServerRecord('booking', booking.id) ?? booking).date;
+  const isSynced = ({ id }) => Boolean(records.getServerRecord('roomAssignment', id));
+
+  const changes = mergeChanges(
+    [...buildHoldReleaseChanges(releasedHolds), ...listKeptChanges(records, entry, booking)],
     [
       buildUpdate('booking', booking, {
         ...placement,
-        holdUntil: isHoldPastEvent ? placement.date : undefined,
+        ...getMovedFields(move),
         packageId: placement.venueId === booking.venueId ? undefined : null,
       }),
-      ...buildLineItemChanges(booking.id, savedLines, items, createId),
+      buildOwnInstalmentChange(records, move, today),
+      ...buildLineItemChanges(booking.id, requestedLines, items, createId),
+      ...buildRoomChanges(records, booking.id, originalDate, placement.date).filter(isSynced),
     ],
   );
+  const laterChanges = buildRoomChanges(records, booking.id, booking.date, placement.date).filter(
+    (change) => !isSynced(change),
+  );
+  return { changes, laterChanges };
 }

@@ -4,9 +4,11 @@ import { findConflictingBooking } from '../lib/domain/availability';
 import { countDaysBetween } from '../lib/domain/dates';
 import { shiftInstalments } from '../lib/domain/instalments';
 import { buildUpdate, mergeChanges } from '../lib/sync/changes';
+import { selectFunctions } from './bookings';
 import { planRoomShift } from './rooms';
 
-function getMovedFields({ booking, date }) {
+/** Returns a booking's fields on another `date`. A hold never runs past its event. */
+export function getMovedFields({ booking, date }) {
   const isHoldPastEvent = booking.holdUntil && booking.holdUntil > date;
   return isHoldPastEvent ? { date, holdUntil: date } : { date };
 }
@@ -19,6 +21,35 @@ function buildInstalmentChange(records, moves, today) {
   return buildUpdate('booking', parent, {
     instalments: shiftInstalments(parent.instalments, dayCount, today),
   });
+}
+
+/**
+ * Builds the change that moves the instalments of a booking with one function, or returns null.
+ * Moving one function of several does not postpone their wedding.
+ */
+export function buildOwnInstalmentChange(records, move, today) {
+  const { booking } = move;
+  const hasOtherFunctions = selectFunctions(records, booking).some(
+    ({ id, status }) => id !== booking.id && status !== 'cancelled',
+  );
+  if (hasOtherFunctions || booking.parentBookingId) return null;
+  return buildInstalmentChange(records, [move], today);
+}
+
+/**
+ * Plans what follows one function to another date: its rooms and its instalments.
+ * @param {object} records
+ * @param {{ booking: object, date: string }} move
+ * @param {string} today
+ * @returns {{ changes: object[], roomConflicts: object[] }}
+ */
+export function planDependantMove(records, move, today) {
+  const dayCount = countDaysBetween(move.booking.date, move.date);
+  const roomShift = planRoomShift(records, [{ bookingId: move.booking.id, dayCount }]);
+  return {
+    changes: [buildOwnInstalmentChange(records, move, today), ...roomShift.changes].filter(Boolean),
+    roomConflicts: roomShift.conflicts,
+  };
 }
 
 /**

@@ -55,7 +55,6 @@ export function CustomerField({ form, venueStateCode, isLocked, autoFocus }) {
         {suggestions.map((customer) => (
           <ListRow
             key={customer.id}
-            icon="account-check-outline"
             title={customer.name}
             subtitle={t('bookings.customer.known', { phone: formatPhone(customer.phone) })}
             value={t('bookings.customer.use')}

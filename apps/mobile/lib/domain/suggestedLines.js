@@ -6,6 +6,9 @@ import { getTaxDefault } from './taxDefaults';
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 /** @typedef {Partial<Schemas['LineItem']>} Line */
 
+/** The text before the slot's label in the description of its hall line. */
+export const HALL_LINE_PREFIX = 'Hall rental, ';
+
 /** Reports whether two lines stand for the same charge. */
 export const isSameLine = (first, second) =>
   first.kind === second.kind && first.description === second.description;
@@ -21,7 +24,7 @@ const isHallLine = (line) => line.kind === 'hall';
 export function buildHallLine(slot, { venue, date, isMuhurat }) {
   return {
     kind: 'hall',
-    description: `Hall rental, ${slot.label}`.slice(0, 200),
+    description: `${HALL_LINE_PREFIX}${slot.label}`.slice(0, 200),
     qty: 1,
     unitPaise: getSlotRatePaise(slot, date, isMuhurat),
     ...getTaxDefault('hall', { venue }),

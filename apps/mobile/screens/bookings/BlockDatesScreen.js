@@ -17,7 +17,7 @@ import { useVenueSelection } from '../../components/venues';
 import { addDays, countDaysBetween, listDates } from '../../lib/domain/dates';
 import { nameSchema } from '../../lib/i18n/validation';
 import { useServices } from '../../lib/services/ServicesContext';
-import { buildBlockChanges } from '../../store/bookingChanges';
+import { buildBlockChanges } from '../../store/blocks';
 import { selectConflictingBookings } from '../../store/bookings';
 import { selectSortedSlots } from '../../store/calendar';
 import { useActions, useRecords, useToday } from '../../store/hooks';

@@ -51,7 +51,11 @@ export function SlotSheet({ date, venues, onClose }) {
       onClose={onClose}
     >
       {selectConflictsOnDate(records, venues, date).map((booking) => (
-        <BookingRow key={booking.id} booking={booking} />
+        <BookingRow
+          key={booking.id}
+          booking={booking}
+          onPress={() => leaveTo('BookingDetail', { bookingId: booking.id })}
+        />
       ))}
       {sections.map(({ venue, entries }) => (
         <View key={venue.id}>

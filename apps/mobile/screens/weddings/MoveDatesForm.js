@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { MovedRoomsConflictNotice } from '../../components/bookings/MovedRoomsConflictNotice';
 import { useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
-import { RoomOverlapNotice } from '../../components/rooms/RoomOverlapNotice';
 import { Button, Screen, Text } from '../../components/ui';
 import { addDays, countDaysBetween } from '../../lib/domain/dates';
 import { useServices } from '../../lib/services/ServicesContext';
@@ -59,7 +59,7 @@ export function MoveDatesForm({ functions }) {
       }
     >
       <Text color="secondaryText">{t('bookings.move.hint', { count: functions.length })}</Text>
-      {plan.roomConflicts.length > 0 && <RoomOverlapNotice conflicts={plan.roomConflicts} />}
+      <MovedRoomsConflictNotice conflicts={plan.roomConflicts} />
       {moves.map(({ booking, date }, index) => (
         <FunctionDateCard
           key={booking.id}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { NotFoundState, NotPermittedState, Screen } from '../../components/ui';
 import { getBookingAbilities } from '../../lib/domain/bookings';
 import { selectFunctions } from '../../store/bookings';
-import { usePermissions, useRecords, useToday } from '../../store/hooks';
+import { useRecords, useToday } from '../../store/hooks';
+import { useBookingAbilities } from '../bookings/useBookingAbilities';
 import { MoveDatesForm } from './MoveDatesForm';
 
 /** Moves a booking's remaining functions, all of which the member must be allowed to edit. */
@@ -11,12 +12,12 @@ export function MoveDatesScreen({ route }) {
   const { t } = useTranslation();
   const records = useRecords();
   const today = useToday();
-  const { can } = usePermissions();
+  const getAbilities = useBookingAbilities();
   const booking = records.get('booking', route.params.bookingId);
   const functions = (booking ? selectFunctions(records, booking) : []).filter(
     (item) => getBookingAbilities(item, { can: () => true, today }).canMove,
   );
-  const isPermitted = functions.every((item) => getBookingAbilities(item, { can, today }).canMove);
+  const isPermitted = functions.every((item) => getAbilities(item).canMove);
 
   if (functions.length > 0 && isPermitted) {
     return <MoveDatesForm key={functions.length} functions={functions} />;

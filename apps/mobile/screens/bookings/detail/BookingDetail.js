@@ -5,9 +5,10 @@ import { BillingSection } from '../../../components/billing/BillingSection';
 import { describeBooking } from '../../../components/bookings/bookingText';
 import { BookingArrangements } from '../../../components/bookings/BookingArrangements';
 import { Card, IconButton, Screen, Text } from '../../../components/ui';
-import { getBookingAbilities, getParentBookingId } from '../../../lib/domain/bookings';
+import { getParentBookingId } from '../../../lib/domain/bookings';
 import { selectFunctions } from '../../../store/bookings';
-import { usePermissions, useRecords, useToday } from '../../../store/hooks';
+import { useRecords } from '../../../store/hooks';
+import { useBookingAbilities } from '../useBookingAbilities';
 import { BookingItems } from './BookingItems';
 import { BookingMenu } from './BookingMenu';
 import { BookingNotices } from './BookingNotices';
@@ -22,12 +23,11 @@ export function BookingDetail({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useRecords();
-  const today = useToday();
-  const { can } = usePermissions();
+  const getAbilities = useBookingAbilities();
   const functions = selectFunctions(records, booking);
   const statusActions = useStatusActions(booking, functions);
   const footer = useBookingFooter(booking, statusActions);
-  const { canEdit } = getBookingAbilities(booking, { can, today });
+  const { canEdit } = getAbilities(booking);
   const openForm = () => navigation.push('BookingForm', { bookingId: booking.id });
 
   return (

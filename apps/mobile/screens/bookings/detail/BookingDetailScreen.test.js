@@ -52,3 +52,24 @@ it('says that a deleted booking is gone', async () => {
 
   expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
 });
+
+describe('a series of blocked dates', () => {
+  const blocks = ['2026-11-30', '2026-12-01', '2026-12-02', '2026-12-04'].map((date) =>
+    hall.buildBooking({ date, isBlock: true, customerId: null, eventType: 'Repairs' }),
+  );
+
+  async function listUnblockedDates(buttonName) {
+    const { store } = await renderDetail(blocks[2], { records: { booking: blocks, lineItem: [] } });
+    await press(buttonName);
+    const cancelledBlocks = store.getState().records.listBy('booking', 'status', 'cancelled');
+    return cancelledBlocks.map(({ date }) => date).sort();
+  }
+
+  it('is unblocked for one date', async () => {
+    expect(await listUnblockedDates('Unblock this date')).toEqual(['2026-12-02']);
+  });
+
+  it('is unblocked from today to its last consecutive date', async () => {
+    expect(await listUnblockedDates(/^Unblock 1/)).toEqual(['2026-12-01', '2026-12-02']);
+  });
+});

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../../components/form';
 import { OverflowMenu, useConfirm } from '../../../components/ui';
-import { getBookingAbilities, getParentBookingId } from '../../../lib/domain/bookings';
+import { getParentBookingId } from '../../../lib/domain/bookings';
 import { buildDeleteBookingChanges } from '../../../store/bookingChanges';
 import { selectHasMoneyRecords } from '../../../store/bookings';
-import { useActions, usePermissions, useRecords, useToday } from '../../../store/hooks';
+import { useActions, usePermissions, useRecords } from '../../../store/hooks';
+import { useBookingAbilities } from '../useBookingAbilities';
 import { useCanAddFunction } from './useCanAddFunction';
 
 /** The less frequent actions of a booking that the member's role allows. */
@@ -14,13 +15,16 @@ export function BookingMenu({ booking, functions, statusActions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useRecords();
-  const today = useToday();
+  const getAbilities = useBookingAbilities();
   const confirm = useConfirm();
   const { can, canSeePrices } = usePermissions();
   const { saveMutation } = useActions();
-  const { canMove, canCancel } = getBookingAbilities(booking, { can, today });
+  const { canMove, canCancel } = getAbilities(booking);
   const canAddFunction = useCanAddFunction(booking, functions);
   const parentId = getParentBookingId(booking);
+  // A parent's history covers all its functions.
+  const historyBooking =
+    records.getServerRecord('booking', parentId) ?? records.getServerRecord('booking', booking.id);
   const canDelete =
     can('booking.delete') && !booking.rejection && !selectHasMoneyRecords(records, functions);
 
@@ -58,10 +62,10 @@ export function BookingMenu({ booking, functions, statusActions }) {
         label: t('bookings.customer.label'),
         onPress: () => navigation.navigate('CustomerDetail', { customerId: booking.customerId }),
       },
-    records.getServerRecord('booking', booking.id) && {
+    historyBooking && {
       icon: 'history',
       label: t('bookings.history.title'),
-      onPress: () => navigation.navigate('BookingHistory', { bookingId: booking.id }),
+      onPress: () => navigation.navigate('BookingHistory', { bookingId: historyBooking.id }),
     },
     canCancel &&
       !booking.isBlock && {

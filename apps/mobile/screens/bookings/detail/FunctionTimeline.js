@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BookingStatusPill, getBookingTone } from '../../../components/bookings/BookingStatusPill';
 import { describeBooking, joinFacts } from '../../../components/bookings/bookingText';
-import { Card, ListRow, Row, SectionHeader, Stack } from '../../../components/ui';
+import { Card, ListRow, Row, SectionHeader, Stack, Text } from '../../../components/ui';
 import { formatEventType, getParentBookingId } from '../../../lib/domain/bookings';
 import { formatShortWeekday } from '../../../lib/domain/dateFormat';
 import { useRecords, useToday } from '../../../store/hooks';
@@ -44,15 +44,12 @@ export function FunctionTimeline({ booking, functions }) {
                   date={item.date}
                   tone={getBookingTone(item, today)}
                   title={formatEventType(t, item.eventType)}
-                  subtitle={joinFacts([
-                    formatShortWeekday(t, item.date),
-                    slotLabels,
-                    venueName,
-                    guests,
-                  ])}
+                  subtitle={joinFacts([formatShortWeekday(t, item.date), slotLabels])}
                   trailing={<BookingStatusPill booking={item} />}
                   onPress={() => navigation.setParams({ bookingId: item.id })}
-                />
+                >
+                  <Text variant="caption">{joinFacts([venueName, guests])}</Text>
+                </ListRow>
               </Stack>
             </Row>
           );

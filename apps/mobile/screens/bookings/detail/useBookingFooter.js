@@ -2,20 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Columns } from '../../../components/ui';
-import { getBookingAbilities, getParentBookingId } from '../../../lib/domain/bookings';
+import { getParentBookingId } from '../../../lib/domain/bookings';
 import { isResolvable } from '../../../lib/sync/rejections';
 import { selectBalance } from '../../../store/billing';
-import { usePermissions, useQueueEntry, useRecords, useToday } from '../../../store/hooks';
+import { usePermissions, useQueueEntry, useRecords } from '../../../store/hooks';
+import { useBookingAbilities } from '../useBookingAbilities';
+import { UnblockButtons } from './UnblockButtons';
 
 /** Returns the buttons of a booking's next step, or null when the member has none to take. */
 export function useBookingFooter(booking, statusActions) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useRecords();
-  const today = useToday();
+  const getAbilities = useBookingAbilities();
   const { can } = usePermissions();
   const rejectedEntry = useQueueEntry(booking.rejection?.mutationId);
-  const { canConfirm, canCancel } = getBookingAbilities(booking, { can, today });
+  const { canConfirm, canCancel } = getAbilities(booking);
   const parentId = getParentBookingId(booking);
 
   if (rejectedEntry) {
@@ -27,9 +29,7 @@ export function useBookingFooter(booking, statusActions) {
     return <Button label={t('bookings.resolve.action')} onPress={openResolution} />;
   }
   if (booking.isBlock) {
-    return canCancel ? (
-      <Button label={t('bookings.block.remove')} onPress={statusActions.removeBlock} />
-    ) : null;
+    return canCancel ? <UnblockButtons block={booking} /> : null;
   }
 
   const canRecordPayment =

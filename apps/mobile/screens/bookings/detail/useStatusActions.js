@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../../components/form';
 import { OptionPicker, useConfirm } from '../../../components/ui';
-import { formatEventType, getBookingAbilities } from '../../../lib/domain/bookings';
+import { formatEventType } from '../../../lib/domain/bookings';
 import { useServices } from '../../../lib/services/ServicesContext';
 import { buildCancelChanges, buildConfirmChanges } from '../../../store/bookingChanges';
-import { useActions, usePermissions, useToday } from '../../../store/hooks';
+import { useActions } from '../../../store/hooks';
+import { useBookingAbilities } from '../useBookingAbilities';
 
 /**
  * Confirms and cancels a booking. When several of its `functions` qualify, `scopePicker`, which the
@@ -14,9 +15,8 @@ import { useActions, usePermissions, useToday } from '../../../store/hooks';
  */
 export function useStatusActions(booking, functions) {
   const { t } = useTranslation();
-  const today = useToday();
+  const getAbilities = useBookingAbilities();
   const confirm = useConfirm();
-  const { can } = usePermissions();
   const { saveMutation } = useActions();
   const { haptics } = useServices();
   const [scopeRequest, setScopeRequest] = useState(null);
@@ -41,7 +41,7 @@ export function useStatusActions(booking, functions) {
   }
 
   function requestScope({ title, ability, apply }) {
-    const targets = functions.filter((item) => getBookingAbilities(item, { can, today })[ability]);
+    const targets = functions.filter((item) => getAbilities(item)[ability]);
     if (targets.length > 1) setScopeRequest({ title, targets, apply });
     else apply([booking]);
   }
@@ -78,6 +78,5 @@ export function useStatusActions(booking, functions) {
         ability: 'canCancel',
         apply: cancelFunctions,
       }),
-    removeBlock: () => save.run(buildCancelChanges([booking])),
   };
 }

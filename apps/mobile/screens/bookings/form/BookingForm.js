@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EventTypeField } from '../../../components/bookings/EventTypeField';
+import { MovedRoomsConflictNotice } from '../../../components/bookings/MovedRoomsConflictNotice';
 import { CustomerField } from '../../../components/customers/CustomerField';
 import { useDiscardGuard, useSubmit } from '../../../components/form';
 import { Notice, Screen } from '../../../components/ui';
@@ -9,6 +10,7 @@ import {
   buildEditedBookingChanges,
   buildHoldReleaseChanges,
   buildNewBookingChanges,
+  planDraftMove,
 } from '../../../store/bookingChanges';
 import { selectFunctions, selectHasMoneyRecords } from '../../../store/bookings';
 import { useActions, useRecords, useToday } from '../../../store/hooks';
@@ -38,14 +40,14 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
   const isCustomerLocked =
     Boolean(parentBookingId ?? params.enquiryId) ||
     (booking && selectHasMoneyRecords(records, selectFunctions(records, booking)));
-  const hasStrandedRooms =
-    draft.date !== initialDraft.date &&
-    records.listBy('roomAssignment', 'bookingId', bookingId).length > 0;
+  const context = { ...params, bookingId, initialDraft, today, createId };
+  const move = planDraftMove(records, draft, context);
+  const hasRoomConflicts = move.roomConflicts.length > 0;
+  const isMovingRooms = move.changes.some(({ entity }) => entity === 'roomAssignment');
 
   useDiscardGuard(form);
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
     if (!(await slotConflicts.confirmRelease())) return false;
-    const context = { ...params, bookingId, initialDraft, today, createId };
     const changes = booking
       ? buildEditedBookingChanges(records, values, context)
       : buildNewBookingChanges(records, values, context);
@@ -60,7 +62,7 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
       title={title}
       footer={
         <SaveFooter
-          label={t('bookings.form.save')}
+          disabled={hasRoomConflicts}
           totals={totals}
           slotConflicts={slotConflicts}
           isSubmitting={isSubmitting}
@@ -80,7 +82,10 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
         slotConflicts={slotConflicts}
         onChange={handlePlacementChange}
       />
-      {hasStrandedRooms && <Notice tone="warning" message={t('bookings.form.roomsStay')} />}
+      <MovedRoomsConflictNotice conflicts={move.roomConflicts} />
+      {isMovingRooms && !hasRoomConflicts && (
+        <Notice tone="primary" icon="bed-outline" message={t('bookings.form.roomsMove')} />
+      )}
       <EventTypeField control={form.control} name="eventType" />
       <PricingFields form={form} draft={draft} venue={venue} hasDiscount={!parentBookingId} />
       <StatusFields control={form.control} draft={draft} isNew={!booking} />

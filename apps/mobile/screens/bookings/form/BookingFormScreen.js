@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { NotFoundState, NotPermittedState, Screen } from '../../../components/ui';
 import { useVenueSelection } from '../../../components/venues';
-import { getBookingAbilities } from '../../../lib/domain/bookings';
-import { usePermissions, useRecords, useToday } from '../../../store/hooks';
+import { useRecords } from '../../../store/hooks';
+import { useBookingAbilities } from '../useBookingAbilities';
 import { BookingForm } from './BookingForm';
 
 /** Creates or edits a booking, once the records that its route names are known to exist. */
@@ -11,8 +11,7 @@ export function BookingFormScreen({ route }) {
   const { t } = useTranslation();
   const params = route.params ?? {};
   const records = useRecords();
-  const today = useToday();
-  const { can } = usePermissions();
+  const getAbilities = useBookingAbilities();
   const { venue } = useVenueSelection({ allowAll: false });
   const booking = records.get('booking', params.bookingId);
   const parent = records.get('booking', params.parentBookingId ?? booking?.parentBookingId);
@@ -25,7 +24,7 @@ export function BookingFormScreen({ route }) {
     (params.parentBookingId && !parent) ||
     (params.enquiryId && !records.get('enquiry', params.enquiryId));
 
-  if (isMissing || (booking && !getBookingAbilities(booking, { can, today }).canEdit)) {
+  if (isMissing || (booking && !getAbilities(booking).canEdit)) {
     return (
       <Screen leading="close" title={title}>
         {isMissing ? <NotFoundState /> : <NotPermittedState />}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPackage } from '../../../test/factories';
+import { buildPackage, buildRoomAssignment } from '../../../test/factories';
 import { buildHall } from '../../../test/hall';
 import { fill, pickDateTime, press, renderApp, selectOption } from '../../../test/renderApp';
 
@@ -102,4 +102,41 @@ it('refuses to edit a booking onto a taken slot', async () => {
   await pickDateTime('Date', date);
 
   expect(screen.getByRole('button', { name: 'Save booking' })).toBeDisabled();
+});
+
+describe('a booking with a room that is edited onto another date', () => {
+  const booking = hall.buildBooking({
+    date: '2027-03-10',
+    instalments: [{ dueOn: '2027-03-03', amountPaise: 100_00 }],
+  });
+  const buildStay = (bookingId, checkIn, checkOut) =>
+    buildRoomAssignment({ roomId: hall.room.id, bookingId, checkIn, checkOut });
+  const stay = buildStay(booking.id, '2027-03-09', '2027-03-11');
+
+  it('takes its room and its instalments along', async () => {
+    const { store } = await renderForm({
+      records: { booking: [booking], roomAssignment: [stay] },
+      params: { bookingId: booking.id },
+    });
+
+    await pickDateTime('Date', '2027-03-20');
+    await press('Save booking');
+
+    const { records } = store.getState();
+    expect(records.get('roomAssignment', stay.id).checkIn).toBe('2027-03-19');
+    expect(records.get('booking', booking.id).instalments[0].dueOn).toBe('2027-03-13');
+  });
+
+  it('is refused while the room is taken on the new nights', async () => {
+    const other = hall.buildBooking({ date: '2027-03-21' });
+    const otherStay = buildStay(other.id, '2027-03-20', '2027-03-22');
+    await renderForm({
+      records: { booking: [booking, other], roomAssignment: [stay, otherStay] },
+      params: { bookingId: booking.id },
+    });
+
+    await pickDateTime('Date', '2027-03-20');
+
+    expect(screen.getByRole('button', { name: 'Save booking' })).toBeDisabled();
+  });
 });

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { BookingRow } from '../../../components/bookings/BookingRow';
 import { useAppForm, useAsyncAction, useSubmit } from '../../../components/form';
-import { Button, ListCard, Screen, Text, useConfirm } from '../../../components/ui';
-import { getErrorKey } from '../../../lib/api/errors';
+import { Button, ListCard, Screen, useConfirm } from '../../../components/ui';
 import { calculatePaidPaise } from '../../../lib/domain/balance';
 import { formatRupees } from '../../../lib/domain/money';
 import { FIELD_GROUPS } from '../../../lib/sync/changes';
 import { selectDraftTotals } from '../../../store/bookingDraft';
-import { buildResolutionChanges, selectResolvedDraft } from '../../../store/bookingResolution';
-import { useActions, useRecords } from '../../../store/hooks';
+import { planResolution, selectResolvedDraft } from '../../../store/bookingResolution';
+import { useActions, useRecords, useToday } from '../../../store/hooks';
 import { placementSchema } from './bookingSchema';
 import { PlacementFields } from './PlacementFields';
+import { RejectionReason } from './RejectionReason';
 import { SaveFooter } from './SaveFooter';
 import { useSlotConflicts } from './useSlotConflicts';
 
@@ -23,8 +23,10 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useRecords();
+  const today = useToday();
   const confirm = useConfirm();
-  const { resolveMutation, cancelRejectedBooking, keepOriginal, createId } = useActions();
+  const { saveMutation, resolveMutation, cancelRejectedBooking, keepOriginal, createId } =
+    useActions();
   const mutationId = entry.mutation.id;
   const form = useAppForm({
     schema: placementSchema,
@@ -33,17 +35,19 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
   const placement = useWatch({ control: form.control });
   const slotConflicts = useSlotConflicts({ ...placement, id: booking.id });
   const parent = records.get('booking', booking.parentBookingId);
-  const draft = selectResolvedDraft(records, booking, placement);
+  const draft = selectResolvedDraft(records, entry, { booking, placement });
 
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
     if (!(await slotConflicts.confirmRelease())) return false;
-    const decision = {
+    const { changes, laterChanges } = planResolution(records, entry, {
       booking,
       placement: values,
       releasedHolds: slotConflicts.conflicts,
+      today,
       createId,
-    };
-    await resolveMutation(mutationId, buildResolutionChanges(records, entry, decision));
+    });
+    await resolveMutation(mutationId, changes);
+    await saveMutation(laterChanges);
     navigation.goBack();
   });
 
@@ -75,8 +79,7 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
       title={t('bookings.resolve.title')}
       footer={
         <SaveFooter
-          label={t('bookings.form.save')}
-          totals={selectDraftTotals(records, draft, { booking, parent })}
+          totals={!booking.isBlock && selectDraftTotals(records, draft, { booking, parent })}
           slotConflicts={slotConflicts}
           isSubmitting={isSubmitting}
           onSave={submit}
@@ -86,11 +89,7 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
       <ListCard>
         <BookingRow booking={booking} onPress={undefined} />
       </ListCard>
-      <Text color="secondaryText">
-        {entry.rejection.code === 'slot_conflict'
-          ? t('bookings.resolve.explanation')
-          : t(getErrorKey(entry.rejection))}
-      </Text>
+      <RejectionReason entry={entry} />
       <PlacementFields form={form} booking={booking} slotConflicts={slotConflicts} />
       {isNew ? (
         <Button variant="danger" label={t('bookings.cancel.action')} onPress={cancelBooking.run} />

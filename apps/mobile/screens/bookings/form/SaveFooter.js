@@ -9,20 +9,22 @@ function getTotalLabel(t, { functionCount, chargesGst }) {
   return chargesGst ? t('bookings.form.totalWithGst') : t('bookings.form.total');
 }
 
-/** A draft's live total beside its Save button, which a taken slot disables. */
-export function SaveFooter({ label, totals, slotConflicts, isSubmitting, onSave }) {
+/** A draft's live total beside its Save button, which a taken slot disables. A block has no `totals`. */
+export function SaveFooter({ totals, slotConflicts, disabled, isSubmitting, onSave }) {
   const { t } = useTranslation();
   return (
     <Row wrap gap="md">
-      <Stat
-        variant="title"
-        color="text"
-        label={getTotalLabel(t, totals)}
-        value={formatRupees(totals.totalPaise)}
-      />
+      {totals && (
+        <Stat
+          variant="title"
+          color="text"
+          label={getTotalLabel(t, totals)}
+          value={formatRupees(totals.totalPaise)}
+        />
+      )}
       <Button
-        label={slotConflicts.needsRelease ? t('bookings.release.action') : label}
-        disabled={slotConflicts.isBlocked}
+        label={slotConflicts.needsRelease ? t('bookings.release.action') : t('bookings.form.save')}
+        disabled={disabled || slotConflicts.isBlocked}
         loading={isSubmitting}
         onPress={onSave}
         style={styles.button}

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '../../../components/bookings/bookingText';
 import {
@@ -9,12 +10,14 @@ import {
   ListRow,
   Screen,
   Skeleton,
+  Stack,
   Text,
 } from '../../../components/ui';
 import { getErrorKey } from '../../../lib/api/errors';
 import { formatTimestamp } from '../../../lib/domain/dateFormat';
 import { useActions, useRecords } from '../../../store/hooks';
 import { useServerData } from '../../../store/useServerData';
+import { sizes, spacing } from '../../../theme';
 import { describeHistoryEntry } from './describeHistoryEntry';
 
 /** Who changed a booking and its functions, newest first. It needs a connection. */
@@ -56,16 +59,27 @@ export function BookingHistoryScreen({ route }) {
 function HistoryRow({ row: { icon, lines, memberName, occurredAt } }) {
   const { t } = useTranslation();
   const [title, ...details] = lines;
+  const author = memberName || t('bookings.history.automatic');
   return (
-    <ListRow icon={icon} title={title}>
-      {details.map((line, lineIndex) => (
-        <Text key={lineIndex} variant="caption" color="text">
-          {line}
-        </Text>
-      ))}
-      <Text variant="caption">
-        {joinFacts([memberName || t('bookings.history.automatic'), formatTimestamp(t, occurredAt)])}
-      </Text>
-    </ListRow>
+    <>
+      <ListRow
+        icon={icon}
+        title={title}
+        subtitle={joinFacts([author, formatTimestamp(t, occurredAt)])}
+      />
+      {details.length > 0 && (
+        <Stack gap="xs" style={styles.details}>
+          {details.map((line, lineIndex) => (
+            <Text key={lineIndex} variant="caption" color="text">
+              {line}
+            </Text>
+          ))}
+        </Stack>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { paddingLeft: sizes.tile + spacing.md, paddingBottom: spacing.md },
+});
