@@ -1,12 +1,9 @@
 package sync
 
 import (
-	"fmt"
 	"reflect"
-	"strings"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"toran/server/internal/model"
 )
@@ -85,7 +82,7 @@ func (c *cache) getFieldLookup(fieldName string) *lookup {
 	})
 }
 
-// request adds key to the lookup's next query.
+// request adds key to the next load.
 func (l *lookup) request(key Key) {
 	if _, isRequested := l.isLoaded[key]; !isRequested {
 		l.isLoaded[key] = false
@@ -116,39 +113,4 @@ func (c *cache) list(l *lookup, key Key) []model.Record {
 		}
 	}
 	return records
-}
-
-// load reads the records of key, unless it has, together with those of every other requested key.
-func (c *cache) load(db *gorm.DB, accountID uuid.UUID, l *lookup, key Key) error {
-	if l.isLoaded[key] {
-		return nil
-	}
-	l.request(key)
-	var ids model.IDs
-	var dates []string
-	for _, requested := range l.requestedKeys {
-		l.isLoaded[requested] = true
-		ids = append(ids, requested.ID)
-		if requested.Date != "" {
-			dates = append(dates, string(requested.Date))
-		}
-	}
-	l.requestedKeys = nil
-
-	// OFFSET 0 keeps the plan an index scan for each key, whatever the table's statistics say. The ids
-	// are cast from text because the driver would otherwise parse and encode them again.
-	records, err := c.scan(db.Raw(fmt.Sprintf(`
-		SELECT found.* FROM unnest(?::text::uuid[], string_to_array(?, ',')::date[]) AS key(id, date),
-			LATERAL (SELECT %s FROM %s r WHERE r.account_id = ? AND %s OFFSET 0) found`,
-		c.columnList, c.tableName, l.condition), ids, strings.Join(dates, ","), accountID))
-	if err != nil {
-		return fmt.Errorf("load %s: %w", c.tableName, err)
-	}
-	for _, record := range records {
-		if id := record.GetSynced().ID; c.entries[id] == nil {
-			c.entries[id] = &entry{cache: c, record: record, stored: record}
-			c.revisions = append(c.revisions, record)
-		}
-	}
-	return nil
 }

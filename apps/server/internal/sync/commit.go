@@ -6,8 +6,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/goccy/go-json"
-
 	"toran/server/internal/model"
 )
 
@@ -102,18 +100,4 @@ func (t *table) buildAssignments() string {
 		}
 	}
 	return strings.Join(assignments, ", ")
-}
-
-// encodeRows returns records as a JSON array of objects that are keyed by column name.
-func (t *table) encodeRows(records []any) (string, error) {
-	// The rows are copied into a struct whose JSON names are the columns, which one Marshal then encodes.
-	rows := reflect.MakeSlice(reflect.SliceOf(t.rowType), len(records), len(records))
-	for rowIndex, record := range records {
-		row := rows.Index(rowIndex)
-		for columnIndex, column := range t.columns {
-			row.Field(columnIndex).Set(column.getValue(record))
-		}
-	}
-	encoded, err := json.Marshal(rows.Interface())
-	return string(encoded), err
 }

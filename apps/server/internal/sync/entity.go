@@ -4,7 +4,6 @@ import (
 	"reflect"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"toran/server/api"
 	"toran/server/internal/access"
@@ -54,9 +53,8 @@ func (e *Entity) IsReadableBy(actor access.Actor) bool {
 	return e.schema != nil && (e.readers == nil || actor.Can(e.readers...))
 }
 
-// hooks is the part of an entity that needs the model's type. It skips the functions of Rules that are nil.
+// hooks calls the functions of Rules with untyped records, and skips those that are nil.
 type hooks interface {
-	scan(query *gorm.DB) ([]model.Record, error)
 	getFilter(actor access.Actor) string
 	getSourceID(record model.Record) *uuid.UUID
 	describe(record model.Record) (description historyDescription, hasHistory bool)
@@ -73,16 +71,6 @@ type typedHooks[T any] struct{ rules Rules[T] }
 func toTyped[T any](record model.Record) *T {
 	typed, _ := any(record).(*T)
 	return typed
-}
-
-func (typedHooks[T]) scan(query *gorm.DB) ([]model.Record, error) {
-	var rows []*T
-	err := query.Scan(&rows).Error
-	records := make([]model.Record, len(rows))
-	for index, row := range rows {
-		records[index] = any(row).(model.Record)
-	}
-	return records, err
 }
 
 func (h typedHooks[T]) getFilter(actor access.Actor) string {

@@ -74,7 +74,7 @@ func (tx *Tx) findApplied(mutations []pushedMutation) (map[uuid.UUID]bool, error
 	return isApplied, nil
 }
 
-// prefetchChanges requests what the changes will read, so that each lookup takes one query for the whole push.
+// prefetchChanges requests what the changes will read, so that a few queries serve the whole push.
 func (tx *Tx) prefetchChanges(mutations []pushedMutation) error {
 	var changes []pushedChange
 	for _, mutation := range mutations {
@@ -83,6 +83,9 @@ func (tx *Tx) prefetchChanges(mutations []pushedMutation) error {
 	for _, change := range changes {
 		tx.getCache(change.entity.recordType).requestID(change.values.GetSynced().ID)
 		tx.prefetchReferences(change.entity, change.values)
+		if change.operation == api.ChangeOperationCreate {
+			change.entity.prefetch(tx, change.values)
+		}
 	}
 	for _, change := range changes {
 		stored, err := tx.find(tx.getCache(change.entity.recordType), change.values.GetSynced().ID)
@@ -92,8 +95,6 @@ func (tx *Tx) prefetchChanges(mutations []pushedMutation) error {
 		if stored != nil {
 			tx.prefetchReferences(change.entity, stored)
 			change.entity.prefetch(tx, stored)
-		} else if change.operation == api.ChangeOperationCreate {
-			change.entity.prefetch(tx, change.values)
 		}
 	}
 	return nil

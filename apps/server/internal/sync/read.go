@@ -42,7 +42,7 @@ func ListBy[T any](tx *Tx, field string, id uuid.UUID) ([]*T, error) {
 	return copyAll[T](records), err
 }
 
-// Prefetch makes the next query by field, a Find for "id" or else a ListBy, load id too.
+// Prefetch adds a later Find (field "id") or ListBy to the next query.
 func Prefetch[T any](tx *Tx, field string, id uuid.UUID) {
 	if cache := tx.getCache(reflect.TypeFor[T]()); field == "id" {
 		cache.requestID(id)
@@ -62,13 +62,13 @@ type Index[T any] struct {
 // List returns the live records of key, in no particular order.
 func (i Index[T]) List(tx *Tx, key Key) ([]*T, error) {
 	cache, lookup := i.getLookup(tx)
-	if err := cache.load(tx.db, tx.Actor.AccountID, lookup, key); err != nil {
+	if err := tx.load(lookup, key); err != nil {
 		return nil, err
 	}
 	return copyAll[T](cache.list(lookup, key)), nil
 }
 
-// Prefetch makes the next query of the index load key too.
+// Prefetch adds a later List to the next query.
 func (i Index[T]) Prefetch(tx *Tx, key Key) {
 	_, lookup := i.getLookup(tx)
 	lookup.request(key)
@@ -82,7 +82,7 @@ func (i Index[T]) getLookup(tx *Tx) (*cache, *lookup) {
 // find returns the cached record, which may be a tombstone, or nil.
 func (tx *Tx) find(cache *cache, id uuid.UUID) (model.Record, error) {
 	if cache.entries[id] == nil {
-		if err := cache.load(tx.db, tx.Actor.AccountID, cache.getIDLookup(), Key{ID: id}); err != nil {
+		if err := tx.load(cache.getIDLookup(), Key{ID: id}); err != nil {
 			return nil, err
 		}
 	}
@@ -95,7 +95,7 @@ func (tx *Tx) find(cache *cache, id uuid.UUID) (model.Record, error) {
 func (tx *Tx) listBy(cache *cache, field string, id uuid.UUID) ([]model.Record, error) {
 	lookup, key := cache.getFieldLookup(field), Key{ID: id}
 	if !tx.isNewTarget(cache.Entity, field, id) {
-		if err := cache.load(tx.db, tx.Actor.AccountID, lookup, key); err != nil {
+		if err := tx.load(lookup, key); err != nil {
 			return nil, err
 		}
 	}

@@ -6,6 +6,7 @@ import (
 	"strings"
 	"sync"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 	gormschema "gorm.io/gorm/schema"
 
@@ -67,6 +68,36 @@ func (t *table) copyRecord(record model.Record) model.Record {
 	clone := reflect.New(t.recordType)
 	clone.Elem().Set(reflect.ValueOf(record).Elem())
 	return clone.Interface().(model.Record)
+}
+
+// encodeRows returns records as a JSON array of objects that are keyed by column name.
+func (t *table) encodeRows(records []any) (string, error) {
+	rows := reflect.MakeSlice(reflect.SliceOf(t.rowType), len(records), len(records))
+	for rowIndex, record := range records {
+		row := rows.Index(rowIndex)
+		for columnIndex, column := range t.columns {
+			row.Field(columnIndex).Set(column.getValue(record))
+		}
+	}
+	encoded, err := json.Marshal(rows.Interface())
+	return string(encoded), err
+}
+
+// decodeRows is the inverse of encodeRows.
+func (t *table) decodeRows(encoded []byte) ([]model.Record, error) {
+	rows := reflect.New(reflect.SliceOf(t.rowType))
+	if err := json.Unmarshal(encoded, rows.Interface()); err != nil {
+		return nil, fmt.Errorf("decode %s: %w", t.tableName, err)
+	}
+	records := make([]model.Record, rows.Elem().Len())
+	for rowIndex := range records {
+		records[rowIndex] = t.newRecord()
+		row := rows.Elem().Index(rowIndex)
+		for columnIndex, column := range t.columns {
+			column.getValue(records[rowIndex]).Set(row.Field(columnIndex))
+		}
+	}
+	return records, nil
 }
 
 func (f *field) getValue(record any) reflect.Value {
