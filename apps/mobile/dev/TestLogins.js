@@ -55,7 +55,7 @@ export function TestLogins() {
       <Text variant="captionStrong" color="warning">
         {logins ? 'Test logins' : `Waiting for the dev server at ${serverUrl}`}
       </Text>
-      <ChipRow scroll>
+      <ChipRow>
         {logins?.map(({ role, phone }) => (
           <Chip
             key={phone}

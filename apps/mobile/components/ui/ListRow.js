@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 });
