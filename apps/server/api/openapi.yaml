@@ -1017,10 +1017,14 @@ components:
             items: { $ref: '#/components/schemas/Instalment' },
           }
         openingTotalPaise:
-          description: An imported booking's exact total, tax included. Line items add to it.
+          description: >-
+            An imported booking's exact total, tax included. Line items add to it. A push may only set
+            it to 0, to replace it with line items.
           type: integer
           format: int64
-          readOnly: true
+          minimum: 0
+          maximum: 100000000000
+          default: 0
           x-visibility: price
         isHoldRelease:
           description: Makes a cancellation fail unless the booking is tentative and expired.
