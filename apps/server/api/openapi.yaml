@@ -1405,6 +1405,7 @@ components:
           status,
           total,
           advance,
+          balance,
           note,
         ]
     ImportColumn:
@@ -1425,6 +1426,8 @@ components:
               missing_value,
               invalid_value,
               ambiguous_value,
+              balance_mismatch,
+              too_many_values,
               unknown_slot,
               unknown_venue,
               slot_taken,
