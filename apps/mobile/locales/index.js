@@ -5,5 +5,7 @@
 export const LANGUAGES = {
   en: { name: 'English', catalogues: require.context('./en') },
   hi: { name: 'हिन्दी', catalogues: require.context('./hi') },
+  mr: { name: 'मराठी', catalogues: require.context('./mr') },
+  gu: { name: 'ગુજરાતી', catalogues: require.context('./gu') },
   ta: { name: 'தமிழ்', catalogues: require.context('./ta') },
 };
