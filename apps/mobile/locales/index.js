@@ -8,4 +8,6 @@ export const LANGUAGES = {
   mr: { name: 'मराठी', catalogues: require.context('./mr') },
   gu: { name: 'ગુજરાતી', catalogues: require.context('./gu') },
   ta: { name: 'தமிழ்', catalogues: require.context('./ta') },
+  te: { name: 'తెలుగు', catalogues: require.context('./te') },
+  kn: { name: 'ಕನ್ನಡ', catalogues: require.context('./kn') },
 };
