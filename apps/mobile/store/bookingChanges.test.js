@@ -87,6 +87,26 @@ describe('a converted enquiry', () => {
 
     expect(items.map(({ description }) => description)).toEqual(['Hall rental']);
   });
+
+  it('charges no rent for a slot that was quoted without one', () => {
+    const dinner = {
+      kind: 'food',
+      description: 'Dinner',
+      qty: 1,
+      unitPaise: 800_00,
+      gstRatePct: 5,
+    };
+    const quotation = buildQuotation({
+      enquiryId: enquiry.id,
+      slotIds: [hall.evening.id],
+      items: [dinner],
+    });
+    const records = buildRecords({ ...hall.records, enquiry: [enquiry], quotation: [quotation] });
+
+    const { items } = selectNewDraft(records, { enquiryId: enquiry.id }, context);
+
+    expect(items.map(({ description }) => description)).toEqual(['Dinner']);
+  });
 });
 
 describe('a saved booking', () => {

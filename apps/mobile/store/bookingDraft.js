@@ -1,6 +1,7 @@
 // A draft is the booking form's values: a booking's fields, its `customer` and its `items`.
 import { calculateOpeningPaise } from '../lib/domain/balance';
 import { EVENT_TYPES, getDefaultHoldUntil } from '../lib/domain/bookings';
+import { countBilledPlates } from '../lib/domain/catering';
 import { buildCustomerValues } from '../lib/domain/customers';
 import { sumPaise } from '../lib/domain/money';
 import { expandComponents } from '../lib/domain/packages';
@@ -14,6 +15,7 @@ import { calculateGrandTotal, calculateGrossPaise } from '../lib/domain/tax';
 import { getTaxTreatment } from '../lib/domain/taxDefaults';
 import { selectIsMuhurat } from './auspiciousDates';
 import { selectBookingLineItems, selectBookingSlots, selectFunctions } from './bookings';
+import { selectCateringOrder } from './catering';
 import { selectConversionDraft } from './enquiries';
 
 /**
@@ -21,7 +23,8 @@ import { selectConversionDraft } from './enquiries';
  * @param {object} records
  * @param {{ venueId: string, date: string, slotIds: string[], packageId?: string, guests?: number }} draft
  * @param {object} [booking] The saved booking. Its hall lines keep their prices while it stays at
- *   its venue, an imported total already covers its hall, and a block is not charged.
+ *   its venue, an imported total already covers its hall, and a block is not charged. Its food
+ *   order counts the plates.
  */
 export function selectSuggestedLines(records, draft, booking) {
   const venue = records.get('venue', draft.venueId);
@@ -31,11 +34,16 @@ export function selectSuggestedLines(records, draft, booking) {
   const components = records.get('package', draft.packageId)?.components ?? [];
   const savedLines =
     booking?.venueId === venue.id ? selectBookingLineItems(records, booking.id) : [];
+  const order = booking && selectCateringOrder(records, booking.id);
   return combineSuggestedLines(
     slots
       .map((slot) => buildHallLine(slot, context))
       .map((line) => savedLines.find((savedLine) => isSameLine(savedLine, line)) ?? line),
-    expandComponents(components, { guests: draft.guests || 1, venue }),
+    expandComponents(components, {
+      guests: draft.guests,
+      plates: order && countBilledPlates(order),
+      venue,
+    }),
   );
 }
 
@@ -81,8 +89,11 @@ export function selectNewDraft(records, params, { defaultVenueId, today, canConf
     holdUntil: getDefaultHoldUntil(date, today),
     note: conversion.note ?? '',
   };
-  // A quotation already lists what was agreed of its package.
-  const suggestedLines = selectSuggestedLines(records, { ...draft, packageId: null });
+  // A quotation already lists what was agreed of its package and slots, even if that is no rent.
+  const isHallQuoted = !params.slotIds && conversion.slotIds?.length > 0;
+  const suggestedLines = isHallQuoted
+    ? []
+    : selectSuggestedLines(records, { ...draft, packageId: null });
   return { ...draft, items: applySuggestedLines(conversion.items ?? [], [], suggestedLines) };
 }
 

@@ -64,7 +64,9 @@ export function applySuggestedLines(lines, previousSuggestions, nextSuggestions)
   const hallLines = lines.filter(isHallLine);
   const hasAgreedHallPrice =
     hallLines.length > 0 && !hallLines.some((line) => findIn(previousSuggestions, line));
-  const hasOrderedFood = lines.some((line) => line.kind === 'food' && line.sourceId);
+  // Beside a package's food, an order's line is an extra, and another package's food may follow.
+  const foodLines = lines.filter(({ kind }) => kind === 'food');
+  const hasOrderedFood = foodLines.length > 0 && foodLines.every(({ sourceId }) => sourceId);
   const addedLines = nextSuggestions.filter(
     (line) =>
       !findIn(previousSuggestions, line) &&

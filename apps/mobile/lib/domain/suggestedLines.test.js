@@ -45,6 +45,12 @@ describe('applySuggestedLines', () => {
     expect(applySuggestedLines([quoted], [], [evening])).toEqual([quoted]);
   });
 
+  it("swaps a package's food beside an order's extra charge", () => {
+    const extra = { ...dinner, description: 'Catering', sourceId: 'order' };
+    const feast = { ...dinner, description: 'Feast' };
+    expect(applySuggestedLines([dinner, extra], [dinner], [feast])).toEqual([extra, feast]);
+  });
+
   it('adds no package food beside a catering order', () => {
     const ordered = { ...dinner, description: 'Catering', sourceId: 'order' };
     expect(applySuggestedLines([ordered], [], [dinner])).toEqual([ordered]);
