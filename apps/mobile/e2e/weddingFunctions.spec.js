@@ -25,7 +25,7 @@ async function createWedding({ status = 'confirmed', otherDate = '2040-11-01' } 
     const functions = bookings.filter(({ eventType }) => eventType !== 'Birthday');
     return sortBy(functions, 'date').map((booking) => booking[field]);
   };
-  return { owner, wedding, sangeet, listFunctionValues };
+  return { hall, owner, wedding, sangeet, listFunctionValues };
 }
 
 test('adds a function to the total of its wedding', async ({ app }) => {
@@ -89,4 +89,42 @@ test('moves nothing while one function would clash', async ({ app }) => {
 
   await expect(app.getText('Anil Kulkarni birthday is confirmed for this slot.')).toBeVisible();
   await expect(app.getControl('Move dates')).toBeDisabled();
+});
+
+test('keeps the original dates of a move that another phone made impossible', async ({ app }) => {
+  const { hall, owner, wedding, listFunctionValues } = await createWedding();
+  await app.signIn(owner, 'BookingDetail', { bookingId: wedding.id });
+  await app.goOffline();
+  await owner.createRecords({
+    booking: [hall.buildBooking({ date: '2040-12-21', eventType: 'Birthday' })],
+  });
+  await app.press('More actions');
+  await app.press('Move dates');
+  await app.pickDateTime('New date for Sangeet', '2040-12-20');
+  await app.press('Move dates');
+  await app.goOnline();
+
+  await app.press('Resolve');
+  await app.press('Keep the original slot');
+
+  await expect(app.getText('Wednesday · Evening')).toBeVisible();
+  await expect(app.getText('1 change needs your attention')).toBeHidden();
+  expect(await listFunctionValues('date')).toEqual(['2040-12-11', '2040-12-12']);
+});
+
+test("shows a function at another member's venue, without Edit", async ({ app }) => {
+  const { hall, owner, wedding } = await createWedding();
+  const manager = await owner.addMember('manager');
+  const lawn = buildHall({ name: 'Garden Lawn', invoicePrefix: 'LAWN' });
+  const mehndi = lawn.buildBooking({
+    customerId: hall.customer.id,
+    eventType: 'Mehndi',
+    parentBookingId: wedding.id,
+  });
+  await owner.createRecords({ ...lawn.records, booking: [mehndi] });
+
+  await app.signIn(manager, 'BookingDetail', { bookingId: mehndi.id });
+
+  await expect(app.getText('Anil Kulkarni mehndi')).toBeVisible();
+  await expect(app.getControl('Edit booking')).toHaveCount(0);
 });

@@ -52,3 +52,15 @@ it('finds a booking by the new name of its customer', () => {
 
   expect(listEventTypes({ searchText: 'exports' }, renamed)).toEqual(['Conference']);
 });
+
+it('orders the events of one date by start time', () => {
+  const booking = [
+    hall.buildBooking({ date: today, eventType: 'Reception' }),
+    hall.buildBooking({ date: today, eventType: 'Haldi', slotIds: [hall.morning.id] }),
+    hall.buildBooking({ date: '2026-12-11', eventType: 'Birthday', slotIds: [hall.morning.id] }),
+  ];
+
+  const actual = listEventTypes({ filter: 'upcoming' }, buildRecords({ ...hall.records, booking }));
+
+  expect(actual).toEqual(['Haldi', 'Reception', 'Birthday']);
+});

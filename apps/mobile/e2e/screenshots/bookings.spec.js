@@ -170,3 +170,19 @@ test('date finder and blocks', async ({ app, capture }) => {
   await app.open('BlockDates');
   await capture('block-dates');
 });
+
+test('blocked dates', async ({ app, capture }) => {
+  const date = addDays(getToday(), 30);
+  await app.signIn(await ApiClient.createAccount(buildHall().records), 'BlockDates', { date });
+  await app.pickDateTime('To', addDays(date, 4));
+  await app.press('Block 5 days');
+  await expect(app.getText('5 days blocked')).toBeVisible();
+  await app.open('Calendar', { date });
+  await app.press(/^Repairs/);
+  await capture('booking-block');
+  await app.goOffline();
+  await app.press('More actions');
+  await app.press('History');
+  await expect(app.getText(/^No connection/)).toBeVisible();
+  await capture('booking-history-offline');
+});
