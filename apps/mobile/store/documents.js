@@ -1,42 +1,22 @@
 import { buildInvoiceDocument } from '../lib/documents/invoiceDocument';
-import { translateToEnglish } from '../lib/documents/layout';
 import { buildCreditNoteDocument, buildReceiptDocument } from '../lib/documents/voucherDocuments';
-import { calculateBalance, calculateOpeningPaise, isBillCancelled } from '../lib/domain/balance';
-import { formatTimeRange } from '../lib/domain/dateFormat';
-import { calculateDuePaise } from '../lib/domain/instalments';
-import { sortSlots } from '../lib/domain/slots';
-import { getSyncState } from '../lib/domain/syncState';
-import { selectBill, selectBillFunctions, selectStatement, selectVenueName } from './billing';
-import { selectInvoiceDraft } from './invoices';
+import { getSettlement } from '../lib/domain/invoice';
+import { selectBill } from './billing';
 import { selectReceipt } from './payments';
 
 /**
- * @typedef {import('../lib/api/schema').components['schemas']} Schemas
  * @typedef {'invoice' | 'payment' | 'creditNote'} DocumentEntity
  */
 
-/** Older records are left alone, so that a new phone does not render years of documents. */
+/** Older records wait until they are shared, so that a new phone does not render years of them. */
 const UPLOAD_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
 
-const UPLOAD_PERMISSIONS = {
+/** The permission that uploading each entity's PDF needs. */
+export const UPLOAD_PERMISSIONS = {
   payment: 'payment.write',
   invoice: 'invoice.issue',
   creditNote: 'invoice.issue',
 };
-
-/**
- * Returns what is paid against an invoice.
- * @param {import('../lib/domain/balance').Bill} bill
- * @param {Schemas['Invoice']} invoice
- * @returns {{ balance: object, payments: Schemas['Payment'][] } | null} Null when the invoice does not
- *   decide the balance: it is void, or its booking was cancelled at another charge.
- */
-export function getSettlement(bill, invoice) {
-  const isSuperseded =
-    isBillCancelled(bill) && invoice.grandTotal !== bill.booking.cancellationChargePaise;
-  if (invoice.status === 'void' || isSuperseded) return null;
-  return { balance: calculateBalance(bill), payments: bill.payments };
-}
 
 function hasLaterActivity(bill, invoice) {
   const isLater = (timestamp) => Date.parse(timestamp) > Date.parse(invoice.issuedAt);
@@ -95,55 +75,4 @@ export function selectMissingPdfs(records, { memberId, can, nowMs }) {
         .filter(isDue)
         .map((record) => ({ entity, record })),
     );
-}
-
-function getConfirmationStatus(booking) {
-  if (booking.status === 'cancelled') return 'cancelled';
-  if (getSyncState(booking) !== 'synced') return 'pending';
-  return booking.status === 'tentative' ? 'tentative' : 'confirmed';
-}
-
-function describeFunction(records, booking) {
-  const slots = sortSlots(booking.slotIds.map((id) => records.get('slot', id)).filter(Boolean));
-  const formatSlot = ({ label, start, end }) =>
-    `${label}, ${formatTimeRange(translateToEnglish, start, end)}`;
-  return {
-    ...booking,
-    slots,
-    status: getConfirmationStatus(booking),
-    venueName: selectVenueName(records, booking.venueId),
-    slotText: slots.map(formatSlot).join('; '),
-  };
-}
-
-/**
- * Gathers what a booking confirmation shows. Its status is the least certain of its functions'.
- * @param {object} records
- * @param {string} bookingId
- * @param {{ today: string, canSeePayments: boolean }} viewer
- * @returns {import('../lib/documents/confirmationDocument').Confirmation}
- */
-export function selectConfirmation(records, bookingId, { today, canSeePayments }) {
-  const { bill, balance, schedule } = selectStatement(records, bookingId);
-  const bookings = isBillCancelled(bill)
-    ? selectBillFunctions(records, bill.booking)
-    : bill.functions;
-  const functions = bookings.map((booking) => describeFunction(records, booking));
-  const statuses = functions.map(({ status }) => status);
-  const draft = selectInvoiceDraft(records, bill);
-  // The issued invoice decides the total, so its lines replace the booking's current items.
-  const isInvoiced = bill.invoice && getSettlement(bill, bill.invoice) !== null;
-  const { supplier, recipient } = draft;
-  return {
-    status: ['pending', 'tentative', 'confirmed', 'cancelled'].find((status) =>
-      statuses.includes(status),
-    ),
-    today,
-    functions,
-    draft: isInvoiced ? { ...bill.invoice, supplier, recipient } : draft,
-    openingPaise: calculateOpeningPaise(bill),
-    settlement: canSeePayments
-      ? { balance, schedule, duePaise: calculateDuePaise(schedule, today) }
-      : null,
-  };
 }

@@ -2,7 +2,8 @@ import { buildConfirmationDocument } from '../lib/documents/confirmationDocument
 import { buildUpdate } from '../lib/sync/changes';
 import { buildBilledBooking } from '../test/bills';
 import { applyChanges } from '../test/factories';
-import { selectConfirmation, selectMissingPdfs, selectPdf } from './documents';
+import { selectConfirmation } from './confirmation';
+import { selectMissingPdfs, selectPdf } from './documents';
 
 const VENUE = {
   legalName: 'Shubham LLP',
@@ -38,6 +39,12 @@ describe('an invoice', () => {
     'No fireworks For Shubham LLP Authorised signatory',
   ])('shows "%s"', (expected) => {
     expect(readText(buildInvoicePdf({ payments: [{}] }))).toContain(expected);
+  });
+
+  test('gives an imported advance no date or mode', () => {
+    expect(readText(buildInvoicePdf({ payments: [{ isOpening: true, mode: 'cash' }] }))).toContain(
+      'Payments received ₹50,000 · Earlier advance',
+    );
   });
 
   test('is dated in Indian time', () => {
@@ -116,6 +123,14 @@ test('a refund voucher names the receipt that it refunds', () => {
     { paidOn: '2026-11-20' },
   ]);
   expect(readText(pdf)).toContain('Against receipt: HALL/R2627/0001 dated 20 Nov 2026');
+});
+
+test('a refund voucher adds up when part of the refund carries no tax', () => {
+  const taxes = [{ gstRatePct: 18, taxablePaise: 10_000_00, cgst: 900_00, sgst: 900_00, igst: 0 }];
+  const pdf = buildReceiptPdf([
+    { kind: 'refund', amountPaise: 20_000_00, placeOfSupply: '27', taxes },
+  ]);
+  expect(readText(pdf)).toContain('SGST 9% ₹900.00 Amount without tax ₹8,200.00 Total ₹20,000.00');
 });
 
 test('a credit note names its invoice', () => {

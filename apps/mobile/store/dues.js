@@ -25,7 +25,7 @@ function computeOpenBill({ id, parentBookingId }, records) {
   const isCancelled = isBillCancelled(bill);
   const isHeld = !isCancelled && functions.every(isTentative);
   const needsInvoice = !bill.invoice && !isHeld && bill.lineItems.length > 0;
-  if (balance.balancePaise === 0 && balance.depositHeldPaise <= 0 && !needsInvoice)
+  if (balance.balancePaise === 0 && balance.depositHeldPaise === 0 && !needsInvoice)
     return undefined;
   return {
     bookingId: id,
@@ -81,7 +81,7 @@ function partitionBills(bills, venueIds) {
       lists.duesPaise += bill.balancePaise;
     }
     if (bill.balancePaise < 0) lists.refunds.push(bill);
-    if (bill.depositHeldPaise > 0) lists.deposits.push(bill);
+    if (bill.depositHeldPaise !== 0) lists.deposits.push(bill);
     if (bill.billableAfter !== null) lists.uninvoiced.push(bill);
   }
   return lists;
@@ -153,7 +153,7 @@ export function selectRefundsDue(records, venueIds) {
 }
 
 /**
- * Lists the bookings whose security deposit the venue still holds.
+ * Lists the bookings whose security deposit the venue still holds, or has paid out twice.
  * @param {object} records
  * @param {string[]} venueIds
  * @returns {OpenBill[]}

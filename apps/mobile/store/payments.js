@@ -1,12 +1,8 @@
 import { calculateRevenuePaise } from '../lib/domain/balance';
 import { addMonths } from '../lib/domain/dates';
 import { buildRecipient, buildSupplier } from '../lib/domain/invoice';
-import {
-  calculatePaymentTaxes,
-  isRefundKind,
-  listRefundedReceipts,
-  sortPayments,
-} from '../lib/domain/payments';
+import { isRefundKind, listRefundedReceipts, sortPayments } from '../lib/domain/payments';
+import { calculatePaymentTaxes } from '../lib/domain/paymentTaxes';
 import { buildCreate, buildUpdate } from '../lib/sync/changes';
 import { selectBill } from './billing';
 

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { isBillCancelled } from '../../lib/domain/balance';
-import { canEditInstalments } from '../../lib/domain/instalments';
+import { canEditBill, isBillCancelled } from '../../lib/domain/balance';
 import { formatRupees } from '../../lib/domain/money';
 import { sortPayments } from '../../lib/domain/payments';
 import { usePermissions, useRecords } from '../../store/hooks';
 import { selectInvoices } from '../../store/invoices';
-import { ListCard, SectionHeader, Stack, Text } from '../ui';
+import { ListCard, Notice, SectionHeader, Stack, Text } from '../ui';
 import { BillingShortcuts } from './BillingShortcuts';
 import { CancellationChargeRow } from './CancellationChargeRow';
 import { CreditNoteRow } from './CreditNoteRow';
@@ -30,7 +29,7 @@ export function BillingSection({ bookingId }) {
   const { bill, balance, schedule } = statement;
   const { booking, creditNotes, payments } = bill;
   const isCancelled = isBillCancelled(bill);
-  const isPlanEditable = canEditInstalments(bill, can);
+  const isPlanEditable = canEditBill(bill, can);
   return (
     <Stack>
       <SectionHeader title={t('payments.title')} />
@@ -66,6 +65,13 @@ export function BillingSection({ bookingId }) {
           })}
           bookingId={booking.id}
           kinds={['deposit_refund', 'deposit_applied']}
+        />
+      )}
+      {balance.depositHeldPaise < 0 && (
+        <Notice
+          tone="warning"
+          icon="shield-alert-outline"
+          message={t('payments.deposit.short', { amount: formatRupees(-balance.depositHeldPaise) })}
         />
       )}
       <BillingShortcuts bill={bill} balance={balance} canEditInstalments={isPlanEditable} />

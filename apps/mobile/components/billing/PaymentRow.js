@@ -17,14 +17,20 @@ export function PaymentRow({ payment }) {
   const today = useToday();
   const { sharePdf } = useRecordSharing('payment', payment);
   const amount = formatRupees(payment.amountPaise);
+  // An imported advance has no receipt, and its date is only the day of the import.
+  const details = [
+    formatPaymentMode(t, payment),
+    !payment.isOpening && formatShortDate(t, payment.paidOn, today),
+  ];
   return (
     <ListRow
       {...getPaymentAppearance(payment)}
       title={t(`payments.rowTitles.${payment.kind}`, { amount })}
-      subtitle={`${formatPaymentMode(t, payment)} · ${formatShortDate(t, payment.paidOn, today)}`}
+      subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
       action={
-        !payment.voidedAt && (
+        !payment.voidedAt &&
+        !payment.isOpening && (
           <IconButton
             icon="whatsapp"
             color="primary"

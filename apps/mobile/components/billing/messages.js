@@ -62,7 +62,7 @@ function describeRecord(t, entity, record) {
   if (entity === 'creditNote') return [t('sharing.creditNote', values)];
   return [
     t(`sharing.receipt.${record.kind}`, { ...values, date: formatDate(t, record.paidOn) }),
-    number ? t('sharing.number', values) : !record.isOpening && t('payments.receipt.provisional'),
+    number ? t('sharing.number', values) : t('payments.receipt.provisional'),
   ];
 }
 

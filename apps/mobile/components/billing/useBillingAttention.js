@@ -10,20 +10,21 @@ import {
   sumBalances,
 } from '../../store/dues';
 import { usePermissions, useRecords, useToday } from '../../store/hooks';
+import { useMoneyVenueIds } from './useMoneyVenueIds';
 
 const NAMED_CUSTOMER_COUNT = 3;
 
 /**
  * Lists Home's rows for overdue payments, refunds due and finished events without an invoice.
- * @param {string[]} venueIds
  * @returns {{ key: string, icon: string, tone: string, title: string, subtitle: string,
  *   onPress: () => void }[]}
  */
-export function useBillingAttention(venueIds) {
+export function useBillingAttention() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useRecords();
   const today = useToday();
+  const venueIds = useMoneyVenueIds();
   const { can } = usePermissions();
 
   return useMemo(() => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { buildConfirmationDocument } from '../../lib/documents/confirmationDocument';
-import { selectConfirmation } from '../../store/documents';
+import { selectConfirmation } from '../../store/confirmation';
 import { usePermissions, useRecords, useToday } from '../../store/hooks';
 import { useSharing } from '../sharing/useSharing';
 import { buildConfirmationMessage } from './messages';

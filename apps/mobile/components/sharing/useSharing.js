@@ -2,9 +2,11 @@ import { useServices } from '../../lib/services/ServicesContext';
 import { useAsyncAction } from '../form';
 
 /**
- * @typedef {import('../../lib/documents/layout').PrintableDocument &
- *   { readStoredBytes?: () => Promise<Uint8Array | null> }} Pdf `readStoredBytes` resolves to the
- *   server's copy, which is used instead of `html`, or to null.
+ * @typedef {object} ServerCopy
+ * @property {() => Promise<Uint8Array | null>} [readStoredBytes] Resolves to the server's copy, which
+ *   is used instead of `html`, or to null.
+ * @property {(uri: string) => void} [onRendered] Receives the file that was made from `html`.
+ * @typedef {import('../../lib/documents/layout').PrintableDocument & ServerCopy} Pdf
  */
 
 const PDF_MIME_TYPE = 'application/pdf';
@@ -22,9 +24,12 @@ const PDF_MIME_TYPE = 'application/pdf';
 export function useSharing() {
   const { files, printing, sharing } = useServices();
 
-  async function createFile({ html, fileName, readStoredBytes }) {
+  async function createFile({ html, fileName, readStoredBytes, onRendered }) {
     const bytes = await readStoredBytes?.();
-    return bytes ? files.writeBytes(fileName, bytes) : printing.createPdf({ html, fileName });
+    if (bytes) return files.writeBytes(fileName, bytes);
+    const uri = await printing.createPdf({ html, fileName });
+    onRendered?.(uri);
+    return uri;
   }
 
   const share = useAsyncAction(async (pdf, { phone, message } = {}) => {

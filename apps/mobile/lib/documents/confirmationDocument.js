@@ -102,7 +102,8 @@ function renderAmounts(confirmation) {
   const rows = listAmountRows(confirmation);
   const words = renderAmountInWords(draft.grandTotal + openingPaise);
   if (!settlement) return renderSummary(rows, words);
-  const upiRequest = { amountPaise: settlement.duePaise, note: draft.recipient.name };
+  const note = `Booking ${formatDocumentDate(confirmation.functions[0].date)}`;
+  const upiRequest = { amountPaise: settlement.duePaise, note };
   return renderSummary(
     [...rows, ...listBalanceRows(settlement.balance)],
     [words, renderSchedule(settlement.schedule), renderUpiRequest(draft.supplier, upiRequest)],

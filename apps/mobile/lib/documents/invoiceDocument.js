@@ -37,9 +37,8 @@ function renderPayments(payments) {
         formatPaymentMode(translateToEnglish, payment),
         payment.receiptNo,
       ];
-      return html`<p class="small">
-        <b>${formatRupees(paidPaise)}</b> · ${details.filter(Boolean).join(' · ')}
-      </p>`;
+      const text = payment.isOpening ? 'Earlier advance' : details.filter(Boolean).join(' · ');
+      return html`<p class="small"><b>${formatRupees(paidPaise)}</b> · ${text}</p>`;
     });
   return lines.length > 0 && renderSection('Payments received', lines);
 }

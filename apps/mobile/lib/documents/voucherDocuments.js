@@ -2,7 +2,7 @@ import { getIndianDate } from '../domain/dates';
 import { formatRupees } from '../domain/money';
 import { formatPaymentMode, isRefundKind } from '../domain/payments';
 import { listTaxRows } from '../domain/summaryRows';
-import { sumTaxes } from '../domain/tax';
+import { getInclusivePaise, sumTaxes } from '../domain/tax';
 import {
   buildRecipientColumn,
   formatEvent,
@@ -51,10 +51,12 @@ function renderVoucherBody({
   upiRequest,
 }) {
   const isTaxed = taxes.length > 0;
+  const untaxedPaise = amountPaise - getInclusivePaise(sumTaxes(taxes));
   const taxRows = isTaxed
     ? [
         { label: 'Taxable value', amountPaise: sumTaxes(taxes).taxablePaise },
         ...listTaxRows(taxes, supplier.stateCode),
+        ...(untaxedPaise > 0 ? [{ label: 'Amount without tax', amountPaise: untaxedPaise }] : []),
       ]
     : [];
   const taxDetails = isTaxed
@@ -85,9 +87,9 @@ function formatDatedNumber(number, date) {
   return `${number} dated ${formatDocumentDate(date)}`;
 }
 
-function getPaymentNotice({ voidedAt, voidReason, receiptNo, isOpening }) {
+function getPaymentNotice({ voidedAt, voidReason, receiptNo }) {
   if (voidedAt) return `Void: ${voidReason}`;
-  return !receiptNo && !isOpening && 'Provisional. The numbered copy will follow.';
+  return !receiptNo && 'Provisional. The numbered copy will follow.';
 }
 
 /**
@@ -128,7 +130,8 @@ export function buildReceiptDocument({ payment, supplier, recipient, event, refu
         ...receiptDetails,
       ],
       // A receipt is stored once, so its QR code carries no balance that could go out of date.
-      upiRequest: kind === 'payment' && renderUpiRequest(supplier, { note: recipient.name }),
+      upiRequest:
+        kind === 'payment' && renderUpiRequest(supplier, { note: receiptNo || 'Booking' }),
     }),
   });
   return { html: page, fileName: buildFileName(title, receiptNo || paidOn) };

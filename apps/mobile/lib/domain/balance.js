@@ -123,3 +123,14 @@ export function calculateBalance(bill) {
     depositHeldPaise: sumPayments(bill.payments, 'deposit'),
   };
 }
+
+/**
+ * Tests whether a member may change a bill's items or instalments, which is an edit of the booking.
+ * @param {Bill} bill
+ * @param {(permission: string) => boolean} can
+ * @returns {boolean}
+ */
+export function canEditBill({ booking, functions }, can) {
+  const isTentative = booking.status === 'tentative';
+  return functions.length > 0 && can(isTentative ? 'booking.write' : 'booking.confirm');
+}

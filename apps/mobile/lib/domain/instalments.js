@@ -125,14 +125,3 @@ export function createDueClassifier(today) {
     return dueOn <= lastSoonDate ? 'soon' : 'later';
   };
 }
-
-/**
- * Tests whether a member may change a booking's instalments, which is an edit of the booking.
- * @param {import('./balance').Bill} bill
- * @param {(permission: string) => boolean} can
- * @returns {boolean}
- */
-export function canEditInstalments({ booking, functions }, can) {
-  const isTentative = booking.status === 'tentative';
-  return functions.length > 0 && can(isTentative ? 'booking.write' : 'booking.confirm');
-}

@@ -1,4 +1,9 @@
-import { calculateCreditedPaise, isBillCancelled, sortLineItems } from './balance';
+import {
+  calculateBalance,
+  calculateCreditedPaise,
+  isBillCancelled,
+  sortLineItems,
+} from './balance';
 import { calculateInvoiceTotals, extractTax, summarizeLines } from './tax';
 import { getDefaultPlaceOfSupply, getTaxDefault, getTaxTreatment } from './taxDefaults';
 
@@ -121,22 +126,37 @@ export function buildInvoiceDraft(bill, { placeOfSupply, getVenueName }) {
 }
 
 /**
+ * Returns what is paid against an invoice.
+ * @param {Bill} bill
+ * @param {Schemas['Invoice']} invoice
+ * @returns {{ balance: object, payments: Schemas['Payment'][] } | null} Null when the invoice does not
+ *   decide the balance: it is void, or its booking was cancelled at another charge.
+ */
+export function getSettlement(bill, invoice) {
+  const isSuperseded =
+    isBillCancelled(bill) && invoice.grandTotal !== bill.booking.cancellationChargePaise;
+  if (invoice.status === 'void' || isSuperseded) return null;
+  return { balance: calculateBalance(bill), payments: bill.payments };
+}
+
+/**
  * Tests whether the issued invoice no longer matches its booking: the items or discount have changed,
- * or the booking is cancelled and the invoice, less credit notes, differs from the charge.
+ * or the booking is cancelled, and credit notes do not make up the difference.
  * @param {Bill} bill
  * @returns {boolean}
  */
 export function isInvoiceOutdated(bill) {
   const { invoice, booking, creditNotes } = bill;
   if (!invoice) return false;
-  if (isBillCancelled(bill)) {
-    const billedPaise = invoice.grandTotal - calculateCreditedPaise(creditNotes);
-    return billedPaise !== booking.cancellationChargePaise;
-  }
+  const billedPaise = invoice.grandTotal - calculateCreditedPaise(creditNotes);
+  if (isBillCancelled(bill)) return billedPaise !== booking.cancellationChargePaise;
+
+  const venue = { ...bill.venue, chargesGst: invoice.supplier.chargesGst };
+  const totals = calculateBillTotals({ ...bill, venue });
+  if (creditNotes.length > 0 && billedPaise === totals.grandTotal) return false;
   const serialize = ({ lines, discountPaise }) =>
     JSON.stringify([lines.map(pickBilledFields), discountPaise]);
-  const venue = { ...bill.venue, chargesGst: invoice.supplier.chargesGst };
-  return serialize(calculateBillTotals({ ...bill, venue })) !== serialize(invoice);
+  return serialize(totals) !== serialize(invoice);
 }
 
 /**

@@ -82,6 +82,15 @@ describe('isInvoiceOutdated', () => {
     expect(isInvoiceOutdated({ ...bill, booking: { ...booking, discountPaise: 100 } })).toBe(true);
   });
 
+  test('is false once a credit note makes up for a later discount', () => {
+    const credited = buildBilledBooking({
+      invoice: true,
+      creditNotes: [{ amountPaise: 11_800_00 }],
+    });
+    const discounted = { ...credited.booking, discountPaise: 10_000_00 };
+    expect(isInvoiceOutdated({ ...credited.bill, booking: discounted })).toBe(false);
+  });
+
   test('is true after a cancellation', () => {
     expect(isInvoiceOutdated(buildBilledBooking({ booking: CANCELLED, invoice: true }).bill)).toBe(
       true,

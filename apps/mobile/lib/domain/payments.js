@@ -1,8 +1,5 @@
-import { calculateBalance, isBillCancelled } from './balance';
-import { calculateBillTotals } from './invoice';
+import { calculateBalance } from './balance';
 import { sumPaise } from './money';
-import { splitInclusiveAmount } from './tax';
-import { getDefaultPlaceOfSupply, getTaxTreatment } from './taxDefaults';
 
 /**
  * @typedef {import('../api/schema').components['schemas']} Schemas
@@ -16,7 +13,12 @@ export const CASH_LIMIT_PAISE = 20000000;
 
 const INCOMING_KINDS = ['payment', 'deposit'];
 const OUTGOING_KINDS = ['refund', 'deposit_refund'];
-const TAXED_KINDS = ['payment', 'deposit_applied'];
+
+/** The kinds that pay for the supply, and so include tax. */
+export const TAXED_KINDS = ['payment', 'deposit_applied'];
+
+/** For each kind that pays money out, the kind that brought it in. */
+const SOURCE_KINDS = { refund: 'payment', deposit_refund: 'deposit', deposit_applied: 'deposit' };
 
 /**
  * Tests whether a kind of payment returns money to the customer.
@@ -79,34 +81,6 @@ export function listPaymentWarnings(bill, payment, today) {
   ].filter(Boolean);
 }
 
-function findTaxBasis(bill, payment) {
-  const placeOfSupply = getDefaultPlaceOfSupply(bill.venue, bill.customer);
-  if (TAXED_KINDS.includes(payment.kind)) {
-    if (bill.invoice && !isBillCancelled(bill)) return bill.invoice;
-    return { placeOfSupply, lines: calculateBillTotals(bill).lines };
-  }
-  const receipts = payment.kind === 'refund' ? listRefundedReceipts(bill, payment) : [];
-  const lines = receipts.flatMap(({ taxes }) => taxes ?? []);
-  return {
-    placeOfSupply: receipts.at(-1)?.placeOfSupply ?? placeOfSupply,
-    lines: lines.length > 0 ? lines : null,
-  };
-}
-
-/**
- * Calculates the tax that a payment includes, as the server does when it stores the payment.
- * @param {Bill} bill
- * @param {Schemas['Payment']} payment
- * @returns {{ placeOfSupply: string, taxes: Schemas['RateTax'][] }}
- */
-export function calculatePaymentTaxes(bill, payment) {
-  const { placeOfSupply, lines } = findTaxBasis(bill, payment);
-  const { isInterState, chargesGst } = getTaxTreatment(bill.venue, bill.customer, placeOfSupply);
-  const isTaxed = chargesGst && lines !== null;
-  const taxes = isTaxed ? splitInclusiveAmount(payment.amountPaise, lines, isInterState) : [];
-  return { placeOfSupply, taxes };
-}
-
 /**
  * Lists the receipts that a refund returns money from, oldest first.
  * @param {Bill} bill
@@ -138,9 +112,8 @@ export function formatPaymentMode(t, { kind, mode, isOpening }) {
  * @returns {Schemas['Payment']['mode']}
  */
 export function getDefaultMode(kind, payments) {
-  const sourceKind = { refund: 'payment', deposit_refund: 'deposit', deposit_applied: 'deposit' }[
-    kind
-  ];
-  const sources = payments.filter((payment) => payment.kind === sourceKind && !payment.voidedAt);
+  const sources = payments.filter(
+    (payment) => payment.kind === SOURCE_KINDS[kind] && !payment.voidedAt && !payment.isOpening,
+  );
   return sortPayments(sources).at(-1)?.mode ?? PAYMENT_MODES[0];
 }

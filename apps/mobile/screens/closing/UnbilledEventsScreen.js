@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillRow } from '../../components/billing/BillRow';
+import { useMoneyVenueIds } from '../../components/billing/useMoneyVenueIds';
 import { EmptyState, List, Screen } from '../../components/ui';
-import { useVenueSelection, VenuePicker } from '../../components/venues';
+import { VenuePicker } from '../../components/venues';
 import { formatRupees } from '../../lib/domain/money';
 import { selectVenueName } from '../../store/billing';
 import { selectUnbilledEvents } from '../../store/dues';
@@ -16,7 +17,7 @@ export function UnbilledEventsScreen({ navigation }) {
   const { t } = useTranslation();
   const records = useRecords();
   const today = useToday();
-  const { venueIds } = useVenueSelection();
+  const venueIds = useMoneyVenueIds();
   const bills = useMemo(
     () => selectUnbilledEvents(records, venueIds, today).reverse(),
     [records, venueIds, today],

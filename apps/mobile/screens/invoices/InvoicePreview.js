@@ -8,18 +8,19 @@ import {
   Chip,
   ChipGroup,
   ChipRow,
-  EmptyState,
   Notice,
   OverflowMenu,
   Screen,
   Text,
 } from '../../components/ui';
-import { calculateBalance, isBillCancelled } from '../../lib/domain/balance';
+import { calculateBalance, calculateOpeningPaise } from '../../lib/domain/balance';
 import { listMissingDetails } from '../../lib/domain/invoice';
 import { useAppStore, usePermissions, useRecords } from '../../store/hooks';
 import { selectInvoiceDraft } from '../../store/invoices';
 import { CustomerBillingSheet } from './CustomerBillingSheet';
+import { ImportedTotalNotice } from './ImportedTotalNotice';
 import { InvoiceCard } from './InvoiceCard';
+import { NothingToInvoice } from './NothingToInvoice';
 import { useIssueInvoice } from './useIssueInvoice';
 
 function IssueFooter({ bill, draft }) {
@@ -35,24 +36,6 @@ function IssueFooter({ bill, draft }) {
       )}
       <Button label={t('invoices.issue')} loading={isRunning} onPress={run} />
     </>
-  );
-}
-
-function NothingToInvoice({ bill }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { can } = usePermissions();
-  const isCancelled = isBillCancelled(bill);
-  return (
-    <Screen title={t('invoices.title')}>
-      <EmptyState
-        icon="file-document-outline"
-        title={t('invoices.emptyTitle')}
-        message={isCancelled ? t('invoices.emptyCancelledMessage') : t('invoices.emptyMessage')}
-        actionLabel={!isCancelled && can('booking.confirm') && t('items.add')}
-        onAction={() => navigation.navigate('BookingForm', { bookingId: bill.functions[0].id })}
-      />
-    </Screen>
   );
 }
 
@@ -87,6 +70,7 @@ export function InvoicePreview({ bill }) {
       actions={canIssue && <OverflowMenu items={menuItems} />}
       footer={canIssue && <IssueFooter bill={bill} draft={draft} />}
     >
+      {calculateOpeningPaise(bill) > 0 && <ImportedTotalNotice bill={bill} />}
       {missingDetails.length > 0 && (
         <Notice tone="warning" title={t('invoices.missing.title')}>
           <ChipRow>

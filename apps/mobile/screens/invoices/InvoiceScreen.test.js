@@ -83,3 +83,22 @@ test('asks for an item when there is nothing to invoice', async () => {
   await renderInvoice({ lineItems: [] });
   expect(screen.getByText('Nothing to invoice')).toBeVisible();
 });
+
+describe('an imported booking', () => {
+  const IMPORTED = { lineItems: [], booking: { openingTotalPaise: 100_000_00 } };
+
+  test('is invoiced at its imported total once that is an item', async () => {
+    const { server } = await renderInvoice(IMPORTED);
+    await press('Turn into an item');
+    await press('Issue invoice');
+    await screen.findByText('HALL/26-27/0001');
+    expect(server.listRecords('invoice')).toMatchObject([{ grandTotal: 100_000_00 }]);
+    expect(server.listRecords('booking')).toMatchObject([{ openingTotalPaise: 0 }]);
+  });
+
+  test('tells an accountant who can turn its total into an item', async () => {
+    await renderInvoice({ ...IMPORTED, role: 'accountant' });
+    expect(screen.getByText(/The owner or a manager can/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Turn into an item' })).toBeNull();
+  });
+});

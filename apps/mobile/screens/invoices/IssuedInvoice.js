@@ -8,7 +8,7 @@ import { ShareFooter } from '../../components/billing/ShareFooter';
 import { useRecordSharing } from '../../components/billing/useRecordSharing';
 import { VoidInvoiceSheet } from '../../components/billing/VoidInvoiceSheet';
 import { Chip, ChipRow, ListCard, Notice, OverflowMenu, Screen } from '../../components/ui';
-import { getSettlement } from '../../store/documents';
+import { getSettlement } from '../../lib/domain/invoice';
 import { usePermissions } from '../../store/hooks';
 import { InvoiceCard } from './InvoiceCard';
 

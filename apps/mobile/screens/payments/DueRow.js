@@ -1,21 +1,40 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BillRow } from '../../components/billing/BillRow';
 import { DUE_TONES, formatUrgency } from '../../components/billing/dueText';
 import { buildReminderMessage } from '../../components/billing/messages';
 import { useSharing } from '../../components/sharing/useSharing';
-import { Icon, Pill, Row, Text, Touchable } from '../../components/ui';
+import { Icon, IconButton, Pill, Row, Text, Touchable } from '../../components/ui';
 import { calculateDuePaise, createDueClassifier } from '../../lib/domain/instalments';
 import { formatRupees } from '../../lib/domain/money';
 import { selectStatement } from '../../store/billing';
 import { useRecords, useToday } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 
+/** Below this window width, in points at normal text size, the amount goes under the name. */
+const MIN_TWO_COLUMN_WIDTH = 340;
+
+function RemindButton({ amount, label, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.remind}>
+      <Text variant="bodyStrong">{amount}</Text>
+      <Row gap="xs">
+        <Icon name="whatsapp" size={16} color="primary" />
+        <Text variant="captionStrong" color="primary" style={styles.label}>
+          {t('payments.remind')}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
 /** A booking with a balance, dated by its next instalment, with a WhatsApp reminder. */
 export function DueRow({ item }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
   const { sendText } = useSharing();
   const { bookingId, dueOn, balancePaise, paidPaise, totalPaise, creditedPaise } = item;
   const statement = selectStatement(useRecords(), bookingId);
@@ -31,28 +50,25 @@ export function DueRow({ item }) {
     total: formatRupees(totalPaise - creditedPaise),
   });
   const details = [formatUrgency(t, dueOn, today), instalmentText].filter(Boolean);
-  const remindButton = (
-    <Touchable
-      aria-label={t('payments.remindLabel', { name: customer.name, amount })}
-      onPress={() => sendText(customer.phone, buildReminderMessage(t, statement, today))}
-      style={styles.remind}
-    >
-      <Text variant="bodyStrong">{amount}</Text>
-      <Row gap="xs">
-        <Icon name="whatsapp" size={16} color="primary" />
-        <Text variant="captionStrong" color="primary" style={styles.label}>
-          {t('payments.remind')}
-        </Text>
-      </Row>
-    </Touchable>
-  );
+  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const remindProps = {
+    label: t('payments.remindLabel', { name: customer.name, amount }),
+    onPress: () => sendText(customer.phone, buildReminderMessage(t, statement, today)),
+  };
   return (
     <BillRow
       bookingId={bookingId}
       date={dueOn}
       tone={DUE_TONES[createDueClassifier(today)(dueOn)]}
       subtitle={details.join(' · ') || progressText}
-      action={remindButton}
+      value={isNarrow ? amount : undefined}
+      action={
+        isNarrow ? (
+          <IconButton icon="whatsapp" color="primary" {...remindProps} />
+        ) : (
+          <RemindButton amount={amount} {...remindProps} />
+        )
+      }
     >
       {item.isTentative && <Pill tone="warning" label={t('bookings.statuses.tentative')} />}
       {item.isCancelled && <Pill tone="neutral" label={t('bookings.statuses.cancelled')} />}

@@ -20,8 +20,9 @@ import {
   Screen,
   Text,
 } from '../../components/ui';
+import { canEditBill } from '../../lib/domain/balance';
 import { formatBookingTitle } from '../../lib/domain/bookings';
-import { buildInstalments, canEditInstalments, fitInstalments } from '../../lib/domain/instalments';
+import { buildInstalments, fitInstalments } from '../../lib/domain/instalments';
 import { formatRupees } from '../../lib/domain/money';
 import { buildUpdate } from '../../lib/sync/changes';
 import { useActions, usePermissions, useToday } from '../../store/hooks';
@@ -112,7 +113,7 @@ export function InstalmentsScreen({ route }) {
   const { t } = useTranslation();
   const { can } = usePermissions();
   const statement = useStatement(route.params.bookingId);
-  if (statement && canEditInstalments(statement.bill, can))
+  if (statement && canEditBill(statement.bill, can))
     return <InstalmentsForm statement={statement} />;
   return (
     <Screen title={t('payments.instalments.title')}>

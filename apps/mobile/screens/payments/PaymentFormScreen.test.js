@@ -36,6 +36,15 @@ test('saves nothing when the overpayment warning is declined', async () => {
   expect(listPayments()).toEqual([]);
 });
 
+test('still shows a warning after its dialog is declined', async () => {
+  await renderForm();
+  await fill('Amount', '120000');
+  await press('Save');
+  await press('Cancel');
+  await fill('Amount', '121000');
+  expect(screen.getByText('This is ₹3,000 more than is due.')).toBeVisible();
+});
+
 test('saves an overpayment after the warning', async () => {
   const { listPayments } = await renderForm();
   await fill('Amount', '120000');

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMoneyVenueIds } from '../../components/billing/useMoneyVenueIds';
 import { EmptyState, KeyValueRow, List, Screen, SegmentedControl } from '../../components/ui';
-import { useVenueSelection, VenuePicker } from '../../components/venues';
+import { VenuePicker } from '../../components/venues';
 import { getMonthKey } from '../../lib/domain/dates';
 import { createDueClassifier } from '../../lib/domain/instalments';
 import { formatRupees, groupDigits } from '../../lib/domain/money';
@@ -26,7 +27,7 @@ export function PaymentsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const today = useToday();
   const { can } = usePermissions();
-  const { venueIds } = useVenueSelection();
+  const venueIds = useMoneyVenueIds();
   const [monthKey, setMonthKey] = useState(getMonthKey(today));
   const listName = route.params?.list ?? 'dues';
   const lists = usePaymentLists(venueIds, listName === 'received' ? monthKey : null);

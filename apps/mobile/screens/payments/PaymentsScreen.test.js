@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBilledBooking } from '../../test/bills';
+import { buildVenue } from '../../test/factories';
 import { press, renderApp } from '../../test/renderApp';
 
 const renderPayments = (overrides) =>
@@ -26,4 +27,21 @@ test('lists the payments of the previous month', async () => {
 test('has no deposits list while none is held', async () => {
   await renderPayments();
   expect(screen.queryByRole('tab', { name: /Deposits/ })).toBeNull();
+});
+
+test('lists the dues of an archived venue', async () => {
+  const { recordsByEntity, venue } = buildBilledBooking({ venue: { archived: true } });
+  const otherVenue = buildVenue({ name: 'Lawn', invoicePrefix: 'LAWN' });
+  await renderApp({
+    route: 'Payments',
+    records: { ...recordsByEntity, venue: [venue, otherVenue] },
+  });
+  expect(await screen.findByText('Anil Kulkarni wedding')).toBeVisible();
+});
+
+test('lists a deposit that two phones both returned', async () => {
+  const returned = { kind: 'deposit_refund' };
+  await renderPayments({ payments: [{ kind: 'deposit' }, returned, returned] });
+  await press('Deposits 1', 'tab');
+  expect(await screen.findByText('−₹50,000')).toBeVisible();
 });

@@ -18,7 +18,7 @@ export function ReceiptCard({ receipt: { payment, recipient } }) {
   const details = [
     [t('payments.receipt.number'), payment.receiptNo],
     [t('payments.receipt.customer'), recipient.name],
-    [t('common.date'), formatDate(t, payment.paidOn)],
+    [t('common.date'), !payment.isOpening && formatDate(t, payment.paidOn)],
     [t('payments.mode'), formatPaymentMode(t, payment)],
     [t('payments.reference'), payment.reference],
     [t('payments.receipt.includedGst'), taxPaise > 0 && formatRupees(taxPaise)],

@@ -34,7 +34,11 @@ function Receipt({ receipt }) {
   const { payment } = receipt;
   const sharing = useRecordSharing('payment', payment);
   const menuItems = [
-    { label: t('common.print'), icon: 'printer-outline', onPress: sharing.printPdf },
+    !payment.isOpening && {
+      label: t('common.print'),
+      icon: 'printer-outline',
+      onPress: sharing.printPdf,
+    },
     can('payment.write') &&
       !payment.voidedAt && {
         label: t('payments.void.action'),
@@ -50,7 +54,7 @@ function Receipt({ receipt }) {
         isRefundKind(payment.kind) ? t('payments.receipt.refundTitle') : t('payments.receipt.title')
       }
       actions={<OverflowMenu items={menuItems} />}
-      footer={<ShareFooter sharing={sharing} />}
+      footer={!payment.isOpening && <ShareFooter sharing={sharing} />}
     >
       {isRejected(payment) && (
         <Notice

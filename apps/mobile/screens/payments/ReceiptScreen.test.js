@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBilledBooking } from '../../test/bills';
 import { fill, press, renderApp } from '../../test/renderApp';
@@ -53,4 +53,18 @@ test('keeps a voided payment and restores the balance', async () => {
   await press('Void payment');
   expect(screen.getByText('Cheque bounced')).toBeVisible();
   expect(screen.getByLabelText('₹0 of ₹1,18,000 paid')).toBeVisible();
+});
+
+test('uploads an old receipt that the server lacks when it is shared', async () => {
+  const { server } = await renderReceipt({ hasPdf: false, createdAt: '2026-10-01T06:00:00Z' });
+  const handleUpload = jest.fn(() => ({ status: 204 }));
+  server.setRoute('PUT /documents/:id', handleUpload);
+  await press('Share PDF');
+  await waitFor(() => expect(handleUpload).toHaveBeenCalledTimes(1));
+});
+
+test('offers no receipt for an imported advance', async () => {
+  await renderReceipt({ isOpening: true, mode: 'cash', receiptNo: '' });
+  expect(screen.getByText('Imported')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Share PDF' })).toBeNull();
 });

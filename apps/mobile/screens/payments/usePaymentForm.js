@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -36,6 +37,7 @@ export function usePaymentForm({ bill, balance }, kind) {
   const confirm = useConfirm();
   const today = useToday();
   const { saveMutation, createId } = useActions();
+  const [paymentId] = useState(createId);
   const form = useAppForm({
     schema: buildSchema(kind, balance),
     defaultValues: {
@@ -52,8 +54,10 @@ export function usePaymentForm({ bill, balance }, kind) {
       amount: formatRupees(amountPaise),
       limit: formatRupees(CASH_LIMIT_PAISE),
     });
+  // The saved payment is already in the bill while the form leaves, and must not count twice.
+  const payments = bill.payments.filter(({ id }) => id !== paymentId);
   const describeWarnings = (values) =>
-    listPaymentWarnings(bill, { ...values, kind }, today)
+    listPaymentWarnings({ ...bill, payments }, { ...values, kind }, today)
       .map(formatWarning)
       .join('\n\n');
 
@@ -65,7 +69,6 @@ export function usePaymentForm({ bill, balance }, kind) {
       confirmLabel: t('payments.saveAnyway'),
     };
     if (message && !(await confirm(dialog))) return false;
-    const paymentId = createId();
     await saveMutation([
       buildPaymentChange(paymentId, { ...values, kind, bookingId: bill.booking.id }),
     ]);
@@ -74,7 +77,5 @@ export function usePaymentForm({ bill, balance }, kind) {
   });
 
   const values = useWatch({ control: form.control });
-  // The saved payment is already in the bill while the form leaves, and would be counted twice.
-  const warning = isSubmitting || form.formState.isSubmitSuccessful ? '' : describeWarnings(values);
-  return { form, values, warning, submit, isSubmitting };
+  return { form, values, warning: describeWarnings(values), submit, isSubmitting };
 }

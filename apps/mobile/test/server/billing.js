@@ -1,6 +1,7 @@
 import { getFinancialYear } from '../../lib/domain/dates';
 import { buildInvoiceDraft, formatDocumentNumber } from '../../lib/domain/invoice';
-import { calculatePaymentTaxes, isRefundKind } from '../../lib/domain/payments';
+import { isRefundKind } from '../../lib/domain/payments';
+import { calculatePaymentTaxes } from '../../lib/domain/paymentTaxes';
 import { selectBill } from '../../store/billing';
 import { ensure } from './failures';
 
