@@ -113,5 +113,7 @@ export function buildMoveReversal(entry, records) {
   const keptChanges = entry.mutation.changes.filter(
     (change) => !isHoldRelease(change) && !isRepriced(change),
   );
-  return buildReplacement(entry, omitUpdatedFields(keptChanges, listMovedFields));
+  // Instalments are in a move only because they follow its date.
+  const listRevertedFields = (change) => [...listMovedFields(change), 'instalments'];
+  return buildReplacement(entry, omitUpdatedFields(keptChanges, listRevertedFields));
 }
