@@ -136,7 +136,9 @@ export async function loadReplica(services, session, onChange) {
      *   records of `reset`, or else of the current ones.
      */
     applyPull(nextCheckpoint, { pages, reset }) {
+      const hasNewVersion = nextCheckpoint.accountVersion !== checkpoint?.accountVersion;
       checkpoint = nextCheckpoint;
+      if (!reset && !hasNewVersion) return;
       if (reset) {
         serverRecords = reset.records;
         savedCheckpoint = undefined;
