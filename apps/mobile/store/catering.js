@@ -1,3 +1,5 @@
+import union from 'lodash/union';
+
 import { classifyFoodLines, countBilledPlates } from '../lib/domain/catering';
 import { getCateringOrderId } from '../lib/domain/ids';
 import { getTaxDefault } from '../lib/domain/taxDefaults';
@@ -26,8 +28,14 @@ export function selectFoodLines(records, booking) {
   return classifyFoodLines(records.listBy('lineItem', 'bookingId', booking.id), plateCounts);
 }
 
-function buildFoodLineChanges(records, booking, order, plateRatePaise) {
-  const { orderLine, perPlateLines } = selectFoodLines(records, booking);
+function buildFoodLineChanges(
+  records,
+  booking,
+  order,
+  { plateRatePaise, addedPerPlateLineIds = [] },
+) {
+  const { orderLine, includedLines, perPlateLines } = selectFoodLines(records, booking);
+  const addedLines = includedLines.filter(({ id }) => addedPerPlateLineIds.includes(id));
   const qty = countBilledPlates(order);
   const newLineFields = {
     kind: 'food',
@@ -37,7 +45,7 @@ function buildFoodLineChanges(records, booking, order, plateRatePaise) {
   const fields = { ...(orderLine ? {} : newLineFields), qty, unitPaise: plateRatePaise };
   return [
     buildSourceLineChange(records, order, plateRatePaise && qty > 0 ? fields : null),
-    ...perPlateLines.map((line) =>
+    ...union(perPlateLines, addedLines).map((line) =>
       qty > 0 ? buildUpdate('lineItem', line, { qty }) : buildDelete('lineItem', line.id),
     ),
   ];
@@ -48,16 +56,18 @@ function buildFoodLineChanges(records, booking, order, plateRatePaise) {
  * put on the booking, take the billed plate count.
  * @param {object} records
  * @param {{ booking: object, order?: object }} target `order` as the form loaded it.
- * @param {object} values The order's fields, and `plateRatePaise`: null adds no food line.
+ * @param {object} values The order's fields; `plateRatePaise`, where null adds no food line; and
+ *   `addedPerPlateLineIds`, the further food lines that take the billed plate count.
  */
-export function buildCateringChanges(records, { booking, order }, { plateRatePaise, ...fields }) {
+export function buildCateringChanges(records, { booking, order }, values) {
+  const { plateRatePaise, addedPerPlateLineIds, ...fields } = values;
   const id = getCateringOrderId(booking.id);
   const savedOrder = { ...order, ...fields, id: order?.id ?? id, bookingId: booking.id };
   return [
     order
       ? buildUpdate('cateringOrder', order, fields)
       : buildCreate('cateringOrder', id, { ...fields, bookingId: booking.id }),
-    ...buildFoodLineChanges(records, booking, savedOrder, plateRatePaise),
+    ...buildFoodLineChanges(records, booking, savedOrder, { plateRatePaise, addedPerPlateLineIds }),
   ].filter(Boolean);
 }
 

@@ -6,7 +6,7 @@ import { amountSchema, nameSchema } from '../../lib/i18n/validation';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
 import { useActions, useRecords } from '../../store/hooks';
 import { AmountField, ChipsField, FormSheet, PresetField, TextField, useAppForm } from '../form';
-import { CatalogRemovalButton } from '../catalog/CatalogRemovalButton';
+import { CatalogRemovalButtons } from '../catalog/CatalogRemovalButtons';
 
 const schema = z.object({
   name: nameSchema,
@@ -59,7 +59,7 @@ export function MenuItemSheet({ venueId, menuItem, onClose }) {
       />
       <AmountField control={control} name="pricePerPlatePaise" label={t('menu.price')} />
       {menuItem && (
-        <CatalogRemovalButton
+        <CatalogRemovalButtons
           entity="menuItem"
           record={menuItem}
           name={menuItem.name}

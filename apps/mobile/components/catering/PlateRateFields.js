@@ -6,14 +6,14 @@ import { suggestPlateRate } from '../../lib/domain/catering';
 import { formatRupees } from '../../lib/domain/money';
 import { selectDishes } from '../../store/catering';
 import { useRecords } from '../../store/hooks';
-import { AmountField, SwitchField } from '../form';
-import { Chip, ChipRow, Notice } from '../ui';
+import { AmountField } from '../form';
+import { Chip, ChipRow } from '../ui';
 
 /**
  * What an order charges for each plate. A new order's rate follows its dishes until the user types
- * one. With `includedLines` on the bill, a rate is charged only on request.
+ * one.
  */
-export function PlateRateFields({ form, includedLines, isNewOrder }) {
+export function PlateRateFields({ form, isNewOrder }) {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const { items, plates, vegPlates, isCharged, plateRatePaise } = useWatch({ control });
@@ -30,17 +30,6 @@ export function PlateRateFields({ form, includedLines, isNewOrder }) {
 
   return (
     <>
-      {includedLines.length > 0 && (
-        <>
-          <Notice
-            tone="success"
-            icon="check-circle-outline"
-            title={t('catering.includedTitle')}
-            message={includedLines.map(({ description }) => description).join(', ')}
-          />
-          <SwitchField control={control} name="isCharged" label={t('catering.chargeExtra')} />
-        </>
-      )}
       {isCharged && (
         <AmountField
           control={control}

@@ -31,14 +31,16 @@ export function EnquiryCard({ enquiry }) {
           </Text>
           <StagePill enquiry={enquiry} />
         </Row>
-        <Row>
-          <Icon name={SOURCE_ICONS[enquiry.source]} size={16} />
+        <Row align="flex-start">
+          <View style={styles.source}>
+            <Icon name={SOURCE_ICONS[enquiry.source]} size={16} />
+          </View>
           <Text color="secondaryText" style={styles.fill}>
             {formatEnquirySummary(t, enquiry, today)}
           </Text>
         </Row>
       </Touchable>
-      <Row wrap gap="xs" justify="flex-end" style={styles.actions}>
+      <View style={styles.actions}>
         <View style={styles.status}>
           <FollowUpLabel enquiry={enquiry} />
           {enquiry.stage === 'lost' && (
@@ -72,7 +74,7 @@ export function EnquiryCard({ enquiry }) {
             />
           )}
         </Row>
-      </Row>
+      </View>
     </Card>
   );
 }
@@ -80,8 +82,16 @@ export function EnquiryCard({ enquiry }) {
 const styles = StyleSheet.create({
   card: { gap: 0 },
   summary: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.xs },
-  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  status: { flexGrow: 1, flexBasis: 112 },
+  source: { paddingTop: 3 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  status: { flexGrow: 1, flexBasis: 120 },
   contacts: { flexDirection: 'row' },
   fill: { flex: 1 },
 });

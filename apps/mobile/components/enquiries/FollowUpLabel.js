@@ -27,7 +27,7 @@ export function FollowUpLabel({ enquiry }) {
   };
   return (
     <Row gap="xs">
-      <Icon name="clock-outline" size={16} color={STATUS_COLORS[status]} />
+      <Icon name="clock-outline" size={14} color={STATUS_COLORS[status]} />
       <Text variant="captionStrong" color={STATUS_COLORS[status]} style={styles.label}>
         {labels[status]}
       </Text>

@@ -71,6 +71,7 @@ function StayBar({ assignment, name, room, columnIndex, columnCount, nightCount,
   const icon = assignment.syncState ? 'cloud-upload-outline' : typeIcon;
   const label = name ?? t(`rooms.guestTypes.${assignment.guestType}`);
   const dates = formatDateRange(t, assignment.checkIn, assignment.checkOut);
+  const isNarrow = columnCount === 1;
   const toPercent = (count) => `${(100 * count) / nightCount}%`;
   return (
     <Touchable
@@ -78,9 +79,21 @@ function StayBar({ assignment, name, room, columnIndex, columnCount, nightCount,
       onPress={onPress}
       style={[styles.target, { left: toPercent(columnIndex), width: toPercent(columnCount) }]}
     >
-      <View style={[styles.bar, { backgroundColor: tones[tone].background }]}>
+      <View
+        style={[
+          styles.bar,
+          isNarrow && styles.narrowBar,
+          { backgroundColor: tones[tone].background },
+        ]}
+      >
         {icon ? <Icon name={icon} size={14} color={tone} /> : null}
-        <Text variant="captionStrong" color={tone} numberOfLines={1} style={styles.name}>
+        <Text
+          variant={isNarrow ? 'small' : 'captionStrong'}
+          align={isNarrow ? 'center' : undefined}
+          color={tone}
+          numberOfLines={isNarrow && icon ? 1 : 2}
+          style={styles.name}
+        >
           {label}
         </Text>
       </View>
@@ -96,7 +109,7 @@ const styles = StyleSheet.create({
   room: { width: ROOM_COLUMN_WIDTH, justifyContent: 'center', paddingLeft: spacing.md },
   nights: { flex: 1, flexDirection: 'row' },
   cell: { flex: 1, borderLeftWidth: 1 },
-  target: { position: 'absolute', top: 0, bottom: 0, paddingVertical: spacing.sm, padding: 3 },
+  target: { position: 'absolute', top: 0, bottom: 0, paddingVertical: 6, paddingHorizontal: 2 },
   bar: {
     flex: 1,
     flexDirection: 'row',
@@ -105,5 +118,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: spacing.sm,
   },
-  name: { flexShrink: 1 },
+  narrowBar: { flexDirection: 'column', justifyContent: 'center', gap: 0, paddingHorizontal: 2 },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });

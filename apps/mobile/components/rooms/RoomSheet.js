@@ -12,7 +12,7 @@ import { amountSchema, nameSchema } from '../../lib/i18n/validation';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
 import { useActions, usePermittedVenues, useRecords } from '../../store/hooks';
 import { AmountField, FormSheet, PresetField, SelectField, TextField, useAppForm } from '../form';
-import { CatalogRemovalButton } from '../catalog/CatalogRemovalButton';
+import { CatalogRemovalButtons } from '../catalog/CatalogRemovalButtons';
 
 function buildSchema(t, records, room) {
   function checkNumbers({ venueId, number: text }, context) {
@@ -86,7 +86,7 @@ export function RoomSheet({ venueId, room, onClose }) {
         options={[...types].map((value) => ({ value, label: formatRoomType(t, value) }))}
       />
       <AmountField control={control} name="ratePaise" label={t('rooms.inventory.rate')} />
-      {room && <CatalogRemovalButton entity="room" record={room} name={title} onDone={onClose} />}
+      {room && <CatalogRemovalButtons entity="room" record={room} name={title} onDone={onClose} />}
     </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DishesField } from '../../components/catering/DishesField';
+import { IncludedFood } from '../../components/catering/IncludedFood';
 import { PlateFields } from '../../components/catering/PlateFields';
 import { PlateRateFields } from '../../components/catering/PlateRateFields';
 import { PreferenceFields } from '../../components/catering/PreferenceFields';
@@ -87,7 +88,8 @@ function CateringOrderForm({ booking }) {
         venueId={booking.venueId}
         isAllVeg={values.plates === values.vegPlates}
       />
-      <PlateRateFields form={form} includedLines={foodLines.includedLines} isNewOrder={!order} />
+      <IncludedFood control={form.control} {...foodLines} />
+      <PlateRateFields form={form} isNewOrder={!order} />
       <PreferenceFields form={form} />
       {order && (
         <RemovalButton

@@ -56,6 +56,17 @@ test('adds no second charge when the booking already has food', async () => {
   expect(records.list('lineItem')).toMatchObject([{ id: buffet.id }]);
 });
 
+test('bills a food line with another quantity per plate on request', async () => {
+  const line = { bookingId: booking.id, kind: 'food', description: 'Buffet', qty: 250 };
+  const { store } = await renderOrder({ lineItem: [buildLineItem(line)] });
+
+  await fill('Plates expected', '320');
+  await press('Bill “Buffet” per plate', 'switch');
+  await press('Save order');
+
+  expect(store.getState().records.list('lineItem')).toMatchObject([{ qty: 320 }]);
+});
+
 test('does not let the front desk edit the order of a confirmed booking', async () => {
   await renderOrder({ role: 'frontdesk' });
 

@@ -19,6 +19,7 @@ export const cateringSchema = z
     actualPlates: buildCountSchema('actualPlates').nullable(),
     preferences: noteSchema,
     kitchenNotes: noteSchema,
+    addedPerPlateLineIds: z.array(z.string()),
     isCharged: z.boolean(),
     plateRatePaise: amountSchema.nullable(),
   })
@@ -37,6 +38,7 @@ export function buildCateringValues({ booking, order, orderLine, includedLines }
     actualPlates: order?.actualPlates ?? null,
     preferences: order?.preferences ?? '',
     kitchenNotes: order?.kitchenNotes ?? '',
+    addedPerPlateLineIds: [],
     isCharged: Boolean(orderLine) || includedLines.length === 0,
     plateRatePaise: orderLine?.unitPaise ?? null,
   };

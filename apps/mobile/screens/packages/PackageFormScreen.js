@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { TextField, useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
 import { leaveRemovedForm } from '../../components/form/leaveRemovedForm';
-import { CatalogRemovalButton } from '../../components/catalog/CatalogRemovalButton';
+import { CatalogRemovalButtons } from '../../components/catalog/CatalogRemovalButtons';
 import { ComponentsField, componentsSchema } from '../../components/packages/ComponentsField';
 import { formatPackagePrice } from '../../components/packages/packageText';
 import { Button, Card, Screen, Stat, Text } from '../../components/ui';
@@ -67,7 +67,7 @@ export function PackageFormScreen({ navigation, route }) {
       {record && (
         <>
           <Text variant="caption">{t('packages.editHint')}</Text>
-          <CatalogRemovalButton
+          <CatalogRemovalButtons
             entity="package"
             record={record}
             name={record.name}

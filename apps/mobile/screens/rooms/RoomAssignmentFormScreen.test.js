@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildRoom, buildRoomAssignment } from '../../test/factories';
+import { buildLineItem, buildRoom, buildRoomAssignment } from '../../test/factories';
 import { buildHall } from '../../test/hall';
 import { fill, press, renderApp } from '../../test/renderApp';
 
@@ -28,6 +28,28 @@ test('assigns and bills every free room at once', async () => {
 
   const actual = server.listRecords('lineItem').map(({ description }) => description);
   expect(actual).toEqual(['Room 102', 'Room 103']);
+});
+
+test("bills the new room's rate when a guest changes rooms", async () => {
+  const suite = buildRoom({ venueId: hall.venue.id, number: '201', ratePaise: 9_000_00 });
+  const line = buildLineItem({
+    bookingId: booking.id,
+    kind: 'room',
+    unitPaise: hall.room.ratePaise,
+    sourceId: assignment.id,
+  });
+  const { store } = await renderApp({
+    records: { ...records, room: [hall.room, suite], lineItem: [line] },
+    route: 'RoomAssignmentForm',
+    params: { assignmentId: assignment.id },
+  });
+
+  await press('201', 'radio');
+  await press('Save');
+
+  expect(store.getState().records.list('lineItem')).toMatchObject([
+    { description: 'Room 201', unitPaise: 9_000_00, gstRatePct: 18 },
+  ]);
 });
 
 test('frees a room that has unsaved edits after one question', async () => {

@@ -28,6 +28,7 @@ export const assignmentSchema = z
 export function buildAssignmentValues(records, { assignment, bookingId, roomId, date, today }) {
   if (assignment) {
     const line = selectSourceLine(records, assignment);
+    const room = records.get('room', assignment.roomId);
     const { checkIn, checkOut, guestName, guestType } = assignment;
     return {
       bookingId: assignment.bookingId,
@@ -37,7 +38,8 @@ export function buildAssignmentValues(records, { assignment, bookingId, roomId, 
       guestName,
       guestType,
       isComplimentary: !line,
-      ratePaise: line?.unitPaise ?? null,
+      // Only an agreed rate is kept when the guest changes rooms.
+      ratePaise: line && line.unitPaise !== room?.ratePaise ? line.unitPaise : null,
     };
   }
   const checkIn = date ?? records.get('booking', bookingId)?.date ?? today;
