@@ -16,6 +16,15 @@ export function BillingShortcuts({ bill, balance, canEditInstalments }) {
     functions.every(({ date }) => date <= today) &&
     functions.some(({ status }) => status !== 'tentative');
   const shortcuts = [
+    // With a balance, the booking's main button records a payment.
+    isLive &&
+      !invoice &&
+      can('payment.write') &&
+      balance.balancePaise <= 0 && {
+        icon: 'cash-plus',
+        label: t('payments.formTitles.payment'),
+        route: 'PaymentForm',
+      },
     hasEnded &&
       !invoice &&
       canAny(['booking.confirm', 'invoice.issue']) && {
@@ -52,7 +61,7 @@ export function BillingShortcuts({ bill, balance, canEditInstalments }) {
     <ChipRow>
       {shortcuts.map(({ route, params, ...chipProps }) => (
         <Chip
-          key={route}
+          key={chipProps.label}
           {...chipProps}
           onPress={() => navigation.navigate(route, { bookingId: booking.id, ...params })}
         />

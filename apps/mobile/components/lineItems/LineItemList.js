@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '../../lib/domain/money';
+import { formatLineDescription } from '../bookings/bookingText';
 import { ListCard, ListRow } from '../ui';
 import { calculateItemPaise, formatItemPricing } from './lineItemText';
 
@@ -20,7 +21,7 @@ export function LineItemList({ items, guests, chargesGst = true, onPressItem }) 
         return (
           <ListRow
             key={item.id ?? index}
-            title={item.description}
+            title={formatLineDescription(t, item)}
             subtitle={details.filter(Boolean).join(' · ')}
             value={formatRupees(calculateItemPaise(item, guests))}
             onPress={onPressItem && !item.sourceId ? () => onPressItem(index) : undefined}
