@@ -1,10 +1,14 @@
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { i18n } from '../lib/i18n';
 import { createAppStore } from '../store/createAppStore';
+import { addTamilFontFaces } from './browserFonts';
 import { createDevServices } from './createDevServices';
 import { DevTools } from './DevTools';
+
+if (Platform.OS === 'web') addTamilFontFaces();
 
 // The screenshot script changes the language of a screen that is already open.
 globalThis.toranI18n = i18n;

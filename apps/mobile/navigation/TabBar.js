@@ -5,13 +5,17 @@ import { Icon, Text, Touchable } from '../components/ui';
 import { radii, spacing, useTheme } from '../theme';
 import { TAB_ICONS } from './routes';
 
-/** The bottom bar, with a pill behind the current tab's icon. */
+/** The bottom bar, with a pill behind the current tab's icon. Five labels leave no room to scale. */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const surface = { backgroundColor: colors.surface, borderColor: colors.outline };
   return (
-    <View role="tablist" style={[styles.bar, surface, { paddingBottom: insets.bottom }]}>
+    <View
+      testID="tab-bar"
+      role="tablist"
+      style={[styles.bar, surface, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map(({ key, name }, routeIndex) => {
         const isFocused = routeIndex === state.index;
         const color = isFocused ? 'primary' : 'secondaryText';
@@ -38,7 +42,7 @@ export function TabBar({ state, navigation, insets }) {
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
+              allowFontScaling={false}
             >
               {label}
             </Text>
@@ -59,5 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: 1,
   },
-  pill: { width: 52, alignItems: 'center', paddingVertical: 3, borderRadius: radii.pill },
+  pill: { width: 48, alignItems: 'center', paddingVertical: 3, borderRadius: radii.pill },
 });

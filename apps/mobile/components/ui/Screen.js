@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,8 @@ import { Footer } from './Footer';
 import { BottomPaddingContext } from './screenContexts';
 import { ScreenHeader } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
+
+const MIN_HEIGHT_FOR_FIXED_HERO = 700;
 
 /**
  * The frame of every screen: safe areas, title bar, scrolling body, and a `footer` that stays above
@@ -38,18 +40,21 @@ export function Screen({
   const bottomInset = isTab ? 0 : insets.bottom;
   const bottomMargin = spacing.lg + (footer ? 0 : bottomInset);
   const bottomPadding = bottomMargin + (floatingButton ? sizes.control + spacing.lg : 0);
+  const { height, fontScale } = useWindowDimensions();
+  const isHeroScrolling = scroll && height / fontScale < MIN_HEIGHT_FOR_FIXED_HERO;
+  const heroPanel = hero && (
+    <View style={[styles.hero, { backgroundColor: colors.hero }]}>{hero}</View>
+  );
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {hero && isFocused ? <StatusBar style="light" /> : null}
-      <View
-        style={[
-          { paddingTop: insets.top },
-          hero && [styles.hero, { backgroundColor: colors.hero }],
-        ]}
-      >
-        {hero ?? <ScreenHeader leading={isTab ? 'none' : 'back'} {...headerProps} />}
-      </View>
+      <View style={[{ height: insets.top }, hero && { backgroundColor: colors.hero }]} />
+      {hero ? (
+        !isHeroScrolling && heroPanel
+      ) : (
+        <ScreenHeader leading={isTab ? 'none' : 'back'} {...headerProps} />
+      )}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <View style={styles.fill}>
         {scroll ? (
@@ -61,6 +66,7 @@ export function Screen({
             refreshControl={refreshable || onRefresh ? refreshControl : undefined}
             contentContainerStyle={styles.scrollContent}
           >
+            {isHeroScrolling && heroPanel}
             <View style={[styles.body, hero && styles.belowHero, { paddingBottom: bottomPadding }]}>
               {children}
             </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useTitleVariant } from './useTitleVariant';
 
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
 
@@ -12,6 +13,7 @@ const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
 export function ScreenHeader({ title, subtitle, leading, onBack, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const titleVariant = useTitleVariant();
   const hasLeadingButton = leading !== 'none';
   return (
     <View style={[styles.header, !hasLeadingButton && styles.inset]}>
@@ -23,7 +25,7 @@ export function ScreenHeader({ title, subtitle, leading, onBack, actions }) {
         />
       )}
       <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant={titleVariant} numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
-import { Chip, Icon, OptionPicker, Text, Touchable } from '../ui';
+import { Chip, Icon, OptionPicker, Text, Touchable, useTitleVariant } from '../ui';
 import { useVenueSelection } from './useVenueSelection';
 
 /** Shows and changes the chosen venue, as a header's `chip` or as the title of a `hero`. */
@@ -52,8 +52,9 @@ function ChipTrigger({ name, ...buttonProps }) {
 }
 
 function HeroTrigger({ name, ...buttonProps }) {
+  const titleVariant = useTitleVariant();
   const title = (
-    <Text variant="title" color="onHero" numberOfLines={1} style={styles.heroName}>
+    <Text variant={titleVariant} color="onHero" numberOfLines={2} style={styles.heroName}>
       {name}
     </Text>
   );
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     marginVertical: -10,
+    paddingVertical: 10,
   },
   heroName: { flexShrink: 1 },
 });

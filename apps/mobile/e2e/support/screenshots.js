@@ -24,6 +24,7 @@ function applyFontScale(fontScale) {
   }
   if (fontScale === 1) return;
   const texts = [...document.querySelectorAll('[dir="auto"], input, textarea')]
+    .filter((element) => !element.closest('[data-testid="tab-bar"]'))
     .map((element) => ({ element, style: getComputedStyle(element) }))
     .filter(({ style }) => style.fontFamily.includes('Inter'))
     .map(({ element, style: { fontSize, lineHeight } }) => ({ element, fontSize, lineHeight }));
