@@ -10,4 +10,5 @@ export const LANGUAGES = {
   ta: { name: 'தமிழ்', catalogues: require.context('./ta') },
   te: { name: 'తెలుగు', catalogues: require.context('./te') },
   kn: { name: 'ಕನ್ನಡ', catalogues: require.context('./kn') },
+  bn: { name: 'বাংলা', catalogues: require.context('./bn') },
 };
