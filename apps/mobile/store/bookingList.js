@@ -21,6 +21,12 @@ const FILTERS = {
 
 export const BOOKING_FILTERS = Object.keys(FILTERS);
 
+/** Returns the parent's id for a function of a wedding, and null for a booking that stands alone. */
+function selectWeddingId(records, booking) {
+  const parentId = getParentBookingId(booking);
+  return records.listBy('booking', 'parentBookingId', parentId).length > 0 ? parentId : null;
+}
+
 function selectStartTime(records, { slotIds }) {
   return slotIds.map((slotId) => records.get('slot', slotId)?.start).sort()[0];
 }
@@ -32,6 +38,8 @@ const BOOKING_ROWS = {
     const customer = records.get('customer', booking.customerId);
     return {
       booking,
+      venueId: booking.venueId,
+      weddingId: selectWeddingId(records, booking),
       date: booking.date,
       startsAt: `${booking.date} ${selectStartTime(records, booking)}`,
       monthKey: getMonthKey(booking.date),
@@ -42,6 +50,7 @@ const BOOKING_ROWS = {
     };
   },
   dependencies: {
+    booking: (booking) => booking.parentBookingId,
     customer: (customer, records) =>
       records.listBy('booking', 'customerId', customer.id).map(({ id }) => id),
     slot: (slot, records) => records.listBy('booking', 'slotIds', slot.id).map(({ id }) => id),
@@ -70,13 +79,14 @@ export function selectBookingList(records, { venueIds, filter, searchText = '', 
   const isInFilter = FILTERS[filter].createTest(today);
   const isInSearch = createSearchTest(searchText);
   const venueIdSet = new Set(venueIds);
-  const listedIds = new Set();
+  const listedWeddingIds = new Set();
   const bookings = [];
   records.derive(BOOKING_ROWS).values.forEach((row) => {
-    if (!isInFilter(row) || !venueIdSet.has(row.booking.venueId) || !isInSearch(row)) return;
-    const listedId = filter === 'today' ? row.booking.id : getParentBookingId(row.booking);
-    if (listedIds.has(listedId)) return;
-    listedIds.add(listedId);
+    if (!isInFilter(row) || !venueIdSet.has(row.venueId) || !isInSearch(row)) return;
+    if (row.weddingId && filter !== 'today') {
+      if (listedWeddingIds.has(row.weddingId)) return;
+      listedWeddingIds.add(row.weddingId);
+    }
     bookings.push(row.booking);
   });
   return FILTERS[filter].isLatestFirst ? bookings.reverse() : bookings;
