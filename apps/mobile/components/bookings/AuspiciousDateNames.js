@@ -16,9 +16,9 @@ export function formatAuspiciousName(t, { key, name, isExpected }) {
 export function AuspiciousDateNames({ date, venueId, venues }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const entries = date
-    ? selectAuspiciousDates(records, venues ?? [records.get('venue', venueId)], date)
-    : [];
+  // The venue of a wedding's function is absent when it is not one of the member's.
+  const knownVenues = venues ?? [records.get('venue', venueId)].filter(Boolean);
+  const entries = date ? selectAuspiciousDates(records, knownVenues, date) : [];
   if (entries.length === 0) return null;
   return (
     <Row wrap gap="xs">

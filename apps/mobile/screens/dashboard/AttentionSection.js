@@ -91,7 +91,7 @@ export function AttentionSection({ venueIds }) {
     records: useRecords(),
     today: useToday(),
   };
-  const billingRows = useBillingAttention(venueIds);
+  const billingRows = useBillingAttention();
   const rows = [
     ...listConflictRows(context),
     ...(canAny(['booking.write', 'booking.confirm']) ? listHoldRows(context) : []),

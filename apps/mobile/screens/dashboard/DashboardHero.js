@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useMoneyVenueIds } from '../../components/billing/useMoneyVenueIds';
 import { IconButton, Row, Stack, Stat, Text, Touchable } from '../../components/ui';
 import { VenuePicker } from '../../components/venues';
 import { formatLongDate } from '../../lib/domain/dateFormat';
@@ -13,12 +14,13 @@ import { selectCollectedPaise } from '../../store/payments';
 import { spacing } from '../../theme';
 
 /** The navy panel: today's date, the venue picker, and the money that the member may see. */
-export function DashboardHero({ venueIds }) {
+export function DashboardHero() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useRecords();
   const today = useToday();
   const { can } = usePermissions();
+  const venueIds = useMoneyVenueIds();
 
   return (
     <Stack style={styles.hero}>

@@ -28,7 +28,7 @@ export function DashboardScreen({ navigation }) {
   return (
     <Screen
       refreshable
-      hero={<DashboardHero venueIds={venueIds} />}
+      hero={<DashboardHero />}
       floatingButton={hasBookings && can('booking.write') && addButton}
     >
       <CountTiles venueIds={venueIds} />
