@@ -1,14 +1,105 @@
-import { createWeddingAccount, readDocumentText } from './support/billing';
-import { expect, test } from './support/fixtures';
+import { addDays, getToday } from '../lib/domain/dates';
+import { buildRoom, buildSlot, buildVenue } from '../test/factories';
+import { BILLING_DETAILS, readDocumentText } from './support/billing';
+import { ApiClient, expect, test } from './support/fixtures';
 
-test('bills a wedding of four functions at ₹23,87,919 and returns its deposit', async ({ app }) => {
-  const { owner, bookingId } = await createWeddingAccount();
-  await app.signIn(owner, 'BookingDetail', { bookingId });
+const ROOM_COUNT = 20;
+const WEDDING_DATE = addDays(getToday(), -1);
+const FUNCTIONS = {
+  Wedding: { venue: 'Hall A', slot: 'Morning', dayOffset: 0, plates: 400, plateRupees: 750 },
+  Mehndi: { venue: 'Hall B', slot: 'Evening', dayOffset: -2, plates: 150, plateRupees: 600 },
+  Sangeet: { venue: 'Hall A', slot: 'Evening', dayOffset: -1, plates: 300, plateRupees: 900 },
+  Reception: { venue: 'Lawn', slot: 'Night', dayOffset: 0, plates: 600, plateRupees: 1100 },
+};
+
+/** Creates an account with three venues and twenty rooms, and no booking. */
+function createResortAccount() {
+  const extraPresets = [{ description: 'Generator', unitPaise: 8_000_00 }];
+  const [hallA, hallB, lawn] = [
+    { name: 'Hall A', invoicePrefix: 'HALLA', extraPresets },
+    { name: 'Hall B', invoicePrefix: 'HALLB' },
+    { name: 'Lawn', invoicePrefix: 'LAWN' },
+  ].map((fields) => buildVenue({ ...BILLING_DETAILS, ...fields }));
+  const slots = [
+    {
+      venueId: hallA.id,
+      label: 'Morning',
+      start: '08:00',
+      end: '14:00',
+      baseRatePaise: 100_000_00,
+    },
+    { venueId: hallA.id, baseRatePaise: 100_000_00 },
+    { venueId: hallB.id, baseRatePaise: 40_000_00 },
+    { venueId: lawn.id, label: 'Night', start: '19:00', end: '01:00', baseRatePaise: 200_000_00 },
+  ];
+  return ApiClient.createAccount({
+    venue: [hallA, hallB, lawn],
+    slot: slots.map(buildSlot),
+    room: Array.from({ length: ROOM_COUNT }, (_, index) =>
+      buildRoom({ venueId: hallA.id, number: String(101 + index), ratePaise: 3_000_00 }),
+    ),
+  });
+}
+
+async function fillFunction(app, eventType) {
+  const { venue, slot, dayOffset, plates } = FUNCTIONS[eventType];
+  await app.selectOption('Venue', venue);
+  await app.pickDateTime('Date', addDays(WEDDING_DATE, dayOffset));
+  await app.press(new RegExp(`^${slot}`), 'checkbox');
+  await app.press(eventType, 'radio');
+  await app.fill('Guests', String(plates));
+}
+
+async function bookWedding(app) {
+  await app.press('Add booking');
+  await app.fill('Customer name', 'Gill family');
+  await app.fill('Mobile number', '9000000014');
+  await fillFunction(app, 'Wedding');
+  await app.press('Add item');
+  await app.press('Decoration', 'radio');
+  await app.fill('Price before GST', '150000');
+  await app.press('Add');
+  await app.fill(/^Discount/, '50000');
+  await app.press('Confirmed', 'radio');
+  await app.press('Save booking');
+}
+
+async function assignRooms(app) {
+  await app.press(/^Rooms/);
+  await app.pickDateTime('Check-in', addDays(WEDDING_DATE, -2));
+  await app.pickDateTime('Check-out', addDays(WEDDING_DATE, 1));
+  await app.press('Select all free');
+  await app.press('Save');
+}
+
+async function addFunctions(app) {
+  await app.press('More actions');
+  for (const eventType of ['Mehndi', 'Sangeet', 'Reception']) {
+    await app.press('Add function');
+    await fillFunction(app, eventType);
+    await app.press('Save booking');
+  }
+}
+
+async function orderFood(app) {
+  for (const [eventType, { plates, plateRupees }] of Object.entries(FUNCTIONS)) {
+    await app.press(new RegExp(`^\\d+ ?\\w{3} ?${eventType}`));
+    await app.press(/^Food order/);
+    await app.press('Add a minimum guarantee');
+    await app.fill(/^Guaranteed/, String(plates));
+    await app.fill(/^Rate per plate/, String(plateRupees));
+    await app.press('Save order');
+  }
+}
+
+async function takeDeposit(app) {
   await app.press('Security deposit');
   await app.fill('Amount', '50000');
   await app.press('Save');
   await expect(app.getText('Deposit taken')).toBeVisible();
+}
 
+async function closeEvent(app) {
   await app.open('Home');
   await app.press(/1 finished event to bill/);
   await app.press(/Gill wedding/);
@@ -23,6 +114,16 @@ test('bills a wedding of four functions at ₹23,87,919 and returns its deposit'
   await app.press('Return', 'radio');
   await expect(app.getText('₹23,87,919.00')).toBeVisible();
   await app.press('Save and review invoice');
+}
+
+test('bills a wedding of four functions at ₹23,87,919 and returns its deposit', async ({ app }) => {
+  test.slow();
+  const owner = await createResortAccount();
+  await app.signIn(owner);
+
+  for (const step of [bookWedding, assignRooms, addFunctions, orderFood, takeDeposit, closeEvent]) {
+    await test.step(step.name, () => step(app));
+  }
   await app.press('Issue invoice');
   await app.press('Share PDF');
 
