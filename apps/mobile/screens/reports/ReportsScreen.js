@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMoneyVenueIds } from '../../components/billing/useMoneyVenueIds';
 import { CollectionsReport } from '../../components/reports/CollectionsReport';
 import { ConversionReport } from '../../components/reports/ConversionReport';
 import { DuesReport } from '../../components/reports/DuesReport';
@@ -21,6 +22,8 @@ const REPORTS = {
   gst: GstReport,
 };
 
+const MONEY_REPORTS = ['collections', 'dues', 'gst'];
+
 function formatPeriod(t, { unit, startDate }) {
   if (unit === 'day') return formatLongDate(t, startDate);
   if (unit === 'month') return formatMonth(t, getMonthKey(startDate));
@@ -31,11 +34,13 @@ function formatPeriod(t, { unit, startDate }) {
 /** One report at a time, for the chosen venues and period. Dues are always as of today. */
 export function ReportsScreen() {
   const { t } = useTranslation();
-  const { venueIds } = useVenueSelection();
+  const { venueIds: activeVenueIds } = useVenueSelection();
+  const moneyVenueIds = useMoneyVenueIds();
   const today = useToday();
   const [kind, setKind] = useState('collections');
   const [period, setPeriod] = useState(() => getPeriod('month', today));
   const Report = REPORTS[kind];
+  const venueIds = MONEY_REPORTS.includes(kind) ? moneyVenueIds : activeVenueIds;
   const anchorDate = isInPeriod(today, period) ? today : period.startDate;
 
   return (
