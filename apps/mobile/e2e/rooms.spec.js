@@ -1,4 +1,7 @@
-import { buildRoom, buildRoomAssignment } from '../test/factories';
+import { randomUUID } from 'node:crypto';
+
+import { getSourceLineItemId } from '../lib/domain/ids';
+import { buildLineItem, buildRoom, buildRoomAssignment } from '../test/factories';
 import { buildHall } from '../test/hall';
 import { ApiClient, expect, test } from './support/fixtures';
 
@@ -61,6 +64,95 @@ test('resolves an overlap that is found on sync by taking another room', async (
   expect(await owner.listRecords('roomAssignment')).toContainEqual(
     expect.objectContaining({ roomId: otherRoom.id, checkIn: '2040-12-11' }),
   );
+});
+
+test.describe('a stay that was changed offline into nights that another phone took', () => {
+  /** Makes the change with `changeStay`, and opens Resolve. */
+  async function openResolution(app, changeStay) {
+    const hotel = buildHotel();
+    const { booking, assignment, records } = hotel;
+    const otherBooking = { ...booking, id: randomUUID(), date: '2040-12-14' };
+    const line = buildLineItem({
+      bookingId: booking.id,
+      sourceId: assignment.id,
+      id: getSourceLineItemId(assignment.id),
+      kind: 'room',
+      description: 'Room 101',
+      qty: 2,
+      unitPaise: records.room[0].ratePaise,
+    });
+    const owner = await ApiClient.createAccount({
+      ...records,
+      booking: [booking, otherBooking],
+      roomAssignment: [assignment],
+    });
+    await owner.createRecords({ lineItem: [line] });
+    await app.signIn(owner, 'BookingDetail', { bookingId: booking.id });
+    await expect(app.getControl(/^Rooms/)).toBeVisible();
+    await app.goOffline();
+    await changeStay(app);
+    const otherStay = { bookingId: otherBooking.id, checkIn: '2040-12-12', checkOut: '2040-12-15' };
+    await owner.createRecords({
+      roomAssignment: [{ ...assignment, ...otherStay, id: randomUUID() }],
+    });
+    await app.goOnline();
+    await app.press(/^Rooms.*Conflict/);
+    await app.press(/^101 · .*Resolve$/);
+    const findRecord =
+      (entity, { id }) =>
+      async () =>
+        (await owner.listRecords(entity)).find((record) => record.id === id);
+    return {
+      ...hotel,
+      getBooking: findRecord('booking', booking),
+      getStay: findRecord('roomAssignment', assignment),
+      getLine: findRecord('lineItem', line),
+    };
+  }
+
+  async function extendStay(app) {
+    await app.press(/^Rooms/);
+    await app.press(/^101 · /);
+    await app.pickDateTime('Check-out', '2040-12-13');
+    await app.press('Save');
+    await app.press('Back');
+  }
+
+  async function moveDates(app) {
+    await app.press('More actions');
+    await app.press('Move dates');
+    await app.pickDateTime('New date for Wedding', '2040-12-15');
+    await app.press('Move dates');
+  }
+
+  test('takes another room for the longer stay, and bills it', async ({ app }) => {
+    const { otherRoom, getStay, getLine } = await openResolution(app, extendStay);
+
+    await app.press('102 · Deluxe', 'radio');
+    await app.press('Use this room');
+
+    await expect.poll(getStay).toMatchObject({ roomId: otherRoom.id, checkOut: '2040-12-13' });
+    expect(await getLine()).toMatchObject({ description: 'Room 102', qty: 3, unitPaise: 9_000_00 });
+  });
+
+  test('moves the booking together with another room', async ({ app }) => {
+    const { otherRoom, getBooking, getStay } = await openResolution(app, moveDates);
+
+    await app.press('102 · Deluxe', 'radio');
+    await app.press('Use this room');
+
+    await expect.poll(getStay).toMatchObject({ roomId: otherRoom.id, checkIn: '2040-12-13' });
+    expect(await getBooking()).toMatchObject({ date: '2040-12-15' });
+  });
+
+  test('moves the booking without the room or its charge', async ({ app }) => {
+    const { getBooking, getLine } = await openResolution(app, moveDates);
+
+    await app.press('Go without this room');
+
+    await expect.poll(getBooking).toMatchObject({ date: '2040-12-15' });
+    expect(await getLine()).toBeUndefined();
+  });
 });
 
 test('adds a range of rooms in one go', async ({ app }) => {
