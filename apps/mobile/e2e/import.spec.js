@@ -1,7 +1,13 @@
+import path from 'node:path';
+
+import sumBy from 'lodash/sumBy';
+
 import { buildHall } from '../test/hall';
-import { chooseCsvFile } from './support/chooseFile';
+import { chooseCsvFile, chooseFile } from './support/chooseFile';
 import { ApiClient, expect, test } from './support/fixtures';
 
+// Saved by LibreOffice: two worksheets, a title, a header of two rows, merged dates and formulas.
+const REGISTER_PATH = path.join(__dirname, 'support/register.xlsx');
 const LINES = [
   'Date,Slot,Customer name,Phone,Total,Advance',
   '12/02/2040,Evening,Patil family,+91 90000 00001,"₹1,00,000/-",25000',
@@ -25,6 +31,41 @@ test('previews a file, and imports its ready rows once', async ({ app }) => {
   expect(await owner.listRecords('booking')).toMatchObject([
     { date: '2040-02-12', openingTotalPaise: 100_000_00 },
   ]);
+});
+
+test("imports an owner's workbook with exact totals and advances", async ({ app }) => {
+  const owner = await ApiClient.createAccount(buildHall().records);
+  await app.signIn(owner, 'Import');
+
+  await chooseFile(app, 'Choose file', REGISTER_PATH);
+  await expect(app.getText(/^The balance “Nil” is not the total less the advance/)).toBeVisible();
+  await app.press('Import 6 bookings');
+  await expect(app.getText('6 bookings imported')).toBeVisible();
+
+  expect(sumBy(await owner.listRecords('booking'), 'openingTotalPaise')).toBe(4_70_000_00);
+  expect(sumBy(await owner.listRecords('payment'), 'amountPaise')).toBe(1_05_000_00);
+});
+
+test('keeps an imported advance out of the cash count', async ({ app }) => {
+  await app.signIn(await ApiClient.createAccount(buildHall().records), 'Import');
+  await chooseCsvFile(app, 'Choose file', LINES);
+  await app.press('Import 1 booking');
+  await expect(app.getText('1 booking imported')).toBeVisible();
+
+  await app.open('Reports');
+
+  await expect(app.getText('No money was taken in this period')).toBeVisible();
+});
+
+test('shares the template', async ({ app }) => {
+  await app.signIn(await ApiClient.createAccount(buildHall().records), 'Import');
+
+  await app.press('Get the template');
+
+  expect(await app.takeExternalAction()).toMatchObject({
+    type: 'shareFile',
+    fileName: 'Toran-bookings.xlsx',
+  });
 });
 
 test('reads a column as the field that the user chooses', async ({ app }) => {

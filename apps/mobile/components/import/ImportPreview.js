@@ -26,6 +26,9 @@ export function ImportPreview({ draft: { file, columns, rows }, notice, onPickFi
   const missingNames = REQUIRED_IMPORT_FIELDS.filter((field) => !usedFields.includes(field)).map(
     (field) => t(`import.fields.${field}`),
   );
+  const unusedHeadings = columns
+    .filter(({ field, heading }) => field === 'ignore' && heading)
+    .map(({ heading }) => heading);
 
   const header = (
     <>
@@ -48,7 +51,13 @@ export function ImportPreview({ draft: { file, columns, rows }, notice, onPickFi
               : t('import.columns.summary', { matched: usedFields.length, total: columns.length })
           }
           onPress={() => setIsMapping(true)}
-        />
+        >
+          {unusedHeadings.length > 0 && (
+            <Text variant="caption" numberOfLines={3}>
+              {t('import.columns.unused', { headings: unusedHeadings.join(', ') })}
+            </Text>
+          )}
+        </ListRow>
       </ListCard>
       <ChipGroup
         value={status}

@@ -3,9 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../lib/domain/dateFormat';
 import { formatRupees } from '../../lib/domain/money';
 import { selectBookingSlots } from '../../store/bookings';
+import { selectSortedSlots } from '../../store/calendar';
 import { useRecords } from '../../store/hooks';
 import { describeBooking, formatSlotLabels, joinFacts } from '../bookings/bookingText';
 import { ListRow, Text } from '../ui';
+
+// The server reads these forms in every language.
+const FULL_DAY = 'Full day';
+const EXAMPLES = {
+  date: '12-Feb-2027',
+  phone: '90000 00001',
+  guests: '300',
+  status: 'Confirmed, Tentative, Cancelled',
+  total: '1,00,000',
+  advance: '25,000',
+  balance: '75,000',
+};
+
+/** Returns a value that the server would accept in place of the problem's cell, if there is one. */
+function selectExample(records, { code, field }, venueId) {
+  if (['slot_taken', 'slot_taken_in_file', 'balance_mismatch'].includes(code)) return undefined;
+  if (field !== 'slot') return EXAMPLES[field];
+  const slots = selectSortedSlots(records, venueId).filter(({ archived }) => !archived);
+  return formatSlotLabels([...slots, { label: FULL_DAY }]);
+}
 
 function describeProblem(t, records, { code, field, value, conflictingId, conflictingRowNumber }) {
   const booking = records.get('booking', conflictingId);
@@ -21,19 +42,11 @@ function describeProblem(t, records, { code, field, value, conflictingId, confli
 export function ImportRow({ row }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const {
-    rowNumber,
-    customerName,
-    date,
-    venueId,
-    slotIds = [],
-    totalPaise,
-    advancePaise,
-    problem,
-  } = row;
+  const { sheetName, date, venueId, slotIds = [], totalPaise, advancePaise, problem } = row;
+  const example = problem && selectExample(records, problem, venueId);
   return (
     <ListRow
-      title={joinFacts([t('import.row', { number: rowNumber }), customerName])}
+      title={joinFacts([sheetName, t('import.row', { number: row.rowNumber }), row.customerName])}
       subtitle={joinFacts([
         date && formatDate(t, date),
         records.list('venue').length > 1 && records.get('venue', venueId)?.name,
@@ -47,6 +60,7 @@ export function ImportRow({ row }) {
           {describeProblem(t, records, problem)}
         </Text>
       )}
+      {example ? <Text variant="caption">{t('import.writeLike', { example })}</Text> : null}
     </ListRow>
   );
 }

@@ -5,14 +5,14 @@ import { press, renderApp } from '../../test/renderApp';
 
 const readyRow = { rowNumber: 2, status: 'ready', customerName: 'Patil family' };
 
-async function renderImport({ size = 100, role } = {}) {
+async function renderImport({ size = 100, role, rows = [readyRow, readyRow] } = {}) {
   const context = await renderApp({ records: buildHall().records, route: 'Import', role });
   const { documentPicker, files } = context.services;
   documentPicker.pickDocument.mockResolvedValue({ uri: 'file:///a.csv', name: 'a.csv', size });
   files.readBytes.mockResolvedValue(new Uint8Array(1));
   context.server.setRoute('POST /imports/preview', () => ({
     status: 200,
-    body: { columns: [], rows: [readyRow, readyRow] },
+    body: { columns: [], rows },
   }));
   return context;
 }
@@ -24,6 +24,16 @@ test('refuses a file over 10 MB without reading it', async () => {
 
   expect(await screen.findByText(/^This file is too large/)).toBeTruthy();
   expect(services.files.readBytes).not.toHaveBeenCalled();
+});
+
+test('names the worksheet of an unreadable date, and shows how to write it', async () => {
+  const problem = { code: 'ambiguous_value', field: 'date', value: '12-Feb' };
+  await renderImport({ rows: [{ ...readyRow, sheetName: 'March', status: 'invalid', problem }] });
+
+  await press('Choose file');
+
+  expect(await screen.findByText('March · Row 2 · Patil family')).toBeTruthy();
+  expect(screen.getByText('Write it like 12-Feb-2027')).toBeTruthy();
 });
 
 test('continues an import that failed part of the way', async () => {

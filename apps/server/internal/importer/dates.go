@@ -23,6 +23,15 @@ var (
 	dateTokenPattern   = regexp.MustCompile(`\d+|[\pL\pM]+`)
 	numericDatePattern = regexp.MustCompile(`^(\d{1,2}) (\d{1,2}) (\d{2}|\d{4})$`)
 
+	// monthReplacer rewrites the month names that time.Parse lacks: "Sept", Hindi and Marathi.
+	monthReplacer = strings.NewReplacer(
+		"sept ", "sep ",
+		"जनवरी", "jan", "फरवरी", "feb", "मार्च", "mar", "अप्रैल", "apr", "मई", "may", "जून", "jun", "जुलाई", "jul",
+		"अगस्त", "aug", "सितंबर", "sep", "अक्टूबर", "oct", "नवंबर", "nov", "दिसंबर", "dec",
+		"जानेवारी", "jan", "फेब्रुवारी", "feb", "एप्रिल", "apr", "मे", "may", "जुलै", "jul", "ऑगस्ट", "aug",
+		"सप्टेंबर", "sep", "ऑक्टोबर", "oct", "नोव्हेंबर", "nov", "डिसेंबर", "dec",
+	)
+
 	// Layouts of a date whose tokens are joined by single spaces.
 	dateLayouts = []string{
 		"2 1 2006", "2 1 06", "2006 1 2", "20060102", "2 Jan 2006", "2 Jan 06", "2 January 2006", "2 January 06",
@@ -80,7 +89,7 @@ func normalizeDate(text string) string {
 	text = weekdayPattern.ReplaceAllString(text, "")
 	text = ordinalPattern.ReplaceAllString(text, "$1")
 	tokens := strings.Join(dateTokenPattern.FindAllString(text, -1), " ")
-	return strings.Replace(tokens, "sept ", "sep ", 1)
+	return monthReplacer.Replace(tokens)
 }
 
 // getNumericDateParts returns the two numbers before the year, or zeros for any other form.

@@ -14,9 +14,18 @@ import (
 const (
 	defaultEventType      = "Event"
 	maxProblemValueLength = 200
+	// balanceTolerancePaise allows for a balance that was rounded to the rupee.
+	balanceTolerancePaise = 100
 )
 
-var totalLabels = []string{"total", "totals", "subtotal", "sum", "कुल", "एकूण"}
+var (
+	totalLabels = []string{"total", "totals", "subtotal", "sum", "कुल", "एकूण"}
+
+	errSumTooLarge   = newInvalidValue("brings the sum above %d paise", tax.MaxTotalPaise)
+	errTooManyValues = &valueError{
+		code: api.ImportProblemCodeTooManyValues, reason: "has more values than the header; put values with commas in quotes",
+	}
+)
 
 // Entry is one booking as the file states it.
 type Entry struct {
@@ -64,8 +73,7 @@ func parseTable(table spreadsheet.Table, fields []api.ImportField) []Entry {
 	for index, reader := range readers {
 		// An unquoted 1,00,000 in a text file shifts every later value by two columns.
 		if header.FieldCount > 0 && len(reader.row.Cells) > header.FieldCount {
-			reason := newAmbiguousValue("has more values than the header; put values with commas in quotes")
-			reader.problem = newProblem(api.ImportFieldIgnore, strings.Join(reader.row.Cells, ","), reason)
+			reader.problem = newProblem(api.ImportFieldIgnore, strings.Join(reader.row.Cells, ","), errTooManyValues)
 		}
 		entries[index] = reader.readEntry(dates)
 		entries[index].SheetName = table.SheetName
@@ -114,6 +122,7 @@ func (r *rowReader) readEntry(dates dateParser) Entry {
 		AdvancePaise: r.readAdvance(),
 		Note:         readOptional(r, api.ImportFieldNote, parseNote, ""),
 	}
+	r.applyBalance(&entry)
 	if !slices.Contains(r.fields, api.ImportFieldSlot) {
 		entry.SlotNames = fullDayNames[0]
 	}
@@ -127,11 +136,34 @@ func (r *rowReader) readAdvance() int64 {
 		paise, err := parseAmount(text)
 		sumPaise += paise
 		if err == nil && sumPaise > tax.MaxTotalPaise {
-			err = newInvalidValue("brings the sum above %d paise", tax.MaxTotalPaise)
+			err = errSumTooLarge
 		}
 		r.recordProblem(api.ImportFieldAdvance, text, err)
 	}
 	return sumPaise
+}
+
+// applyBalance derives a missing total from the balance, and otherwise checks the two against each
+// other: a later payment that the advance leaves out would be imported as dues.
+func (r *rowReader) applyBalance(entry *Entry) {
+	text := strings.Join(r.listCells(api.ImportFieldBalance), "")
+	if text == "" || entry.Status == api.BookingStatusCancelled {
+		return
+	}
+	balancePaise, err := parseBalance(text)
+	expectedPaise := entry.TotalPaise - entry.AdvancePaise
+	switch {
+	case err != nil:
+		r.recordProblem(api.ImportFieldBalance, text, err)
+	case r.getText(api.ImportFieldTotal) == "" && balancePaise >= 0:
+		entry.TotalPaise = entry.AdvancePaise + balancePaise
+		if entry.TotalPaise > tax.MaxTotalPaise {
+			r.recordProblem(api.ImportFieldBalance, text, errSumTooLarge)
+		}
+	case max(balancePaise-expectedPaise, expectedPaise-balancePaise) >= balanceTolerancePaise:
+		reason := fmt.Sprintf("must equal total less advance (%d paise)", expectedPaise)
+		r.recordProblem(api.ImportFieldBalance, text, &valueError{api.ImportProblemCodeBalanceMismatch, reason})
+	}
 }
 
 func readRequired[Value any](reader *rowReader, field api.ImportField, parse func(string) (Value, error)) Value {
@@ -152,14 +184,20 @@ func readOptional[Value any](reader *rowReader, field api.ImportField, parse fun
 	return value
 }
 
-func (r *rowReader) listTexts(field api.ImportField) []string {
-	var texts []string
+// listCells leaves out an amount that is merged with the row above, which has already counted it.
+func (r *rowReader) listCells(field api.ImportField) []string {
+	isAmount := field == api.ImportFieldTotal || field == api.ImportFieldAdvance || field == api.ImportFieldBalance
+	var cells []string
 	for index, columnField := range r.fields {
-		if text := r.row.GetCell(index); columnField == field && !isBlank(text) {
-			texts = append(texts, text)
+		if columnField == field && (!isAmount || !slices.Contains(r.row.MergedColumnIndexes, index)) {
+			cells = append(cells, r.row.GetCell(index))
 		}
 	}
-	return texts
+	return cells
+}
+
+func (r *rowReader) listTexts(field api.ImportField) []string {
+	return slices.DeleteFunc(r.listCells(field), isBlank)
 }
 
 func (r *rowReader) getText(field api.ImportField) string {

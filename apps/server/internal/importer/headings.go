@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -9,12 +10,6 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"toran/server/api"
-	"toran/server/internal/spreadsheet"
-)
-
-const (
-	maxHeaderRowIndex = 50
-	minHeadingCount   = 3
 )
 
 // headingsByField lists normalized headings, the most specific first: of "Booking date" and
@@ -22,7 +17,7 @@ const (
 var headingsByField = map[api.ImportField][]string{
 	api.ImportFieldDate: {
 		"event date", "function date", "wedding date", "marriage date", "programme date", "program date",
-		"party date", "date", "dates", "dt", "booking date", "booked for", "तारीख", "दिनांक", "तिथि",
+		"party date", "date", "dates", "booking date", "booked for", "तारीख", "दिनांक", "तिथि",
 	},
 	api.ImportFieldSlot: {
 		"slot", "slots", "time slot", "session", "shift", "timing", "timings", "morning evening", "time", "समय", "वेळ",
@@ -43,20 +38,29 @@ var headingsByField = map[api.ImportField][]string{
 	api.ImportFieldGuests: {"guests", "guest count", "pax", "persons", "people", "guest", "plates", "मेहमान", "पाहुणे"},
 	api.ImportFieldStatus: {"booking status", "status", "स्थिति"},
 	api.ImportFieldTotal: {
-		"grand total", "total amount", "total amt", "total", "bill amount", "total bill", "final amount", "amount",
-		"amt", "hall rent", "rent", "कुल", "कुल राशि", "एकूण", "रक्कम", "राशि",
+		"grand total", "total amount", "total", "bill amount", "total bill", "final amount", "net amount",
+		"deal amount", "agreed amount", "package amount", "total rent", "amount", "hall rent", "rent",
+		"कुल", "कुल राशि", "एकूण", "रक्कम", "राशि",
 	},
 	api.ImportFieldAdvance: {
-		"total paid", "total received", "advance", "advance amount", "advance amt", "advance paid",
-		"advance received", "adv", "amount paid", "paid amount", "amount received", "paid", "received", "token",
+		"total paid", "total received", "advance", "advance amount", "advance paid",
+		"advance received", "amount paid", "paid amount", "amount received", "paid", "received", "token",
 		"token amount", "एडवांस", "अग्रिम", "जमा", "आगाऊ",
+	},
+	api.ImportFieldBalance: {
+		"balance", "balance amount", "balance due", "amount due", "due amount", "pending amount", "outstanding",
+		"बाकी", "बकाया", "शेष", "शिल्लक",
 	},
 	api.ImportFieldNote: {"note", "notes", "remark", "remarks", "comment", "comments", "टिप्पणी", "शेरा"},
 }
 
 var (
-	parenthesesPattern = regexp.MustCompile(`\([^)]*\)`)
-	headingStopWords   = []string{"no", "number", "num", "of", "in", "rs", "inr", "st", "nd", "rd", "th", "नंबर"}
+	parenthesesPattern   = regexp.MustCompile(`\([^)]*\)`)
+	headingStopWords     = []string{"no", "number", "num", "of", "in", "rs", "inr", "st", "nd", "rd", "th", "नंबर"}
+	headingAbbreviations = map[string]string{
+		"dt": "date", "amt": "amount", "adv": "advance", "bal": "balance", "recd": "received", "rcvd": "received",
+		"cust": "customer", "func": "function",
+	}
 	// headingMatches is keyed by the result of normalizeHeading.
 	headingMatches = indexHeadings()
 )
@@ -76,14 +80,17 @@ func indexHeadings() map[string]headingMatch {
 	return matches
 }
 
-// normalizeHeading drops case, spacing, punctuation, digits, units and word order, so that
-// "Date of Event" equals "event_date" and "EventDate".
+// normalizeHeading drops case, spacing, punctuation, digits, units and word order, and expands
+// abbreviations, so that "Date of Event" equals "event_dt" and "EventDate".
 func normalizeHeading(heading string) string {
 	words := splitWords(parenthesesPattern.ReplaceAllString(heading, " "))
 	if index := slices.Index(words, "of"); index > 0 {
 		words = slices.Concat(words[index+1:], words[:index])
 	}
 	words = slices.DeleteFunc(words, func(word string) bool { return slices.Contains(headingStopWords, word) })
+	for index, word := range words {
+		words[index] = cmp.Or(headingAbbreviations[word], word)
+	}
 	return strings.Join(words, "")
 }
 
@@ -123,44 +130,4 @@ func matchColumns(headings []string) []api.ImportField {
 // isAdditive reports whether several columns may hold the field.
 func isAdditive(field api.ImportField) bool {
 	return field == api.ImportFieldAdvance || field == api.ImportFieldNote || field == api.ImportFieldIgnore
-}
-
-func countKnownHeadings(row spreadsheet.Row) int {
-	count := 0
-	for _, field := range matchColumns(row.Cells) {
-		if field != api.ImportFieldIgnore {
-			count++
-		}
-	}
-	return count
-}
-
-// findKnownHeader returns the index of the row with the most known headings, or -1.
-func findKnownHeader(rows []spreadsheet.Row) int {
-	bestIndex, bestCount := -1, minHeadingCount-1
-	for index, row := range rows[:min(len(rows), maxHeaderRowIndex)] {
-		if count := countKnownHeadings(row); count > bestCount && !hasDate(row) {
-			bestIndex, bestCount = index, count
-		}
-	}
-	return bestIndex
-}
-
-// findUnknownHeader returns the index of the row before the first one with a date, or -1. The user
-// can then assign columns whose headings are in any language.
-func findUnknownHeader(rows []spreadsheet.Row) int {
-	index := slices.IndexFunc(rows, func(row spreadsheet.Row) bool {
-		return len(row.Cells) >= minHeadingCount && hasDate(row)
-	})
-	if index < 1 || len(rows[index-1].Cells) < minHeadingCount {
-		return -1
-	}
-	return index - 1
-}
-
-func hasDate(row spreadsheet.Row) bool {
-	return slices.ContainsFunc(row.Cells, func(cell string) bool {
-		_, err := dateParser{}.parse(cell)
-		return err == nil
-	})
 }

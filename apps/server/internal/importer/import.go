@@ -57,8 +57,11 @@ func describeRow(row *plannedRow, hasSheetName bool) api.ImportRow {
 	if row.Date != "" {
 		described.Date = &row.Date
 	}
+	if row.venue != nil {
+		described.VenueID = &row.venue.ID
+	}
 	if row.status != api.ImportRowStatusInvalid {
-		described.VenueID, described.SlotIds = &row.venue.ID, &row.slotIDs
+		described.SlotIds = &row.slotIDs
 		described.TotalPaise, described.AdvancePaise = &row.TotalPaise, &row.AdvancePaise
 	}
 	return described

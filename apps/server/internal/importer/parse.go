@@ -59,23 +59,6 @@ func checkFieldsAreDistinct(fields []api.ImportField) error {
 	return nil
 }
 
-// selectTablesWithHeader returns the tables that have a header, cut so that it is their first row.
-func selectTablesWithHeader(tables []spreadsheet.Table) []spreadsheet.Table {
-	var selected []spreadsheet.Table
-	for _, findHeader := range []func([]spreadsheet.Row) int{findKnownHeader, findUnknownHeader} {
-		for _, table := range tables {
-			if index := findHeader(table.Rows); index >= 0 {
-				table.Rows = table.Rows[index:]
-				selected = append(selected, table)
-			}
-		}
-		if len(selected) > 0 {
-			break
-		}
-	}
-	return selected
-}
-
 func describeColumns(table spreadsheet.Table, fields []api.ImportField) []api.ImportColumn {
 	header := table.Rows[0]
 	columns := make([]api.ImportColumn, len(header.Cells))

@@ -23,8 +23,9 @@ import (
 )
 
 const (
-	header    = "Date,Name,Phone,Total\n"
-	validLine = "12/02/2027,सुनीता,9000000011,5000\n"
+	header        = "Date,Name,Phone,Total\n"
+	balanceHeader = "Date,Name,Phone,Total,Advance,Balance,Status\n"
+	validLine     = "12/02/2027,सुनीता,9000000011,5000\n"
 )
 
 func parseEntries(t *testing.T, content string) []importer.Entry {
@@ -121,6 +122,68 @@ func TestParseReadsDateAndNumberCellsOfEveryWorksheet(t *testing.T) {
 	assert.Equal(t, expected, actual[1])
 }
 
+func TestParseReadsHeaderOfTwoRows(t *testing.T) {
+	actual := parseEntries(t, "Date,Name,Phone,Payment,\n,,,Total,Advance\n12/02/2027,Rao,9000000011,5000,2000\n")
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, []int64{5_000_00, 2_000_00}, []int64{actual[0].TotalPaise, actual[0].AdvancePaise})
+}
+
+func TestParseMatchesAbbreviatedHeadings(t *testing.T) {
+	file, err := importer.Parse([]byte("Function Dt.,Cust. Name,Mob.No.,Deal Amt,Adv. Recd,Bal.\n"), nil)
+
+	require.NoError(t, err)
+	var actual []api.ImportField
+	for _, column := range file.Columns {
+		actual = append(actual, column.Field)
+	}
+	assert.Equal(t, []api.ImportField{"date", "customerName", "phone", "total", "advance", "balance"}, actual)
+}
+
+func TestParseRepeatsMergedDateButNotMergedAmount(t *testing.T) {
+	workbook := excelize.NewFile()
+	require.NoError(t, errors.Join(
+		workbook.SetSheetRow("Sheet1", "A1", &[]any{"Date", "Slot", "Name", "Phone", "Total"}),
+		workbook.SetSheetRow("Sheet1", "A2", &[]any{"12/02/2027", "Morning", "Rao", 9000000011, 5000}),
+		workbook.SetSheetRow("Sheet1", "B3", &[]any{"Evening", "Rao", 9000000011}),
+		workbook.MergeCell("Sheet1", "A2", "A3"), workbook.MergeCell("Sheet1", "E2", "E3"),
+	))
+	buffer, err := workbook.WriteToBuffer()
+	require.NoError(t, errors.Join(err, workbook.Close()))
+
+	actual := parseEntries(t, buffer.String())
+
+	require.Len(t, actual, 2)
+	assert.Equal(t, "2027-02-12", actual[1].Date)
+	assert.Equal(t, []int64{5_000_00, 0}, []int64{actual[0].TotalPaise, actual[1].TotalPaise})
+}
+
+func TestParseChecksBalanceAgainstTotalLessAdvance(t *testing.T) {
+	cases := map[string]api.ImportProblemCode{
+		"5000,2000,3000": "", "5000.40,2000,3000": "", "5000,2000,": "", "5000,5500,-500": "", "5000,5000,Paid": "",
+		"5000,2000,0,Cancelled": "",
+		"5000,2000,1000":        api.ImportProblemCodeBalanceMismatch,
+		"5000,2000,Nil":         api.ImportProblemCodeBalanceMismatch,
+		"5000,2000,soon":        api.ImportProblemCodeInvalidValue,
+	}
+	for amounts, expected := range cases {
+		t.Run(amounts, func(t *testing.T) {
+			var actual api.ImportProblemCode
+			if problem := parseEntries(t, balanceHeader+"12/02/2027,Rao,9000000011,"+amounts)[0].Problem; problem != nil {
+				actual = problem.Code
+			}
+
+			assert.Equal(t, expected, actual)
+		})
+	}
+}
+
+func TestParseDerivesMissingTotalFromBalance(t *testing.T) {
+	actual := parseEntries(t, balanceHeader+"12/02/2027,Rao,9000000011,,2000,3000\n")[0]
+
+	assert.EqualValues(t, 5_000_00, actual.TotalPaise)
+}
+
 func TestParseUsesGivenFieldsForUnknownHeadings(t *testing.T) {
 	fields := []api.ImportField{api.ImportFieldDate, api.ImportFieldCustomerName, api.ImportFieldPhone, api.ImportFieldAdvance}
 
@@ -150,7 +213,7 @@ func TestParseReportsUnquotedCommasInAmount(t *testing.T) {
 	actual := parseEntries(t, header+"12/02/2027,Rao,9000000011,1,00,000\n")[0].Problem
 
 	require.NotNil(t, actual)
-	assert.Equal(t, api.ImportProblemCodeAmbiguousValue, actual.Code)
+	assert.Equal(t, api.ImportProblemCodeTooManyValues, actual.Code)
 }
 
 func TestParseKeepsCustomerWhoseNameContainsTotal(t *testing.T) {
@@ -208,6 +271,7 @@ func FuzzParse(f *testing.F) {
 	require.NoError(f, err)
 	f.Add(register)
 	f.Add([]byte(header + validLine))
+	f.Add([]byte(balanceHeader + "12/02/2027,Rao,9000000011,,2000,3000\n"))
 	f.Add([]byte(buildWorkbook(f, "Bookings")))
 
 	f.Fuzz(func(t *testing.T, content []byte) {

@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -17,6 +18,8 @@ var (
 	slotAliases  = map[string]string{
 		"सुबह": "morning", "सकाळ": "morning", "शाम": "evening", "संध्याकाळ": "evening",
 	}
+	// slotSuffixPattern matches what follows the name in "Evening (7-11)" or "Evening slot".
+	slotSuffixPattern    = regexp.MustCompile(`( slot| session| shift)?( ?\([^)]*\))?$`)
 	slotSeparatorPattern = regexp.MustCompile(` ?([,+&/;]| and ) ?`)
 
 	errUnknownSlot = &valueError{code: api.ImportProblemCodeUnknownSlot, reason: "is not a slot of the venue"}
@@ -44,8 +47,9 @@ func matchSlots(text string, slots []labelledID) ([]uuid.UUID, error) {
 	isNamed := map[uuid.UUID]bool{}
 	for _, name := range names {
 		id, err := matchLabel(name, slots, errUnknownSlot)
-		if alias, hasAlias := slotAliases[name]; hasAlias && err != nil {
-			id, err = matchLabel(alias, slots, errUnknownSlot)
+		if err != nil {
+			baseName := slotSuffixPattern.ReplaceAllString(name, "")
+			id, err = matchLabel(cmp.Or(slotAliases[baseName], baseName), slots, errUnknownSlot)
 		}
 		if err != nil {
 			return nil, err

@@ -22,7 +22,7 @@ const (
 )
 
 var (
-	currencyPattern = regexp.MustCompile(`^(₹|rs\.?|inr|रु\.?) ?| ?(/-|/=|only|₹|rs\.?|inr|rupees)$`)
+	currencyPattern = regexp.MustCompile(`^(₹|rs\.?|inr|रु\.?) ?| ?(/[-–=]|=00|only|₹|rs\.?|inr|rupees)$`)
 	amountPattern   = regexp.MustCompile(`^([\d,. ]*\d) ?([a-z]*)$`)
 	// groupedPattern admits Indian and international digit grouping.
 	groupedPattern    = regexp.MustCompile(`^(\d+|[1-9]\d{0,2}([, ]\d{2,3})*[, ]\d{3})(\.\d+)?$`)
@@ -34,6 +34,7 @@ var (
 	nonDigitPattern   = regexp.MustCompile(`\D`)
 
 	blankValues     = []string{"", "-", "--", "–", "—", "nil", "na", "n/a", "none"}
+	settledLabels   = []string{"paid", "full paid", "fully paid", "clear", "cleared", "settled"}
 	paiseByUnitName = map[string]int64{
 		"": 100, "k": 1_000_00, "l": 1_00_000_00, "lac": 1_00_000_00, "lacs": 1_00_000_00, "lakh": 1_00_000_00,
 		"lakhs": 1_00_000_00, "cr": 1_00_00_000_00, "crore": 1_00_00_000_00,
@@ -123,6 +124,19 @@ func parseAmount(text string) (int64, error) {
 		return 0, newInvalidValue("exceeds %d paise", tax.MaxTotalPaise)
 	}
 	return paise, nil
+}
+
+// parseBalance is parseAmount for a value that may also be negative, or a word such as "Paid".
+func parseBalance(text string) (int64, error) {
+	if slices.Contains(settledLabels, foldText(text)) {
+		return 0, nil
+	}
+	magnitude, isNegative := strings.CutPrefix(text, "-")
+	paise, err := parseAmount(magnitude)
+	if isNegative {
+		paise = -paise
+	}
+	return paise, err
 }
 
 // parsePhone returns the 10 digits of an Indian number.

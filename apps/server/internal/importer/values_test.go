@@ -46,6 +46,7 @@ func TestParseDateReadsCommonForms(t *testing.T) {
 	for _, text := range []string{
 		"12/02/2027", "12.2.27", "12-Feb-27", "12 FEBRUARY 2027", "Fri, 12th Feb '27", "Feb 12, 2027", "2027-02-12",
 		"2027-02-12T00:00:00", "12/02/2027 7:30 PM", "46430", "46430.75", "१२/०२/२०२७", "12Feb2027",
+		"12 फरवरी 2027", "१२ फेब्रुवारी २०२७",
 	} {
 		cases[text] = "2027-02-12"
 	}
@@ -74,6 +75,7 @@ func TestParseAmountReadsCommonForms(t *testing.T) {
 		"₹1,00,000/-": 1_00_000_00, "Rs. 100,000.50": 1_00_000_50, "INR 5000 only": 5_000_00, "1 00 000": 1_00_000_00,
 		"1.5 Lakh": 1_50_000_00, "50k": 50_000_00, "118000.00000000001": 1_18_000_00, "84745.762711": 84_745_76,
 		"५००००": 50_000_00, "₹ -": 0, "0": 0, "0500": 500_00, "1.1800050E+05": 1_18_000_50,
+		"45,000/–": 45_000_00, "Rs.45000=00": 45_000_00,
 	})
 }
 
@@ -123,6 +125,7 @@ func TestMatchSlots(t *testing.T) {
 
 	assertParsed(t, parse, map[string][]uuid.UUID{
 		"EVENING": {eveningID}, "Eve.": {eveningID}, "सुबह": {morningID},
+		"Evening (7-11)": {eveningID}, "Morning session": {morningID},
 		"Full-day": {morningID, eveningID}, "Evening & morning": {morningID, eveningID},
 	})
 	assertRefused(t, parse, problemCodes{

@@ -2,7 +2,6 @@ package spreadsheet
 
 import (
 	"archive/zip"
-	"bytes"
 	"encoding/xml"
 	"errors"
 	"io"
@@ -19,11 +18,7 @@ type sharedStringUse struct {
 // checkExpansion refuses a workbook that would not fit MaxExpandedBytes, before excelize loads it.
 // excelize copies a shared string for each cell that refers to it, so a small file can fill the
 // memory within a single row.
-func checkExpansion(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return err
-	}
+func checkExpansion(archive *zip.Reader) error {
 	// archive/zip enforces the sizes in the archive's directory on read.
 	remainingBytes := uint64(MaxExpandedBytes)
 	for _, entry := range archive.File {

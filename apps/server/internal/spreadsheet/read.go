@@ -58,6 +58,8 @@ type Row struct {
 	Cells  []string
 	// FieldCount is the number of fields in a text file's record, blank ones included.
 	FieldCount int
+	// MergedColumnIndexes lists the cells whose value is that of a merged cell in an earlier row.
+	MergedColumnIndexes []int
 }
 
 // GetCell returns the value at columnIndex, or "" past the end of the row.

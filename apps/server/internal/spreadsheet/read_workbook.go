@@ -1,6 +1,7 @@
 package spreadsheet
 
 import (
+	"archive/zip"
 	"bytes"
 	"errors"
 	"regexp"
@@ -23,7 +24,15 @@ func readWorkbook(content []byte) ([]Table, error) {
 }
 
 func readWorksheets(content []byte) (tables []Table, err error) {
-	if err := checkExpansion(content); err != nil {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return nil, err
+	}
+	if err := checkExpansion(archive); err != nil {
+		return nil, err
+	}
+	mergedRanges, err := listMergedRanges(archive)
+	if err != nil {
 		return nil, err
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{RawCellValue: true})
@@ -47,6 +56,9 @@ func readWorksheets(content []byte) (tables []Table, err error) {
 		}
 		table := Table{SheetName: sheetName, IsDate1904: properties.Date1904 != nil && *properties.Date1904}
 		if err := readWorksheetRows(workbook, &table, remaining); err != nil {
+			return nil, err
+		}
+		if err := table.fillMergedCells(mergedRanges[sheetName], remaining); err != nil {
 			return nil, err
 		}
 		tables = append(tables, table)
