@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays, getToday } from '../lib/domain/dates';
-import { buildPayment } from '../test/factories';
+import { buildPayment, buildVenue } from '../test/factories';
 import { buildRawUpdate } from '../test/hall';
-import { createBilledAccount, readDocumentText } from './support/billing';
+import { createBilledAccount, createImportedAccount, readDocumentText } from './support/billing';
 import { getFigure } from './support/figures';
 import { expect, test } from './support/fixtures';
 
@@ -182,6 +182,54 @@ test('shares the stored PDF of a receipt from another phone', async ({ app, othe
   await otherApp.press('Share PDF');
 
   expect((await otherApp.takeExternalAction()).html).toContain('Fergusson College Road');
+});
+
+test('stores a PDF that the server lacks when a phone first shares it', async ({
+  app,
+  otherApp,
+}) => {
+  const { owner, bookingId, venueId } = await createBilledAccount();
+  const paymentId = randomUUID();
+  await recordAdvance(owner, bookingId, { id: paymentId });
+  await app.signIn(await owner.addMember('accountant'), 'Receipt', { paymentId });
+  await app.press('Share PDF');
+  const expected = (await app.takeExternalAction()).html;
+  await expect.poll(() => owner.listRecords('payment')).toMatchObject([{ hasPdf: true }]);
+  await owner.push([buildRawUpdate('venue', { id: venueId }, { address: 'New address' })]);
+
+  await otherApp.signIn(await owner.addMember('manager'), 'Receipt', { paymentId });
+  await otherApp.press('Share PDF');
+
+  expect((await otherApp.takeExternalAction()).html).toBe(expected);
+});
+
+test('invoices an imported booking at its imported total', async ({ app }) => {
+  const { owner, bookingId } = await createImportedAccount();
+  await app.signIn(owner, 'BookingDetail', { bookingId });
+
+  await app.press('Create invoice');
+  await app.press('Turn into an item');
+  await app.press('Issue invoice');
+
+  await expect(app.getControl('Share PDF')).toBeVisible();
+  await expect(getFigure(app, 'Total', '₹1,00,000.00')).toBeVisible();
+  await expect(getFigure(app, 'Balance', '₹75,000.00')).toBeVisible();
+});
+
+test('collects a due at an archived venue', async ({ app }) => {
+  const { owner, venueId } = await createBilledAccount({
+    booking: { date: addDays(getToday(), -3) },
+  });
+  await owner.createRecords({ venue: [buildVenue({ name: 'Lawn', invoicePrefix: 'LAWN' })] });
+  await owner.push([buildRawUpdate('venue', { id: venueId }, { archived: true })]);
+  await app.signIn(owner);
+
+  await app.press(/Dues outstanding\W*₹1,18,000/);
+  await app.press(/Anil Kulkarni wedding/);
+  await app.press('Record payment');
+  await app.press('Save');
+
+  await expect(app.getText(/^HALL\/R\d{4}\/0001$/)).toBeVisible();
 });
 
 test('reminds a customer of the instalment that is due', async ({ app }) => {

@@ -1,9 +1,7 @@
 import { addDays, getToday } from '../lib/domain/dates';
-import { buildRoom, buildSlot, buildVenue } from '../test/factories';
-import { BILLING_DETAILS, readDocumentText } from './support/billing';
+import { buildResort, readDocumentText } from './support/billing';
 import { ApiClient, expect, test } from './support/fixtures';
 
-const ROOM_COUNT = 20;
 const WEDDING_DATE = addDays(getToday(), -1);
 const FUNCTIONS = {
   Wedding: { venue: 'Hall A', slot: 'Morning', dayOffset: 0, plates: 400, plateRupees: 750 },
@@ -11,35 +9,6 @@ const FUNCTIONS = {
   Sangeet: { venue: 'Hall A', slot: 'Evening', dayOffset: -1, plates: 300, plateRupees: 900 },
   Reception: { venue: 'Lawn', slot: 'Night', dayOffset: 0, plates: 600, plateRupees: 1100 },
 };
-
-/** Creates an account with three venues and twenty rooms, and no booking. */
-function createResortAccount() {
-  const extraPresets = [{ description: 'Generator', unitPaise: 8_000_00 }];
-  const [hallA, hallB, lawn] = [
-    { name: 'Hall A', invoicePrefix: 'HALLA', extraPresets },
-    { name: 'Hall B', invoicePrefix: 'HALLB' },
-    { name: 'Lawn', invoicePrefix: 'LAWN' },
-  ].map((fields) => buildVenue({ ...BILLING_DETAILS, ...fields }));
-  const slots = [
-    {
-      venueId: hallA.id,
-      label: 'Morning',
-      start: '08:00',
-      end: '14:00',
-      baseRatePaise: 100_000_00,
-    },
-    { venueId: hallA.id, baseRatePaise: 100_000_00 },
-    { venueId: hallB.id, baseRatePaise: 40_000_00 },
-    { venueId: lawn.id, label: 'Night', start: '19:00', end: '01:00', baseRatePaise: 200_000_00 },
-  ];
-  return ApiClient.createAccount({
-    venue: [hallA, hallB, lawn],
-    slot: slots.map(buildSlot),
-    room: Array.from({ length: ROOM_COUNT }, (_, index) =>
-      buildRoom({ venueId: hallA.id, number: String(101 + index), ratePaise: 3_000_00 }),
-    ),
-  });
-}
 
 async function fillFunction(app, eventType) {
   const { venue, slot, dayOffset, plates } = FUNCTIONS[eventType];
@@ -118,7 +87,7 @@ async function closeEvent(app) {
 
 test('bills a wedding of four functions at ₹23,87,919 and returns its deposit', async ({ app }) => {
   test.slow();
-  const owner = await createResortAccount();
+  const owner = await ApiClient.createAccount(buildResort());
   await app.signIn(owner);
 
   for (const step of [bookWedding, assignRooms, addFunctions, orderFood, takeDeposit, closeEvent]) {

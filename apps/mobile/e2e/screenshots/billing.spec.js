@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { getToday } from '../../lib/domain/dates';
 import { buildPayment } from '../../test/factories';
 import { buildRawUpdate } from '../../test/hall';
-import { createBilledAccount, createWeddingAccount } from '../support/billing';
+import {
+  createBilledAccount,
+  createImportedAccount,
+  createWeddingAccount,
+} from '../support/billing';
 import { ApiClient, expect, test } from '../support/fixtures';
 
 const LINE_ITEMS = [
@@ -105,13 +109,19 @@ test('invoice', async ({ app, capture }) => {
   await captureWhenVisible({ app, capture }, 'Cancellation charge', 'invoice-cancelled-booking');
 });
 
+test('imported booking', async ({ app, capture }) => {
+  const { owner, bookingId } = await createImportedAccount();
+  await app.signIn(owner, 'Invoice', { bookingId });
+  await captureWhenVisible({ app, capture }, 'This total was imported', 'invoice-imported');
+});
+
 test('longest name and amount', async ({ app, capture }) => {
   const { owner, bookingId } = await createBilledAccount({
     customer: { name: 'Venkatanarasimharajuvaripeta Subramaniam Krishnamurthy Iyer' },
     lineItems: [{ unitPaise: 123_456_789_00, gstRatePct: 0 }],
   });
   await app.signIn(owner, 'Payments');
-  await app.getText('Remind').scrollIntoViewIfNeeded();
+  await app.getControl(/^Remind/).scrollIntoViewIfNeeded();
   await capture('payments-long');
   await app.open('Invoice', { bookingId });
   await captureWhenVisible({ app, capture }, 'Not issued yet', 'invoice-long');

@@ -1,3 +1,5 @@
+import axios from 'axios';
+
 import { addDays, getToday } from '../../lib/domain/dates';
 import { getCateringOrderId, getSourceLineItemId } from '../../lib/domain/ids';
 import {
@@ -62,7 +64,7 @@ function buildSourceLine({ id, bookingId }, fields) {
   });
 }
 
-function buildFunction({ slot, rentPaise, guaranteedPlates, platePaise, ...fields }) {
+function buildFunction({ slot, guaranteedPlates, platePaise, ...fields }) {
   const booking = buildBooking({
     venueId: slot.venueId,
     slotIds: [slot.id],
@@ -87,7 +89,39 @@ function buildFunction({ slot, rentPaise, guaranteedPlates, platePaise, ...field
   return {
     booking,
     order,
-    lines: [buildLineItem({ bookingId, unitPaise: rentPaise }), buildSourceLine(order, food)],
+    lines: [
+      buildLineItem({ bookingId, unitPaise: slot.baseRatePaise }),
+      buildSourceLine(order, food),
+    ],
+  };
+}
+
+/** Builds the records of three venues with their slots and twenty rooms. */
+export function buildResort() {
+  const extraPresets = [{ description: 'Generator', unitPaise: 8_000_00 }];
+  const [hallA, hallB, lawn] = [
+    { name: 'Hall A', invoicePrefix: 'HALLA', extraPresets },
+    { name: 'Hall B', invoicePrefix: 'HALLB' },
+    { name: 'Lawn', invoicePrefix: 'LAWN' },
+  ].map((fields) => buildVenue({ ...BILLING_DETAILS, ...fields }));
+  const slots = [
+    {
+      venueId: hallA.id,
+      label: 'Morning',
+      start: '08:00',
+      end: '14:00',
+      baseRatePaise: 100_000_00,
+    },
+    { venueId: hallA.id, baseRatePaise: 100_000_00 },
+    { venueId: hallB.id, baseRatePaise: 40_000_00 },
+    { venueId: lawn.id, label: 'Night', start: '19:00', end: '01:00', baseRatePaise: 200_000_00 },
+  ];
+  return {
+    venue: [hallA, hallB, lawn],
+    slot: slots.map(buildSlot),
+    room: Array.from({ length: ROOM_COUNT }, (_, index) =>
+      buildRoom({ venueId: hallA.id, number: String(101 + index), ratePaise: 3_000_00 }),
+    ),
   };
 }
 
@@ -96,18 +130,9 @@ function buildFunction({ slot, rentPaise, guaranteedPlates, platePaise, ...field
  * guaranteed plates, decoration, twenty rooms for three nights and a discount of ₹50,000.
  */
 export async function createWeddingAccount() {
-  const extraPresets = [{ description: 'Generator', unitPaise: 8_000_00 }];
-  const hallA = buildVenue({
-    ...BILLING_DETAILS,
-    name: 'Hall A',
-    invoicePrefix: 'HALLA',
-    extraPresets,
-  });
-  const hallB = buildVenue({ ...BILLING_DETAILS, name: 'Hall B', invoicePrefix: 'HALLB' });
-  const lawn = buildVenue({ ...BILLING_DETAILS, name: 'Lawn', invoicePrefix: 'LAWN' });
-  const [eveningA, eveningB] = [hallA, hallB].map(({ id }) => buildSlot({ venueId: id }));
-  const night = buildSlot({ venueId: lawn.id, label: 'Night', start: '19:00', end: '01:00' });
-  const morningA = buildSlot({ venueId: hallA.id, label: 'Morning', start: '08:00', end: '14:00' });
+  const resort = buildResort();
+  const [morningA, eveningA, eveningB, night] = resort.slot;
+  const rooms = resort.room;
   const customer = buildCustomer({ name: 'Gill family', address: '8 Model Colony, Pune' });
   const date = addDays(getToday(), -1);
   const customerId = customer.id;
@@ -116,7 +141,6 @@ export async function createWeddingAccount() {
     customerId,
     date,
     slot: morningA,
-    rentPaise: 100_000_00,
     guaranteedPlates: 400,
     platePaise: 750_00,
     discountPaise: 50_000_00,
@@ -127,7 +151,6 @@ export async function createWeddingAccount() {
       eventType: 'Mehndi',
       date: addDays(date, -2),
       slot: eveningB,
-      rentPaise: 40_000_00,
       guaranteedPlates: 150,
       platePaise: 600_00,
     },
@@ -135,7 +158,6 @@ export async function createWeddingAccount() {
       eventType: 'Sangeet',
       date: addDays(date, -1),
       slot: eveningA,
-      rentPaise: 100_000_00,
       guaranteedPlates: 300,
       platePaise: 900_00,
     },
@@ -143,16 +165,12 @@ export async function createWeddingAccount() {
       eventType: 'Reception',
       date,
       slot: night,
-      rentPaise: 200_000_00,
       guaranteedPlates: 600,
       platePaise: 1_100_00,
     },
   ].map((fields) => buildFunction({ ...fields, customerId, parentBookingId: bookingId }));
   const functions = [wedding, ...children];
 
-  const rooms = Array.from({ length: ROOM_COUNT }, (_, index) =>
-    buildRoom({ venueId: hallA.id, number: String(101 + index) }),
-  );
   const stay = { bookingId, checkIn: addDays(date, -2), checkOut: addDays(date, NIGHT_COUNT - 2) };
   const assignments = rooms.map(({ id }) => buildRoomAssignment({ ...stay, roomId: id }));
   const roomLines = assignments.map((assignment, index) =>
@@ -173,14 +191,33 @@ export async function createWeddingAccount() {
   });
 
   const owner = await ApiClient.createAccount({
-    venue: [hallA, hallB, lawn],
-    slot: [morningA, eveningA, eveningB, night],
+    ...resort,
     customer: [customer],
-    room: rooms,
     booking: functions.map(({ booking }) => booking),
     cateringOrder: functions.map(({ order }) => order),
     roomAssignment: assignments,
     lineItem: [...functions.flatMap(({ lines }) => lines), decoration, ...roomLines],
   });
   return { owner, bookingId };
+}
+
+/** Creates an account with one imported booking of ₹1,00,000, of which ₹25,000 is paid. */
+export async function createImportedAccount() {
+  const venue = buildVenue(BILLING_DETAILS);
+  const owner = await ApiClient.createAccount({
+    venue: [venue],
+    slot: [buildSlot({ venueId: venue.id })],
+  });
+  await axios.post(
+    `${process.env.E2E_SERVER_URL}/imports?venueId=${venue.id}`,
+    Buffer.from('Date,Name,Phone,Total,Advance\n12/02/2040,Rao family,9000000015,100000,25000'),
+    {
+      headers: {
+        Authorization: `Bearer ${owner.session.token}`,
+        'Content-Type': 'application/octet-stream',
+      },
+    },
+  );
+  const [booking] = await owner.listRecords('booking');
+  return { owner, bookingId: booking.id };
 }
