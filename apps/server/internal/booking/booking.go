@@ -49,6 +49,8 @@ func applyBooking(tx *sync.Tx, change sync.Change[model.Booking]) error {
 	switch {
 	case change.IsDelete():
 		return nil
+	case record.OpeningTotalPaise != 0 && (change.IsCreate() || record.OpeningTotalPaise != previous.OpeningTotalPaise):
+		return apperror.NewInvalidField("openingTotalPaise", "openingTotalPaise (%d) can only be set to 0", record.OpeningTotalPaise)
 	case change.IsCreate():
 		record.CreatedBy = tx.Actor.MemberID
 		return validateInitialStatus(record)
