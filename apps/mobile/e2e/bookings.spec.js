@@ -140,6 +140,7 @@ test.describe('on a phone set to Los Angeles', () => {
     await expect(app.getText('₹1,18,000')).toBeVisible();
     await app.press('Save booking');
     await app.press('Confirm booking');
+    await app.press('Yes, confirm');
 
     await expect
       .poll(() => owner.listRecords('booking'))

@@ -62,6 +62,7 @@ test('a new owner gets from Setup to a confirmed booking', async ({ app }) => {
   await app.fill('Guests', '300');
   await app.press('Save booking');
   await app.press('Confirm booking');
+  await app.press('Yes, confirm');
 
   await expect(app.getText('Mehta wedding')).toBeVisible();
   await expect(app.getText(/^Confirmed$/)).toBeVisible();

@@ -34,7 +34,7 @@ export function formatLineDescription(t, { kind, description }) {
 export function describeBooking(t, records, booking) {
   return {
     title: formatBookingTitle(t, booking, records.get('customer', booking.customerId)),
-    venueName: records.get('venue', booking.venueId)?.name,
+    venueName: records.get('venue', booking.venueId)?.name ?? t('bookings.otherVenue'),
     slotLabels: formatSlotLabels(selectBookingSlots(records, booking)),
     guests: booking.isBlock ? undefined : formatGuests(t, booking.guests),
   };

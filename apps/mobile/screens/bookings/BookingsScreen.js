@@ -2,15 +2,9 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookingRow } from '../../components/bookings/BookingRow';
+import { NewBookingButton } from '../../components/bookings/NewBookingButton';
 import { NoBookingsState } from '../../components/bookings/NoBookingsState';
-import {
-  ChipGroup,
-  FloatingButton,
-  List,
-  NoResultsState,
-  Screen,
-  SearchField,
-} from '../../components/ui';
+import { ChipGroup, List, NoResultsState, Screen, SearchField } from '../../components/ui';
 import { useVenueSelection, VenuePicker } from '../../components/venues';
 import { formatMonth } from '../../lib/domain/dateFormat';
 import { BOOKING_FILTERS, selectBookingList, selectHasBookings } from '../../store/bookingList';
@@ -55,12 +49,6 @@ export function BookingsScreen({ navigation, route }) {
       onAction={() => setFilter('all')}
     />
   );
-  const addButton = (
-    <FloatingButton
-      label={t('bookings.newBooking')}
-      onPress={() => navigation.navigate('BookingForm')}
-    />
-  );
 
   return (
     <Screen
@@ -68,7 +56,7 @@ export function BookingsScreen({ navigation, route }) {
       title={t('bookings.list.title')}
       actions={<VenuePicker />}
       toolbar={hasBookings && toolbar}
-      floatingButton={hasBookings && can('booking.write') && addButton}
+      floatingButton={hasBookings && can('booking.write') && <NewBookingButton />}
     >
       <List
         key={filter}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoVenueState } from '../../components/bookings/NoVenueState';
 import { Card, ListCard, ListRow, Screen } from '../../components/ui';
 import { useVenueSelection, VenuePicker } from '../../components/venues';
 import { getMonthKey } from '../../lib/domain/dates';
@@ -26,6 +27,13 @@ export function CalendarScreen({ navigation, route }) {
     navigation.setParams({ date: undefined });
   }
 
+  if (venues.length === 0) {
+    return (
+      <Screen refreshable title={t('common.tabs.Calendar')}>
+        <NoVenueState />
+      </Screen>
+    );
+  }
   return (
     <Screen refreshable title={t('common.tabs.Calendar')} actions={<VenuePicker />}>
       <Card padded={false}>

@@ -5,7 +5,7 @@ import { useBillingAttention } from '../../components/billing/useBillingAttentio
 import { describeBooking, joinFacts } from '../../components/bookings/bookingText';
 import { ListCard, ListRow, SectionHeader } from '../../components/ui';
 import { formatShortDate } from '../../lib/domain/dateFormat';
-import { selectEndingHolds, selectConflicts } from '../../store/dashboard';
+import { selectConflicts, selectEndingHolds } from '../../store/dashboard';
 import { selectDueFollowUps } from '../../store/enquiries';
 import { usePermissions, useRecords, useToday } from '../../store/hooks';
 

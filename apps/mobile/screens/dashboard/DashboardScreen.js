@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
+import { NewBookingButton } from '../../components/bookings/NewBookingButton';
 import { NoBookingsState } from '../../components/bookings/NoBookingsState';
-import { FloatingButton, Screen } from '../../components/ui';
+import { NoVenueState } from '../../components/bookings/NoVenueState';
+import { Screen } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import { selectHasBookings } from '../../store/bookingList';
 import { usePermissions, useRecords } from '../../store/hooks';
@@ -12,24 +12,24 @@ import { TodaySection, UpcomingSection } from './EventSections';
 import { VenueComparison } from './VenueComparison';
 
 /** Home: the day's figures and events, and what needs the member's attention. */
-export function DashboardScreen({ navigation }) {
-  const { t } = useTranslation();
+export function DashboardScreen() {
   const records = useRecords();
   const { can } = usePermissions();
   const { venueIds, venues } = useVenueSelection();
   const hasBookings = selectHasBookings(records, venueIds);
-  const addButton = (
-    <FloatingButton
-      label={t('bookings.newBooking')}
-      onPress={() => navigation.navigate('BookingForm')}
-    />
-  );
 
+  if (venues.length === 0) {
+    return (
+      <Screen refreshable hero={<DashboardHero />}>
+        <NoVenueState />
+      </Screen>
+    );
+  }
   return (
     <Screen
       refreshable
       hero={<DashboardHero />}
-      floatingButton={hasBookings && can('booking.write') && addButton}
+      floatingButton={hasBookings && can('booking.write') && <NewBookingButton />}
     >
       <CountTiles venueIds={venueIds} />
       {hasBookings && <TodaySection venueIds={venueIds} />}

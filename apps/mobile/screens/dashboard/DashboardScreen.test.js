@@ -38,3 +38,15 @@ it('offers the import while there are no bookings', async () => {
 
   expect(screen.getByRole('button', { name: 'Import from Excel' })).toBeOnTheScreen();
 });
+
+it.each(['Home', 'Calendar'])('%s tells a member without a venue whom to ask', async (route) => {
+  await renderApp({
+    route,
+    records: { venue: [{ ...hall.venue, archived: true }] },
+    role: 'manager',
+  });
+
+  expect(
+    screen.getByText('The owner can add a venue, or give you access to one.'),
+  ).toBeOnTheScreen();
+});

@@ -63,7 +63,7 @@ function TodayRow({ booking, showsVenue }) {
   const slots = selectBookingSlots(records, booking);
   const span = slots.length > 0 && getSlotSpan(slots);
   const statusPill = <BookingStatusPill booking={booking} />;
-  const isSettled = booking.status !== 'tentative' && !booking.rejection;
+  const isFirm = booking.status !== 'tentative' && !booking.rejection;
   return (
     <ListRow
       icon={span ? getSlotIcon(span) : 'party-popper'}
@@ -73,9 +73,7 @@ function TodayRow({ booking, showsVenue }) {
         span && formatTimeRange(t, span.start, span.end),
         guests,
       ])}
-      trailing={
-        isSettled ? <BalancePill bookingId={booking.id} fallback={statusPill} /> : statusPill
-      }
+      trailing={isFirm ? <BalancePill bookingId={booking.id} fallback={statusPill} /> : statusPill}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />
   );

@@ -27,7 +27,8 @@ export function DateFinderScreen() {
     () => selectFreeDates(records, criteria, { venues, today }),
     [records, criteria, venues, today],
   );
-  const isTooLarge = venues.every(({ capacity }) => capacity < criteria.guests);
+  const isTooLarge =
+    Boolean(criteria.guests) && venues.every(({ capacity }) => capacity < criteria.guests);
 
   const sendButton = (
     <Button

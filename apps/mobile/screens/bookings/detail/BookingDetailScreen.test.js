@@ -47,6 +47,31 @@ it('extends an expired hold by 3 days from today', async () => {
   expect(screen.getByText('On hold until Fri, 4 Dec')).toBeOnTheScreen();
 });
 
+it('leaves a hold tentative until the question is answered', async () => {
+  const booking = hall.buildBooking({ status: 'tentative' });
+  const { store } = await renderDetail(booking);
+
+  await press('Confirm booking');
+
+  expect(screen.getByText('Confirm this booking?')).toBeOnTheScreen();
+  expect(store.getState().records.get('booking', booking.id).status).toBe('tentative');
+});
+
+it('does not offer the front desk to move a wedding with a confirmed function', async () => {
+  const wedding = hall.buildBooking();
+  const sangeet = hall.buildBooking({
+    date: '2040-12-11',
+    status: 'tentative',
+    parentBookingId: wedding.id,
+  });
+  await renderDetail(sangeet, { role: 'frontdesk', records: { booking: [wedding, sangeet] } });
+
+  await press('More actions');
+
+  expect(screen.getByRole('button', { name: 'History' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Move dates' })).toBeNull();
+});
+
 it('says that a deleted booking is gone', async () => {
   await renderDetail(hall.buildBooking(), { records: { booking: [], lineItem: [] } });
 

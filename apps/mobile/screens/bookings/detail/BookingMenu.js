@@ -7,6 +7,7 @@ import { getParentBookingId } from '../../../lib/domain/bookings';
 import { buildDeleteBookingChanges } from '../../../store/bookingChanges';
 import { selectHasMoneyRecords } from '../../../store/bookings';
 import { useActions, usePermissions, useRecords } from '../../../store/hooks';
+import { useMovableFunctions } from '../../weddings/useMovableFunctions';
 import { useBookingAbilities } from '../useBookingAbilities';
 import { useCanAddFunction } from './useCanAddFunction';
 
@@ -20,6 +21,7 @@ export function BookingMenu({ booking, functions, statusActions }) {
   const { can, canSeePrices } = usePermissions();
   const { saveMutation } = useActions();
   const { canMove, canCancel } = getAbilities(booking);
+  const canMoveAll = useMovableFunctions(booking).isPermitted;
   const canAddFunction = useCanAddFunction(booking, functions);
   const parentId = getParentBookingId(booking);
   // A parent's history covers all its functions.
@@ -51,11 +53,12 @@ export function BookingMenu({ booking, functions, statusActions }) {
       label: t('bookings.functions.add'),
       onPress: () => navigation.push('BookingForm', { parentBookingId: parentId }),
     },
-    canMove && {
-      icon: 'calendar-arrow-right',
-      label: t('bookings.move.title'),
-      onPress: () => navigation.navigate('MoveDates', { bookingId: booking.id }),
-    },
+    canMove &&
+      canMoveAll && {
+        icon: 'calendar-arrow-right',
+        label: t('bookings.move.title'),
+        onPress: () => navigation.navigate('MoveDates', { bookingId: booking.id }),
+      },
     canSeePrices &&
       booking.customerId && {
         icon: 'account-outline',

@@ -31,7 +31,7 @@ export function FunctionTimeline({ booking, functions }) {
       />
       <Card padded={false} style={styles.card}>
         {functions.map((item, index) => {
-          const { venueName, slotLabels, guests } = describeBooking(t, records, item);
+          const { venueName, slotLabels } = describeBooking(t, records, item);
           return (
             <Row key={item.id} gap="md" align="stretch">
               <TimelineMarker
@@ -48,7 +48,7 @@ export function FunctionTimeline({ booking, functions }) {
                   trailing={<BookingStatusPill booking={item} />}
                   onPress={() => navigation.setParams({ bookingId: item.id })}
                 >
-                  <Text variant="caption">{joinFacts([venueName, guests])}</Text>
+                  <Text variant="caption">{venueName}</Text>
                 </ListRow>
               </Stack>
             </Row>

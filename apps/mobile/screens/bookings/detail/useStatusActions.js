@@ -40,10 +40,21 @@ export function useStatusActions(booking, functions) {
     if (isConfirmed) await save.run(buildCancelChanges(targets));
   }
 
-  function requestScope({ title, ability, apply }) {
+  // A confirmation cannot be undone, and its button is where a form's Save button was just tapped.
+  async function confirmSingleFunction() {
+    const isAccepted = await confirm({
+      title: t('bookings.confirm.title'),
+      message: t('bookings.confirm.message'),
+      confirmLabel: t('bookings.confirm.accept'),
+      cancelLabel: t('common.back'),
+    });
+    if (isAccepted) await save.run(buildConfirmChanges([booking]));
+  }
+
+  function requestScope({ title, ability, apply, applyToSingle }) {
     const targets = functions.filter((item) => getAbilities(item)[ability]);
     if (targets.length > 1) setScopeRequest({ title, targets, apply });
-    else apply([booking]);
+    else applyToSingle();
   }
 
   const scopePicker = scopeRequest && (
@@ -71,12 +82,14 @@ export function useStatusActions(booking, functions) {
         title: t('bookings.detail.confirm'),
         ability: 'canConfirm',
         apply: (targets) => save.run(buildConfirmChanges(targets)),
+        applyToSingle: confirmSingleFunction,
       }),
     cancelBooking: () =>
       requestScope({
         title: t('bookings.cancel.action'),
         ability: 'canCancel',
         apply: cancelFunctions,
+        applyToSingle: () => cancelFunctions([booking]),
       }),
   };
 }

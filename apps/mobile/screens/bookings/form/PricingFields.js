@@ -40,7 +40,9 @@ export function PricingFields({ form, draft, venue, hasDiscount }) {
         error={items.error}
         venue={venue}
         guests={draft.guests ?? undefined}
-        emptyText={t('bookings.form.noItems')}
+        emptyText={
+          draft.slotIds.length > 0 ? t('bookings.detail.noItems') : t('bookings.form.noItems')
+        }
         onChange={items.setValue}
       />
       {hasDiscount && (
