@@ -15,7 +15,9 @@ import (
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
+	"toran/server/internal/mail"
 	"toran/server/internal/mail/mailtest"
+	"toran/server/internal/tlstest"
 )
 
 // deployment is two instances of the production binary, with their own PostgreSQL, Redis and SMTP server.
@@ -32,13 +34,16 @@ type deployment struct {
 }
 
 func startDeployment(t *testing.T) *deployment {
-	d := &deployment{t: t, postgres: startPostgres(t), smtp: mailtest.Start(t), binaryPath: filepath.Join(t.TempDir(), "toran")}
+	d := &deployment{
+		t: t, postgres: startPostgres(t), smtp: mailtest.Start(t, mail.SecurityStartTLS), binaryPath: filepath.Join(t.TempDir(), "toran"),
+	}
 	d.postgres.runDatabaseTool("createdb")
 	runCommand(t, exec.Command("go", "build", "-o", d.binaryPath, "../cmd/toran"))
 	d.redis, d.redisAddress = startRedis(t)
 	d.environment = []string{
 		"DATABASE_URL=" + d.postgres.getURL(),
 		"REDIS_URL=redis://" + d.redisAddress,
+		"LISTEN_HOST=127.0.0.1",
 		"PUBLIC_URL=https://toran.example",
 		"SESSION_SECRET=0123456789abcdef0123456789abcdef",
 		"FILES_DIRECTORY=" + t.TempDir(),
@@ -46,7 +51,9 @@ func startDeployment(t *testing.T) *deployment {
 		"TRUSTED_PROXIES=127.0.0.1/32",
 		"SMTP_HOST=127.0.0.1",
 		"SMTP_PORT=" + strconv.Itoa(d.smtp.Port),
-		"SMTP_SECURITY=none",
+		"SMTP_USERNAME=" + mailtest.Username,
+		"SMTP_PASSWORD=" + mailtest.Password,
+		"SSL_CERT_FILE=" + tlstest.WriteCertificate(t),
 		"MAIL_FROM=toran@example.com",
 	}
 	for index := range d.instances {

@@ -83,7 +83,7 @@ func useDatabase(ctx context.Context, environment map[string]string, use func(*g
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(settings.URL, settings.MaxConnections)
+	db, err := database.Open(settings.DatabaseURL, settings.DatabaseMaxConnections)
 	if err != nil {
 		return err
 	}

@@ -2,16 +2,13 @@ package main
 
 import (
 	"context"
-	"crypto/tls"
 	"errors"
 	"fmt"
 	"log/slog"
-	"net"
 	"os"
 
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/crypto/bcrypt"
-	"golang.org/x/net/netutil"
 
 	"toran/server/internal/auth"
 	"toran/server/internal/clock"
@@ -38,12 +35,12 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 	if err != nil {
 		return fmt.Errorf("parse REDIS_URL: %w", err)
 	}
-
-	if err := os.MkdirAll(settings.FilesDirectory, 0o700); err != nil {
-		return fmt.Errorf("create FILES_DIRECTORY: %w", err)
+	if err := prepareFilesDirectory(settings.FilesDirectory); err != nil {
+		return fmt.Errorf("FILES_DIRECTORY must be a writable directory: %w", err)
 	}
+	redis.SetLogger(redisLogger{options.Logger})
 
-	options.DB, err = database.Open(settings.Database.URL, settings.Database.MaxConnections)
+	options.DB, err = database.Open(settings.DatabaseURL, settings.DatabaseMaxConnections)
 	if err != nil {
 		return err
 	}
@@ -65,7 +62,10 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 }
 
 func buildOptions(settings config.Config) (server.Options, error) {
-	mailer, err := mail.NewSMTPMailer(settings.Mail)
+	mailer, err := mail.NewSMTPMailer(mail.Settings{
+		Host: settings.SMTPHost, Port: int(settings.SMTPPort), Security: settings.SMTPSecurity,
+		Username: settings.SMTPUsername, Password: settings.SMTPPassword, From: settings.MailFrom,
+	})
 	if err != nil {
 		return server.Options{}, err
 	}
@@ -92,19 +92,22 @@ func buildOptions(settings config.Config) (server.Options, error) {
 	return options, nil
 }
 
-// openListener limits the open connections, and serves TLS if there is a certificate.
-func openListener(settings config.Config) (net.Listener, error) {
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+// prepareFilesDirectory creates directory and writes a file to it, so that a wrong owner fails at
+// start and not at the first upload.
+func prepareFilesDirectory(directory string) error {
+	if err := os.MkdirAll(directory, 0o700); err != nil {
+		return err
+	}
+	file, err := os.CreateTemp(directory, ".write-check-")
 	if err != nil {
-		return nil, err
+		return err
 	}
-	listener = netutil.LimitListener(listener, settings.MaxConnections)
-	if settings.TLSCertificateFile == "" {
-		return listener, nil
-	}
-	certificate, err := tls.LoadX509KeyPair(settings.TLSCertificateFile, settings.TLSKeyFile)
-	if err != nil {
-		return nil, errors.Join(fmt.Errorf("load TLS_CERTIFICATE_FILE and TLS_KEY_FILE: %w", err), listener.Close())
-	}
-	return tls.NewListener(listener, &tls.Config{Certificates: []tls.Certificate{certificate}, MinVersion: tls.VersionTLS12}), nil
+	return errors.Join(file.Close(), os.Remove(file.Name()))
+}
+
+// redisLogger keeps the Redis client's messages in the JSON log. By default they are text on standard error.
+type redisLogger struct{ logger *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, args...))
 }

@@ -3,11 +3,8 @@ package main
 import (
 	"bytes"
 	"context"
-	"crypto/x509"
-	"encoding/pem"
-	"fmt"
+	"crypto/tls"
 	"net/http"
-	"net/http/httptest"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -22,25 +19,31 @@ import (
 
 	"toran/server/internal/apitest"
 	"toran/server/internal/testdb"
+	"toran/server/internal/tlstest"
 )
 
 func TestMain(m *testing.M) { testdb.Main(m) }
 
-// writeCertificate writes httptest's certificate and key to one file, and returns a client that trusts it.
-func writeCertificate(t *testing.T) (path string, client *http.Client) {
-	source := httptest.NewTLSServer(http.NotFoundHandler())
-	defer source.Close()
-	key, err := x509.MarshalPKCS8PrivateKey(source.TLS.Certificates[0].PrivateKey)
-	require.NoError(t, err)
-	content := append(
-		pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: source.Certificate().Raw}),
-		pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: key})...,
-	)
-	path = filepath.Join(t.TempDir(), "certificate.pem")
-	require.NoError(t, os.WriteFile(path, content, 0o600))
-	return path, source.Client()
+// buildEnvironment returns the settings of a server that serves TLS on a free loopback port.
+func buildEnvironment(t *testing.T) map[string]string {
+	certificatePath := tlstest.WriteCertificate(t)
+	return map[string]string{
+		"DATABASE_URL":         testdb.CreateEmpty(t),
+		"REDIS_URL":            "redis://" + miniredis.RunT(t).Addr(),
+		"LISTEN_HOST":          "127.0.0.1",
+		"PORT":                 strconv.Itoa(apitest.FindFreePort(t)),
+		"PUBLIC_URL":           "https://toran.example",
+		"SESSION_SECRET":       "0123456789abcdef0123456789abcdef",
+		"FILES_DIRECTORY":      t.TempDir(),
+		"SMTP_HOST":            "127.0.0.1",
+		"MAIL_FROM":            "toran@example.com",
+		"TLS_CERTIFICATE_FILE": certificatePath,
+		"TLS_KEY_FILE":         certificatePath,
+		"LOG_LEVEL":            "error",
+	}
 }
 
+// getStatus returns 0 if there is no reply.
 func getStatus(client *http.Client, url string) int {
 	response, err := client.Get(url)
 	if err != nil {
@@ -51,32 +54,27 @@ func getStatus(client *http.Client, url string) int {
 }
 
 func TestServerMigratesAndServesOnlyTLS(t *testing.T) {
-	certificatePath, client := writeCertificate(t)
-	port := apitest.FindFreePort(t)
-	environment := map[string]string{
-		"DATABASE_URL":         testdb.CreateEmpty(t),
-		"REDIS_URL":            "redis://" + miniredis.RunT(t).Addr(),
-		"PORT":                 strconv.Itoa(port),
-		"PUBLIC_URL":           "https://toran.example",
-		"SESSION_SECRET":       "0123456789abcdef0123456789abcdef",
-		"FILES_DIRECTORY":      t.TempDir(),
-		"SMTP_HOST":            "smtp.example",
-		"MAIL_FROM":            "toran@example.com",
-		"TLS_CERTIFICATE_FILE": certificatePath,
-		"TLS_KEY_FILE":         certificatePath,
-		"LOG_LEVEL":            "error",
-	}
+	environment := buildEnvironment(t)
+	address := "127.0.0.1:" + environment["PORT"]
+	client := &http.Client{Transport: &http.Transport{TLSClientConfig: &tls.Config{RootCAs: tlstest.GetRoots()}}}
 	ctx, stop := context.WithCancel(t.Context())
 	var process errgroup.Group
 
 	process.Go(func() error { return runServer(ctx, environment) })
 
 	assert.Eventually(t, func() bool {
-		return getStatus(client, fmt.Sprintf("https://127.0.0.1:%d/ready", port)) == http.StatusNoContent
+		return getStatus(client, "https://"+address+"/ready") == http.StatusNoContent
 	}, time.Minute, 20*time.Millisecond)
-	assert.Equal(t, http.StatusBadRequest, getStatus(client, fmt.Sprintf("http://127.0.0.1:%d/ready", port)))
+	assert.Equal(t, http.StatusBadRequest, getStatus(client, "http://"+address+"/ready"))
 	stop()
 	assert.NoError(t, process.Wait())
+}
+
+func TestServerRefusesAFilesDirectoryThatIsAFile(t *testing.T) {
+	environment := buildEnvironment(t)
+	environment["FILES_DIRECTORY"] = environment["TLS_KEY_FILE"]
+
+	assert.ErrorContains(t, runServer(t.Context(), environment), "FILES_DIRECTORY must be a writable directory")
 }
 
 func TestProductionBinaryLinksNoDevOrTestPackage(t *testing.T) {

@@ -6,27 +6,26 @@ import (
 	"fmt"
 	"log/slog"
 	"net/netip"
-	"net/url"
+	"reflect"
 
 	"github.com/caarlos0/env/v11"
 
 	"toran/server/internal/mail"
 )
 
-const minSessionSecretLength = 32
-
 // Database holds the settings that the maintenance commands share with the server.
 type Database struct {
-	URL string `env:"DATABASE_URL,notEmpty"`
-	// MaxConnections is at least 2: a migration holds one connection for its lock.
-	MaxConnections int `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+	// DatabaseMaxConnections is at least 2: a migration holds one connection for its lock.
+	DatabaseMaxConnections int `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 }
 
 // Config holds every setting. docs/deployment.md describes each one.
 type Config struct {
-	Database Database
-	Mail     mail.Settings
+	Database
 
+	// ListenHost is empty for every interface.
+	ListenHost     string `env:"LISTEN_HOST"`
 	Port           uint16 `env:"PORT" envDefault:"8080"`
 	PublicURL      string `env:"PUBLIC_URL,notEmpty"`
 	RedisURL       string `env:"REDIS_URL,notEmpty"`
@@ -37,6 +36,13 @@ type Config struct {
 	TLSKeyFile         string         `env:"TLS_KEY_FILE"`
 	IsBehindTLSProxy   bool           `env:"BEHIND_TLS_PROXY"`
 	TrustedProxies     []netip.Prefix `env:"TRUSTED_PROXIES"`
+
+	SMTPHost     string        `env:"SMTP_HOST,notEmpty"`
+	SMTPPort     uint16        `env:"SMTP_PORT" envDefault:"587"`
+	SMTPSecurity mail.Security `env:"SMTP_SECURITY" envDefault:"starttls"`
+	SMTPUsername string        `env:"SMTP_USERNAME"`
+	SMTPPassword string        `env:"SMTP_PASSWORD"`
+	MailFrom     string        `env:"MAIL_FROM,notEmpty"`
 
 	SMSGatewayURL   string `env:"SMS_GATEWAY_URL"`
 	SMSGatewayToken string `env:"SMS_GATEWAY_TOKEN"`
@@ -49,70 +55,34 @@ type Config struct {
 
 // Load parses environment and reports every missing or unsafe setting.
 func Load(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	config, err := parseSettings[Config](environment)
 	if err != nil {
-		return Config{}, fmt.Errorf("read settings: %w", err)
+		return Config{}, err
 	}
-	return config, errors.Join(config.validateTransport(), config.validateURLs(), config.validateLimits())
+	return config, errors.Join(config.validateTransport(), config.validateSMTPLogin(), config.validateURLs(), config.validateLimits())
 }
 
 // LoadDatabase parses only the database settings of environment.
 func LoadDatabase(environment map[string]string) (Database, error) {
-	settings, err := env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+	settings, err := parseSettings[Database](environment)
 	if err != nil {
-		return Database{}, fmt.Errorf("read settings: %w", err)
+		return Database{}, err
 	}
-	return settings, nil
+	return settings, settings.validatePoolSize()
 }
 
-func (c Config) validateTransport() error {
-	switch {
-	case (c.TLSCertificateFile == "") != (c.TLSKeyFile == ""):
-		return errors.New("TLS_CERTIFICATE_FILE and TLS_KEY_FILE must be set together")
-	case c.TLSCertificateFile == "" && !c.IsBehindTLSProxy:
-		return errors.New("set TLS_CERTIFICATE_FILE and TLS_KEY_FILE, or BEHIND_TLS_PROXY=true if a proxy terminates TLS")
-	case c.IsBehindTLSProxy && len(c.TrustedProxies) == 0:
-		return errors.New("BEHIND_TLS_PROXY needs TRUSTED_PROXIES, or all clients would share the proxy's rate limit")
+// parseSettings reports one problem a line. It names a malformed value by its variable, not by its Go field.
+func parseSettings[Settings any](environment map[string]string) (Settings, error) {
+	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: environment})
+	aggregate, isAggregate := errors.AsType[env.AggregateError](err)
+	if !isAggregate {
+		return settings, err
 	}
-	for _, proxy := range c.TrustedProxies {
-		if proxy.Bits() == 0 {
-			return fmt.Errorf("TRUSTED_PROXIES must not hold %s, which lets any client choose its address", proxy)
+	for index, problem := range aggregate.Errors {
+		if parseError, ok := errors.AsType[env.ParseError](problem); ok {
+			field, _ := reflect.TypeFor[Settings]().FieldByName(parseError.Name)
+			aggregate.Errors[index] = fmt.Errorf("%s is malformed: %w", field.Tag.Get("env"), parseError.Err)
 		}
 	}
-	return nil
-}
-
-func (c Config) validateURLs() error {
-	var problems []error
-	if !hasScheme(c.PublicURL, "https") {
-		problems = append(problems, errors.New("PUBLIC_URL must be an https URL"))
-	}
-	if c.SupportURL != "" && !hasScheme(c.SupportURL, "https") {
-		problems = append(problems, errors.New("SUPPORT_URL must be an https URL"))
-	}
-	if c.SMSGatewayURL != "" && !hasScheme(c.SMSGatewayURL, "https") && !hasScheme(c.SMSGatewayURL, "http") {
-		problems = append(problems, errors.New("SMS_GATEWAY_URL must be an https or http URL"))
-	}
-	return errors.Join(problems...)
-}
-
-func (c Config) validateLimits() error {
-	return errors.Join(
-		requireMinimum("the length of SESSION_SECRET", len(c.SessionSecret), minSessionSecretLength),
-		requireMinimum("DATABASE_MAX_CONNECTIONS", c.Database.MaxConnections, 2),
-		requireMinimum("AUTH_RATE_LIMIT_PER_MINUTE", c.AuthRateLimitPerMinute, 1),
-		requireMinimum("MAX_CONNECTIONS", c.MaxConnections, 1),
-	)
-}
-
-func requireMinimum(name string, value, minimum int) error {
-	if value < minimum {
-		return fmt.Errorf("%s (%d) must be at least %d", name, value, minimum)
-	}
-	return nil
-}
-
-func hasScheme(rawURL, scheme string) bool {
-	parsed, err := url.Parse(rawURL)
-	return err == nil && parsed.Scheme == scheme && parsed.Host != ""
+	return settings, errors.Join(aggregate.Errors...)
 }

@@ -60,6 +60,9 @@ func TestLoadRefusesAnUnsafeSetting(t *testing.T) {
 		"PUBLIC_URL must be an https":    {"PUBLIC_URL": "http://toran.example"},
 		"SUPPORT_URL must be an https":   {"SUPPORT_URL": "help.example"},
 		"SMS_GATEWAY_URL must be":        {"SMS_GATEWAY_URL": "sms.example"},
+		"REDIS_URL must be":              {"REDIS_URL": "redis://:p%wd@redis.example"},
+		"SMTP_PASSWORD must be set":      {"SMTP_USERNAME": "toran"},
+		"login would travel unencrypted": {"SMTP_USERNAME": "toran", "SMTP_PASSWORD": "secret", "SMTP_SECURITY": "none"},
 		"SESSION_SECRET (6)":             {"SESSION_SECRET": "secret"},
 		"AUTH_RATE_LIMIT_PER_MINUTE (0)": {"AUTH_RATE_LIMIT_PER_MINUTE": "0"},
 		"DATABASE_MAX_CONNECTIONS (0)":   {"DATABASE_MAX_CONNECTIONS": "0"},
@@ -68,4 +71,18 @@ func TestLoadRefusesAnUnsafeSetting(t *testing.T) {
 
 		assert.ErrorContains(t, err, expected)
 	}
+}
+
+func TestLoadNamesTheVariableOfAMalformedValue(t *testing.T) {
+	for _, name := range []string{"PORT", "SMTP_PORT", "DATABASE_MAX_CONNECTIONS", "BEHIND_TLS_PROXY", "TRUSTED_PROXIES", "LOG_LEVEL"} {
+		_, err := config.Load(buildEnvironment(environment{name: "yes"}))
+
+		assert.Regexp(t, "^"+name+" is malformed", err)
+	}
+}
+
+func TestLoadDatabaseRefusesAPoolInWhichAMigrationWouldDeadlock(t *testing.T) {
+	_, err := config.LoadDatabase(buildEnvironment(environment{"DATABASE_MAX_CONNECTIONS": "1"}))
+
+	assert.ErrorContains(t, err, "DATABASE_MAX_CONNECTIONS (1)")
 }

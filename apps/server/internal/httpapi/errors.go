@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"math"
 	"net/http"
@@ -59,6 +60,9 @@ func classifyError(c echo.Context, err error) (int, *apperror.Error) {
 	}
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return http.StatusServiceUnavailable, apperror.New(api.ErrorCodeUnavailable, "the database is unreachable")
+	}
+	if errors.Is(err, context.DeadlineExceeded) {
+		return http.StatusServiceUnavailable, apperror.New(api.ErrorCodeUnavailable, "the request took more than %s", RequestTimeout)
 	}
 	return http.StatusInternalServerError, apperror.New(api.ErrorCodeInternal, "internal error; see the server log")
 }

@@ -83,8 +83,7 @@ func limitDuration(next echo.HandlerFunc) echo.HandlerFunc {
 
 func (h *handlers) authenticate(next echo.HandlerFunc) echo.HandlerFunc {
 	return func(c echo.Context) error {
-		token := strings.TrimPrefix(c.Request().Header.Get(echo.HeaderAuthorization), "Bearer ")
-		claims, err := h.Auth.ParseToken(token)
+		claims, err := h.Auth.ParseToken(getBearerToken(c))
 		if err != nil {
 			return err
 		}
@@ -95,6 +94,15 @@ func (h *handlers) authenticate(next echo.HandlerFunc) echo.HandlerFunc {
 		c.Set(callerKey, caller)
 		return next(c)
 	}
+}
+
+// getBearerToken returns "" unless the Authorization header has the scheme Bearer, in any letter case.
+func getBearerToken(c echo.Context) string {
+	scheme, token, _ := strings.Cut(c.Request().Header.Get(echo.HeaderAuthorization), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return token
 }
 
 func requireMember(next echo.HandlerFunc) echo.HandlerFunc {

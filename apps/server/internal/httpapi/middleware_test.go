@@ -150,3 +150,10 @@ func TestClientConfigHasTheSupportURL(t *testing.T) {
 
 	assert.JSONEq(t, `{"isSmsEnabled": true, "supportUrl": "https://help.example"}`, string(s.Anonymous().Get("/config").Body))
 }
+
+func TestAuthorizationSchemeIgnoresLetterCase(t *testing.T) {
+	user := apitest.NewServer(t).SignIn(userPhone)
+	user.Header.Set("Authorization", "bearer "+user.Session.Token)
+
+	assert.Equal(t, http.StatusOK, user.Get("/devices").Status)
+}

@@ -3,6 +3,8 @@ package mail
 
 import (
 	"context"
+	"crypto/tls"
+	"crypto/x509"
 	"fmt"
 	"time"
 
@@ -24,12 +26,14 @@ const (
 
 // Settings names an SMTP server and the sender's address.
 type Settings struct {
-	Host     string   `env:"SMTP_HOST,notEmpty"`
-	Port     int      `env:"SMTP_PORT" envDefault:"587"`
-	Security Security `env:"SMTP_SECURITY" envDefault:"starttls"`
-	Username string   `env:"SMTP_USERNAME"`
-	Password string   `env:"SMTP_PASSWORD"`
-	From     string   `env:"MAIL_FROM,notEmpty"`
+	Host     string
+	Port     int
+	Security Security
+	Username string
+	Password string
+	From     string
+	// RootCAs verify the server's certificate. Nil selects the system's.
+	RootCAs *x509.CertPool
 }
 
 // SMTPMailer sends each message over its own SMTP connection.
@@ -43,7 +47,11 @@ func NewSMTPMailer(settings Settings) (*SMTPMailer, error) {
 	if err := gomail.NewMsg().From(settings.From); err != nil {
 		return nil, fmt.Errorf("MAIL_FROM must be an e-mail address: %w", err)
 	}
-	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(sendTimeout)}
+	options := []gomail.Option{
+		gomail.WithPort(settings.Port),
+		gomail.WithTimeout(sendTimeout),
+		gomail.WithTLSConfig(&tls.Config{ServerName: settings.Host, RootCAs: settings.RootCAs, MinVersion: tls.VersionTLS12}),
+	}
 	switch settings.Security {
 	case SecurityStartTLS:
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))

@@ -1,6 +1,7 @@
 package mail_test
 
 import (
+	"crypto/x509"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -8,33 +9,66 @@ import (
 
 	"toran/server/internal/mail"
 	"toran/server/internal/mail/mailtest"
+	"toran/server/internal/tlstest"
 )
 
-func createMailer(t *testing.T, server *mailtest.Server, security mail.Security) *mail.SMTPMailer {
+var encryptedSecurities = []mail.Security{mail.SecurityStartTLS, mail.SecurityTLS}
+
+// buildSettings trusts the certificate of server, and has its login unless security is none.
+func buildSettings(server *mailtest.Server, security mail.Security) mail.Settings {
+	settings := mail.Settings{
+		Host: "127.0.0.1", Port: server.Port, Security: security, From: "Toran <toran@example.com>", RootCAs: tlstest.GetRoots(),
+	}
+	if security != mail.SecurityNone {
+		settings.Username, settings.Password = mailtest.Username, mailtest.Password
+	}
+	return settings
+}
+
+func sendMessage(t *testing.T, settings mail.Settings) error {
 	t.Helper()
-	mailer, err := mail.NewSMTPMailer(mail.Settings{
-		Host: "127.0.0.1", Port: server.Port, Security: security, From: "Toran <toran@example.com>",
-	})
+	mailer, err := mail.NewSMTPMailer(settings)
 	require.NoError(t, err)
-	return mailer
+	return mailer.SendMail(t.Context(), "asha@example.com", "साइन इन", "लिंक ?token=A")
 }
 
 func TestSendMailDeliversANonASCIIMessage(t *testing.T) {
-	server := mailtest.Start(t)
+	for _, security := range append(encryptedSecurities, mail.SecurityNone) {
+		t.Run(string(security), func(t *testing.T) {
+			server := mailtest.Start(t, security)
 
-	err := createMailer(t, server, mail.SecurityNone).SendMail(t.Context(), "asha@example.com", "साइन इन", "लिंक ?token=A")
+			require.NoError(t, sendMessage(t, buildSettings(server, security)))
 
-	require.NoError(t, err)
-	expected := mailtest.Message{
-		Sender: "toran@example.com", Recipient: "asha@example.com", Subject: "साइन इन", Body: "लिंक ?token=A\r\n",
+			expected := mailtest.Message{
+				Sender: "toran@example.com", Recipient: "asha@example.com", Subject: "साइन इन", Body: "लिंक ?token=A\r\n",
+			}
+			assert.Equal(t, expected, <-server.Messages)
+		})
 	}
-	assert.Equal(t, expected, <-server.Messages)
+}
+
+func TestSendMailRefusesAnUntrustedCertificate(t *testing.T) {
+	for _, security := range encryptedSecurities {
+		t.Run(string(security), func(t *testing.T) {
+			settings := buildSettings(mailtest.Start(t, security), security)
+			settings.RootCAs = x509.NewCertPool()
+
+			assert.ErrorContains(t, sendMessage(t, settings), "certificate signed by unknown authority")
+		})
+	}
+}
+
+func TestSendMailReportsAWrongPassword(t *testing.T) {
+	settings := buildSettings(mailtest.Start(t, mail.SecurityStartTLS), mail.SecurityStartTLS)
+	settings.Password = "wrong"
+
+	assert.ErrorContains(t, sendMessage(t, settings), "Authentication failed")
 }
 
 func TestSendMailRefusesAServerWithoutStartTLS(t *testing.T) {
-	server := mailtest.Start(t)
+	server := mailtest.Start(t, mail.SecurityNone)
 
-	err := createMailer(t, server, mail.SecurityStartTLS).SendMail(t.Context(), "asha@example.com", "subject", "body")
+	err := sendMessage(t, buildSettings(server, mail.SecurityStartTLS))
 
 	require.ErrorContains(t, err, "STARTTLS")
 	assert.Empty(t, server.Messages)

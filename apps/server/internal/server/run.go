@@ -18,6 +18,7 @@ import (
 
 const (
 	readHeaderTimeout = 10 * time.Second
+	errorReplyTimeout = 10 * time.Second
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 25 * time.Second
 	maxHeaderBytes    = 16 << 10
@@ -25,15 +26,7 @@ const (
 
 // Run serves requests, relays events and runs jobs until ctx ends. It then finishes the requests in progress.
 func (s *Server) Run(ctx context.Context, listener net.Listener, redisOptions redis.Options) error {
-	httpServer := &http.Server{
-		Handler:           s.Handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       httpapi.RequestTimeout,
-		WriteTimeout:      httpapi.RequestTimeout + readHeaderTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(s.Logger.Handler(), slog.LevelWarn),
-	}
+	httpServer := newHTTPServer(s.Handler, s.Logger)
 	group, ctx := errgroup.WithContext(ctx)
 	// The relay outlives ctx, so that the last requests' commits still reach the other instances.
 	relayCtx, stopRelay := context.WithCancel(context.WithoutCancel(ctx))
@@ -59,4 +52,18 @@ func (s *Server) Run(ctx context.Context, listener net.Listener, redisOptions re
 		return nil
 	})
 	return group.Wait()
+}
+
+// newHTTPServer bounds the time and the header memory that one client can take.
+func newHTTPServer(handler http.Handler, logger *slog.Logger) *http.Server {
+	return &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       httpapi.RequestTimeout,
+		// A request that has timed out still needs time for its error reply.
+		WriteTimeout:   httpapi.RequestTimeout + errorReplyTimeout,
+		IdleTimeout:    idleTimeout,
+		MaxHeaderBytes: maxHeaderBytes,
+		ErrorLog:       slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
+	}
 }
