@@ -28,13 +28,15 @@ async function runQuery(connectionString, text, values) {
 const runGo = (parameters, env) =>
   promisify(execFile)('go', parameters, { cwd: SERVER_DIRECTORY, env: { ...process.env, ...env } });
 
-/** Resolves to the port that the dev server prints once it is ready. */
-function readPort(child) {
+/** Resolves to the port that the dev server prints once it is ready, and its Redis address. */
+function readAddresses(child) {
   return new Promise((resolve, reject) => {
+    let redisUrl = process.env.REDIS_URL;
     child.once('exit', (code) => reject(new Error(`dev server exited with code ${code}`)));
     createInterface(child.stdout).on('line', (line) => {
+      redisUrl = line.match(/REDIS_URL=(\S+)$/)?.[1] ?? redisUrl;
       const [, port] = line.match(/^Toran dev server: .*:(\d+)$/) ?? [];
-      if (port) resolve(port);
+      if (port) resolve({ port, redisUrl });
     });
   });
 }
@@ -51,6 +53,7 @@ export async function startGoServer(environment) {
   const databaseUrl = Object.assign(new URL(POSTGRES_URL), { pathname: databaseName }).href;
   let child;
   let port = '0';
+  let redisUrl;
 
   async function startProcess() {
     const env = {
@@ -63,7 +66,7 @@ export async function startGoServer(environment) {
       ...environment,
     };
     child = spawn(executable, { env, stdio: ['ignore', 'pipe', 'inherit'] });
-    port = await readPort(child);
+    ({ port, redisUrl } = await readAddresses(child));
   }
 
   async function stopProcess() {
@@ -94,6 +97,8 @@ export async function startGoServer(environment) {
   return {
     url: serverUrl,
     serverUrl,
+    /** The `environment` with which another instance shares this one's database and Redis. */
+    sharedEnvironment: { DATABASE_URL: databaseUrl, REDIS_URL: redisUrl },
     httpAdapter: axios.getAdapter('http'),
     runQuery: (text, values) => runQuery(databaseUrl, text, values),
     signIn: async (phone) => (await axios.post(`${serverUrl}/dev/sign-in`, { phone })).data,
