@@ -170,4 +170,20 @@ describe('after a database restore', () => {
 
     expect(phone.server.listRecords('payment')).toHaveLength(1);
   });
+
+  it('sends a payment that was still queued once another phone has sent its booking again', async () => {
+    const phone = await createTestStore({ records: hall.records });
+    const restoreBackup = phone.server.createBackup();
+    await phone.actions.saveMutation([buildCreateOf('booking', booking)]);
+    await phone.actions.syncNow();
+    const accountant = await startOtherPhone(phone);
+    accountant.services.network.setOnline(false);
+    await accountant.actions.saveMutation([buildPaymentCreate(booking)]);
+
+    restoreBackup();
+    accountant.services.network.setOnline(true);
+    for (const { actions } of [accountant, phone, accountant]) await actions.syncNow();
+
+    expect(phone.server.listRecords('payment')).toHaveLength(1);
+  });
 });

@@ -1,5 +1,9 @@
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
+/** Such a rejection may end when another phone sends again a record that a restore lost. */
+const mayNeedLostRecord = ({ rejection, isResent }) =>
+  rejection && (isResent || rejection.code === 'not_found');
+
 /** Returns a function that pulls until the replica has the server's latest version. */
 export function createPuller({ api, replica, clock, checkRunning, onProgress }) {
   // Nothing shows before the last page, because a record may refer to one in a later page. What
@@ -36,8 +40,7 @@ export function createPuller({ api, replica, clock, checkRunning, onProgress }) 
     if (previousCheckpoint && previousCheckpoint.epoch !== epoch) {
       await replica.queue.resend((entry) => entry.rejection || entry.appliedVersion !== undefined);
     } else if (previousCheckpoint?.accountVersion !== accountVersion) {
-      // A resent mutation may need a record that another phone has only now sent again.
-      await replica.queue.resend((entry) => entry.isResent && entry.rejection);
+      await replica.queue.resend(mayNeedLostRecord);
     }
     checkRunning();
 
