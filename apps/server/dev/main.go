@@ -107,6 +107,7 @@ func prepareRedis(redisURL string) (*redis.Options, error) {
 	if err != nil {
 		return nil, fmt.Errorf("start in-process Redis: %w", err)
 	}
+	fmt.Printf("In-process Redis, for a second instance: REDIS_URL=redis://%s\n", inProcessRedis.Addr())
 	return &redis.Options{Addr: inProcessRedis.Addr()}, nil
 }
 
