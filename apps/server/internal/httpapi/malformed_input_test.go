@@ -5,6 +5,7 @@ import (
 	"maps"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"testing"
 
@@ -14,9 +15,12 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"toran/server/api"
-	"toran/server/dev/demo"
 	"toran/server/internal/apitest"
+	"toran/server/internal/schema"
+	"toran/server/internal/sync/synctest"
 )
+
+const venueGstin = "27AAPFU0939F1ZV"
 
 // malformedValues are JSON values of the wrong type, range or form for most fields.
 var malformedValues = []string{
@@ -78,17 +82,19 @@ func listInputRoutes(t *testing.T, samples map[string]any) (routes []inputRoute)
 	return routes
 }
 
-// createDemoOwner returns the demo account's owner, and one of its records for each entity.
-func createDemoOwner(t *testing.T) (*apitest.Client, map[string]apitest.Fields) {
-	s := apitest.NewServer(t)
-	require.NoError(t, demo.Load(t.Context(), s.DB, s.Clock.Now()))
-	owner := s.SignIn(demo.Logins[0].Phone)
-	page := apitest.Decode[struct{ Records map[string][]apitest.Fields }](owner.Get("/sync").RequireSuccess())
+// createFullAccount returns the owner of a small account, and one of its records for each entity.
+func createFullAccount(t *testing.T) (*apitest.Client, map[string]apitest.Fields) {
+	hall := synctest.NewAccount(t)
+	hall.Owner.Save(hall.Record.Update(apitest.Fields{"gstin": venueGstin}))
+	hall.SaveEveryEntity(hall.Venue)
+	hall.AddMember(api.RoleStaff)
+	page := apitest.Decode[synctest.Page](hall.Owner.Get("/sync").RequireSuccess())
 	records := map[string]apitest.Fields{}
 	for entity, entityRecords := range page.Records {
 		records[entity] = entityRecords[len(entityRecords)-1]
 	}
-	return owner, records
+	require.Len(t, records, len(schema.GetEntities()))
+	return hall.Owner.Client, records
 }
 
 func withValue[Value any](fields map[string]Value, name string, value Value) map[string]Value {
@@ -104,21 +110,25 @@ func assertNoServerError(t *testing.T, response apitest.Response, subject, input
 
 func TestNoRouteAnswersMalformedInputWithAServerError(t *testing.T) {
 	t.Parallel()
-	owner, records := createDemoOwner(t)
+	owner, records := createFullAccount(t)
 	samples := map[string]any{
 		"id": records["invoice"]["id"], "invoiceId": records["invoice"]["id"], "bookingId": records["booking"]["id"],
 		"accountId": records["account"]["id"], "venueId": records["venue"]["id"], "phone": userPhone, "code": "123456",
 		"email": "asha@example.com", "token": "token", "language": "en", "deviceName": "Phone", "name": "Name",
 		"reason": "Reason", "amountPaise": 100, "expectedGrandTotal": 100, "placeOfSupply": "27", "mutations": []any{},
-		"gstin": "27AAPFU0939F1ZV", "month": "2026-10", "limit": "1", "columns": "name",
+		"gstin": venueGstin, "month": "2026-11", "limit": "1", "columns": "name",
 	}
 
 	for _, route := range listInputRoutes(t, samples) {
 		subject := route.method + " " + route.path
 		wellFormedBody, err := json.Marshal(route.body)
 		require.NoError(t, err)
+		assertNoServerError(t, route.send(owner, route.parameters, wellFormedBody), subject, string(wellFormedBody))
 		for _, input := range malformedBodies {
-			assertNoServerError(t, route.send(owner, route.parameters, []byte(input)), subject, input)
+			// A route without a content type never reads its body.
+			if route.contentType != "" {
+				assertNoServerError(t, route.send(owner, route.parameters, []byte(input)), subject, input)
+			}
 			for name := range route.parameters {
 				parameters := withValue(route.parameters, name, strings.Trim(input, `"`))
 				assertNoServerError(t, route.send(owner, parameters, wellFormedBody), subject+" "+name, input)
@@ -132,24 +142,39 @@ func TestNoRouteAnswersMalformedInputWithAServerError(t *testing.T) {
 			}
 		}
 	}
+	owner.Get("/sync").RequireSuccess()
+}
+
+// listFieldValues returns the malformedValues of the field's own JSON type, which reach furthest, and two of other types.
+func listFieldValues(field *openapi3.Schema) []string {
+	firstCharacters := map[string]string{"string": `"`, "array": "[", "integer": "-0123456789", "number": "-0123456789", "boolean": "t"}
+	return append(slices.DeleteFunc(slices.Clone(malformedValues), func(value string) bool {
+		return !strings.ContainsAny(value[:1], firstCharacters[field.Type.Slice()[0]])
+	}), `null`, `{}`)
 }
 
 func TestNoPushedFieldAnswersAMalformedValueWithAServerError(t *testing.T) {
 	t.Parallel()
-	owner, records := createDemoOwner(t)
+	owner, records := createFullAccount(t)
 	entitySchemas := loadAPIDocument(t).Components.Schemas["Records"].Value.Properties
 
 	for entity, record := range records {
-		for name, field := range entitySchemas[entity].Value.Items.Value.Properties {
-			if field.Value.ReadOnly {
-				continue
-			}
-			for _, value := range malformedValues {
-				change := apitest.BuildUpdate(entity, record["id"].(string), apitest.Fields{name: json.RawMessage(value)})
-				assertNoServerError(t, owner.Post("/sync/push", apitest.BuildPush(change)), entity+"."+name, value)
+		fieldSchemas := entitySchemas[entity].Value.Items.Value.Properties
+		maps.DeleteFunc(fieldSchemas, func(_ string, field *openapi3.SchemaRef) bool { return field.Value.ReadOnly })
+		wellFormedFields := maps.Clone(record)
+		maps.DeleteFunc(wellFormedFields, func(name string, _ any) bool { return fieldSchemas[name] == nil })
+		for name, field := range fieldSchemas {
+			for _, value := range listFieldValues(field.Value) {
+				for _, change := range []api.Change{
+					apitest.BuildCreate(entity, withValue[any](wellFormedFields, name, json.RawMessage(value))),
+					apitest.BuildUpdate(entity, record["id"].(string), apitest.Fields{name: json.RawMessage(value)}),
+				} {
+					assertNoServerError(t, owner.Post("/sync/push", apitest.BuildPush(change)), entity+"."+name, value)
+				}
 			}
 		}
 	}
+	owner.Get("/sync").RequireSuccess()
 }
 
 func TestNoMutationEnvelopeAnswersAMalformedValueWithAServerError(t *testing.T) {

@@ -27,7 +27,8 @@ import (
 
 const (
 	defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres"
-	maxConnections   = 5
+	// maxConnections, with the test script's -p 4 and -parallel 3, keeps a run below PostgreSQL's default of 100.
+	maxConnections = 5
 )
 
 // templateName is unique to the process, so that packages and checkouts can be tested concurrently.
