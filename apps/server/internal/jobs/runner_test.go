@@ -28,19 +28,26 @@ func runOnEachRedis(t *testing.T, test func(t *testing.T, options *redis.Options
 	}
 }
 
+// startJobs runs each of list every second until the test ends.
+func startJobs(t *testing.T, options *redis.Options, list ...jobs.Job) {
+	for index := range list {
+		list[index].Schedule = "@every 1s"
+	}
+	var runner errgroup.Group
+	runner.Go(func() error { return jobs.Run(t.Context(), *options, slog.New(slog.DiscardHandler), list) })
+	t.Cleanup(func() { assert.NoError(t, runner.Wait()) })
+}
+
 // startJob schedules a job for every second. The returned channel receives a value when the job runs.
 func startJob(t *testing.T, options *redis.Options) <-chan struct{} {
 	runs := make(chan struct{}, 1)
-	job := jobs.Job{Name: t.Name(), Schedule: "@every 1s", Run: func(context.Context) error {
+	startJobs(t, options, jobs.Job{Name: t.Name(), Run: func(context.Context) error {
 		select {
 		case runs <- struct{}{}:
 		default:
 		}
 		return nil
-	}}
-	var runner errgroup.Group
-	runner.Go(func() error { return jobs.Run(t.Context(), *options, slog.New(slog.DiscardHandler), []jobs.Job{job}) })
-	t.Cleanup(func() { assert.NoError(t, runner.Wait()) })
+	}})
 	return runs
 }
 
