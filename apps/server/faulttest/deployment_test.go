@@ -37,7 +37,7 @@ func startDeployment(t *testing.T) *deployment {
 	d := &deployment{
 		t: t, postgres: startPostgres(t), smtp: mailtest.Start(t, mail.SecurityStartTLS), binaryPath: filepath.Join(t.TempDir(), "toran"),
 	}
-	d.postgres.runDatabaseTool("createdb")
+	d.postgres.runAdminTool("createdb", "--owner=toran", "toran")
 	runCommand(t, exec.Command("go", "build", "-o", d.binaryPath, "../cmd/toran"))
 	d.redis, d.redisAddress = startRedis(t)
 	d.environment = []string{

@@ -4,6 +4,8 @@ package faulttest
 
 import (
 	"net/url"
+	"os"
+	"os/exec"
 	"path"
 	"path/filepath"
 	"syscall"
@@ -17,14 +19,45 @@ import (
 	"toran/server/internal/apitest"
 )
 
-// restoreDump follows the restore steps of docs/deployment.md.
-func (d *deployment) restoreDump(dumpPath string) {
+// backUpWithDump dumps the database and returns the function that restores it.
+func backUpWithDump(t *testing.T, postgres *postgresServer) (restoreDatabase func()) {
+	dumpPath := filepath.Join(t.TempDir(), "toran.dump")
+	runCommand(t, postgres.buildTool("pg_dump", "--format=custom", "--file="+dumpPath, postgres.getURL()))
+	return func() {
+		postgres.runAdminTool("dropdb", "toran")
+		postgres.runAdminTool("createdb", "--owner=toran", "toran")
+		runCommand(t, postgres.buildTool("pg_restore", "--exit-on-error", "--dbname", postgres.getURL(), dumpPath))
+	}
+}
+
+// markPointInTime returns the function that recovers the database to now, from the base backup in the directory base.
+func markPointInTime(t *testing.T, postgres *postgresServer) (restoreDatabase func()) {
+	targetTime := postgres.runAdminTool("psql", "-At", "-c", "SELECT now()")
+	return func() {
+		lastSegment := postgres.runAdminTool("psql", "-At", "-c", "SELECT pg_walfile_name(pg_switch_wal())")
+		require.Eventually(t, func() bool {
+			return postgres.isTrue("last_archived_wal >= '" + lastSegment + "' FROM pg_stat_archiver")
+		}, recoveryTimeout, pollInterval, "the write-ahead log is archived")
+		postgres.stop(syscall.SIGINT)
+
+		dataDirectory := filepath.Join(postgres.directory, "data")
+		require.NoError(t, os.RemoveAll(dataDirectory))
+		require.NoError(t, os.Rename(filepath.Join(postgres.directory, "base"), dataDirectory))
+		settings := "restore_command = 'cp ../archive/%f %p'\nrecovery_target_action = promote\nrecovery_target_time = '" + targetTime + "'\n"
+		require.NoError(t, os.WriteFile(filepath.Join(dataDirectory, "postgresql.auto.conf"), []byte(settings), 0o600))
+		signal := exec.Command("touch", filepath.Join(dataDirectory, "recovery.signal"))
+		signal.SysProcAttr = &syscall.SysProcAttr{Credential: postgres.credential}
+		runCommand(t, signal)
+		postgres.start()
+	}
+}
+
+// restore follows the restore steps of docs/deployment.md.
+func (d *deployment) restore(restoreDatabase func()) {
 	for _, instance := range d.instances {
 		require.Zero(d.t, instance.stop(syscall.SIGTERM))
 	}
-	d.postgres.runDatabaseTool("dropdb")
-	d.postgres.runDatabaseTool("createdb")
-	runCommand(d.t, d.postgres.buildTool("pg_restore", "--exit-on-error", "--dbname", d.postgres.getURL(), dumpPath))
+	restoreDatabase()
 	runCommand(d.t, d.buildCommand("renew-epoch"))
 	runCommand(d.t, d.buildCommand("raise-counters", "5"))
 	for _, instance := range d.instances {
@@ -42,18 +75,28 @@ func pullPage(owner *apitest.Client, cursor string) api.PullPage {
 }
 
 func TestRestoreFromADump(t *testing.T) {
+	checkRestore(t, startDeployment(t), backUpWithDump)
+}
+
+func TestRestoreToAPointInTime(t *testing.T) {
 	d := startDeployment(t)
+	d.postgres.runAdminTool("pg_basebackup", "--pgdata=base", "--checkpoint=fast", "--no-sync")
+
+	checkRestore(t, d, markPointInTime)
+}
+
+// checkRestore writes before and after backUp, restores, and replays both writes as a phone does.
+func checkRestore(t *testing.T, d *deployment, backUp func(*testing.T, *postgresServer) (restoreDatabase func())) {
 	owner := d.createOwner()
 	hall := owner.CreateHall("HALL")
 	savedPush, lostPush := buildPaidBooking(hall, 1), buildPaidBooking(hall, 2)
 	owner.Post("/sync/push", savedPush).RequireSuccess()
-	dumpPath := filepath.Join(t.TempDir(), "toran.dump")
-	runCommand(t, d.postgres.buildTool("pg_dump", "--format=custom", "--file="+dumpPath, d.postgres.getURL()))
+	restoreDatabase := backUp(t, d.postgres)
 	owner.Post("/sync/push", lostPush).RequireSuccess()
 	require.Regexp(t, `/0001$`, issueInvoice(owner, savedPush))
 	pageBeforeRestore := pullPage(owner, "")
 
-	d.restoreDump(dumpPath)
+	d.restore(restoreDatabase)
 	pageAfterRestore := pullPage(owner, pageBeforeRestore.Cursor)
 	owner.Post("/sync/push", savedPush).RequireSuccess()
 	owner.Post("/sync/push", lostPush).RequireSuccess()
