@@ -15,7 +15,7 @@ function preventFigureWrap(fact) {
 
 /** Joins the facts of a caption, leaving out empty ones: "Lotus Hall · Evening". */
 export const joinFacts = (facts) =>
-  facts.filter(Boolean).map(String).map(preventFigureWrap).join(' · ');
+  facts.filter(Boolean).map(String).map(preventFigureWrap).join(`${NO_BREAK_SPACE}· `);
 
 /** Formats slots as "Morning, Evening". */
 export const formatSlotLabels = (slots) => slots.map(({ label }) => label).join(', ');
@@ -25,8 +25,8 @@ export const formatGuests = (t, count) =>
   t('bookings.guests', { count, guests: groupDigits(count) });
 
 /** Translates the hall line of a slot, which is stored in English. Typed text stays unchanged. */
-export function formatLineDescription(t, { kind, description }) {
-  if (kind !== 'hall' || !description.startsWith(HALL_LINE_PREFIX)) return description;
+export function formatLineDescription(t, { description }) {
+  if (!description.startsWith(HALL_LINE_PREFIX)) return description;
   return t('bookings.hallLine', { slot: description.slice(HALL_LINE_PREFIX.length) });
 }
 

@@ -1,12 +1,5 @@
 // Each function takes i18next's `t`, because names and word order come from the catalogue.
-import {
-  countDaysBetween,
-  getIndianDate,
-  getIndianTime,
-  getMinuteOfDay,
-  getWeekdayIndex,
-  splitDate,
-} from './dates';
+import { getIndianDate, getIndianTime, getMinuteOfDay, getWeekdayIndex, splitDate } from './dates';
 
 /** Formats the month of a date or month key as "February". */
 export const formatMonthName = (t, date) => t(`dates.months.${splitDate(date).month}`);
@@ -62,15 +55,6 @@ export function formatDateRange(t, startDate, endDate) {
     start: isSameMonth ? splitDate(startDate).day : formatShortDate(t, startDate),
     end: formatShortDate(t, endDate),
   });
-}
-
-/** Formats a date as "Today", "Tomorrow" or "Yesterday", and otherwise as `formatShortDate`. */
-export function formatRelativeDate(t, date, today) {
-  const dayCount = countDaysBetween(today, date);
-  if (dayCount === 0) return t('dates.today');
-  if (dayCount === 1) return t('dates.tomorrow');
-  if (dayCount === -1) return t('dates.yesterday');
-  return formatShortDate(t, date, today);
 }
 
 /** Formats an `HH:MM` time as "7 am" or "7:30 pm". */

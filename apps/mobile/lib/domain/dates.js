@@ -35,11 +35,6 @@ export function getToday(nowMs = Date.now()) {
   return getIndianDate(nowMs);
 }
 
-/** Returns the epoch milliseconds at which `date` starts in India. */
-export function getStartOfDayMs(date) {
-  return toUtcMs(date) - INDIA_OFFSET_MS;
-}
-
 /** Returns the date `dayCount` days after `date`; a negative count goes back. */
 export function addDays(date, dayCount) {
   return new Date(toUtcMs(date) + dayCount * DAY_MS).toISOString().slice(0, 10);

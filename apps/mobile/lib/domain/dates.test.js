@@ -5,7 +5,6 @@ import {
   fromPickerDate,
   getFinancialYear,
   getIndianTime,
-  getStartOfDayMs,
   getToday,
   isWeekend,
   listMonthDates,
@@ -24,10 +23,6 @@ describe('getToday', () => {
 
 it('reads a timestamp in Indian time', () => {
   expect(getIndianTime('2027-12-31T18:40:00Z')).toBe('00:10');
-});
-
-it('starts a date at Indian midnight', () => {
-  expect(getStartOfDayMs('2027-04-01')).toBe(Date.parse('2027-03-31T18:30:00Z'));
 });
 
 it('adds days across a leap day', () => {

@@ -9,13 +9,14 @@ import { DateEnquiryRows } from '../../components/enquiries/DateEnquiryRows';
 import { Button, Divider, ListRow, Sheet, Text } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import { formatLongDate } from '../../lib/domain/dateFormat';
+import { splitDate } from '../../lib/domain/dates';
 import {
   selectConflictsOnDate,
   selectFreeVenues,
   selectSlotAvailability,
 } from '../../store/calendar';
 import { selectOpenEnquiriesOnDate } from '../../store/enquiries';
-import { usePermissions, useRecords } from '../../store/hooks';
+import { usePermissions, useRecords, useToday } from '../../store/hooks';
 import { formatFreeSlotCount } from './DayCell';
 import { SlotRow } from './SlotRow';
 
@@ -24,6 +25,7 @@ export function SlotSheet({ date, venues, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useRecords();
+  const today = useToday();
   const { can } = usePermissions();
   const { venue: selectedVenue, venues: permittedVenues, selectVenue } = useVenueSelection();
   const sections = venues.map((venue) => ({
@@ -33,7 +35,9 @@ export function SlotSheet({ date, venues, onClose }) {
   const slotStates = sections.flatMap(({ entries }) => entries.map(({ state }) => state));
   const enquiries = venues.flatMap(({ id }) => selectOpenEnquiriesOnDate(records, id, date));
   const otherVenues = permittedVenues.filter((venue) => !venues.includes(venue));
+  const { year } = splitDate(date);
   const subtitle = joinFacts([
+    year !== splitDate(today).year && year,
     formatFreeSlotCount(t, slotStates),
     enquiries.length > 0 && t('calendar.openEnquiries', { count: enquiries.length }),
   ]);

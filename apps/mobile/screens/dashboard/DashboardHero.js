@@ -45,7 +45,7 @@ export function DashboardHero() {
         />
       </Row>
       {can('payment.read') && (
-        <Row wrap align="flex-end" style={styles.amounts}>
+        <Row wrap gap="md" align="flex-end" style={styles.amounts}>
           {can('reports.read') && (
             <MoneyTile
               list="received"

@@ -15,6 +15,7 @@ import {
 } from '../../../components/ui';
 import { getErrorKey } from '../../../lib/api/errors';
 import { formatTimestamp } from '../../../lib/domain/dateFormat';
+import { ROLES } from '../../../lib/domain/permissions';
 import { useActions, useRecords } from '../../../store/hooks';
 import { useServerData } from '../../../store/useServerData';
 import { sizes, spacing } from '../../../theme';
@@ -36,7 +37,7 @@ export function BookingHistoryScreen({ route }) {
   if (!entries) {
     return (
       <Screen title={t('bookings.history.title')}>
-        {error ? <ErrorState message={t(getErrorKey(error))} onRetry={reload} /> : <Skeleton />}
+        {error ? <LoadFailure error={error} onRetry={reload} /> : <Skeleton />}
       </Screen>
     );
   }
@@ -56,10 +57,25 @@ export function BookingHistoryScreen({ route }) {
   );
 }
 
+function LoadFailure({ error, onRetry }) {
+  const { t } = useTranslation();
+  const offlineProps = error.code === 'offline' && {
+    icon: 'cloud-off-outline',
+    title: t('bookings.history.offline'),
+  };
+  return <ErrorState message={t(getErrorKey(error))} onRetry={onRetry} {...offlineProps} />;
+}
+
+/** The server names a member without a name by their role, and its own jobs by an empty string. */
+function formatAuthor(t, memberName) {
+  if (!memberName) return t('bookings.history.automatic');
+  return ROLES.includes(memberName) ? t(`team.roles.${memberName}`) : memberName;
+}
+
 function HistoryRow({ row: { icon, lines, memberName, occurredAt } }) {
   const { t } = useTranslation();
   const [title, ...details] = lines;
-  const author = memberName || t('bookings.history.automatic');
+  const author = formatAuthor(t, memberName);
   return (
     <>
       <ListRow

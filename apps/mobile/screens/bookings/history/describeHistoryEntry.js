@@ -1,4 +1,8 @@
-import { formatSlotLabels, joinFacts } from '../../../components/bookings/bookingText';
+import {
+  formatLineDescription,
+  formatSlotLabels,
+  joinFacts,
+} from '../../../components/bookings/bookingText';
 import { formatEventType } from '../../../lib/domain/bookings';
 import { formatDate } from '../../../lib/domain/dateFormat';
 import { formatRupees } from '../../../lib/domain/money';
@@ -116,7 +120,8 @@ function describeDetailChange(change, context) {
   const { t, records } = context;
   const summary = { ...previousFields, ...fields };
   const roomId = summary.roomId ?? records.get(entity, id)?.roomId;
-  const name = records.get('room', roomId)?.number ?? label;
+  const name =
+    records.get('room', roomId)?.number ?? formatLineDescription(t, { description: label });
   return [
     joinFacts([
       t(`bookings.history.changes.${entity}.${operation}`, { name }),
