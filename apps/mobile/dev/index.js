@@ -4,11 +4,11 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import { i18n } from '../lib/i18n';
 import { createAppStore } from '../store/createAppStore';
-import { addTamilFontFaces } from './browserFonts';
+import { addIndicFontFaces } from './browserFonts';
 import { createDevServices } from './createDevServices';
 import { DevTools } from './DevTools';
 
-if (Platform.OS === 'web') addTamilFontFaces();
+if (Platform.OS === 'web') addIndicFontFaces();
 
 // The screenshot script changes the language of a screen that is already open.
 globalThis.toranI18n = i18n;

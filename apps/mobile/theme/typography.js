@@ -9,10 +9,10 @@ function defineTextStyle(weight, fontSize, lineHeight, letterSpacing = 0) {
   return { fontFamily: fontFamilies[weight], fontSize, lineHeight, letterSpacing };
 }
 
-/** Line heights leave room for the vowel signs of Indic scripts. */
+/** Translated text has a line height of at least 1.35, which Telugu and Kannada need. */
 export const textStyles = {
   brand: defineTextStyle('bold', 44, 56, -1),
-  display: defineTextStyle('bold', 27, 36, -0.4),
+  display: defineTextStyle('bold', 27, 37, -0.4),
   headline: defineTextStyle('bold', 24, 33, -0.3),
   title: defineTextStyle('bold', 21, 29, -0.2),
   amount: defineTextStyle('bold', 18, 25),

@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, useTheme } from '../../theme';
 
@@ -19,12 +19,13 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap, grow, style, 
   );
 }
 
-/** Columns of equal width, which wrap when one would be narrower than `minWidth`. */
+/** Columns of equal width, which wrap when one would be narrower than `minWidth` at 100% font size. */
 export function Columns({ gap = 'md', minWidth = 120, children }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap={gap} align="stretch" wrap>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.column, { flexBasis: minWidth }]}>
+        <View key={child.key} style={[styles.column, { flexBasis: minWidth * fontScale }]}>
           {child}
         </View>
       ))}

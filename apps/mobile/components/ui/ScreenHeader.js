@@ -5,15 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useTitleVariant } from './useTitleVariant';
+import { useIsNarrow } from './useIsNarrow';
 
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
 
-/** A screen's title bar. `leading` is `back`, `close` or `none`. */
-export function ScreenHeader({ title, subtitle, leading, onBack, actions }) {
+/**
+ * A screen's title bar. `leading` is `back`, `close` or `none`. `picker` stands beside the title,
+ * or under it in a narrow window.
+ */
+export function ScreenHeader({ title, subtitle, leading, onBack, picker, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const titleVariant = useTitleVariant();
+  const isNarrow = useIsNarrow();
   const hasLeadingButton = leading !== 'none';
   return (
     <View style={[styles.header, !hasLeadingButton && styles.inset]}>
@@ -25,11 +28,18 @@ export function ScreenHeader({ title, subtitle, leading, onBack, actions }) {
         />
       )}
       <View style={styles.titles}>
-        <Text role="heading" variant={titleVariant} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant={isNarrow ? 'section' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {isNarrow && picker}
       </View>
+      {!isNarrow && picker}
       {actions}
     </View>
   );

@@ -32,4 +32,4 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { useBackButton } from './useBackButton';
-export { useTitleVariant } from './useTitleVariant';
+export { useIsNarrow } from './useIsNarrow';

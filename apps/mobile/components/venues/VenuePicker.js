@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
-import { Chip, Icon, OptionPicker, Text, Touchable, useTitleVariant } from '../ui';
+import { Chip, Icon, OptionPicker, Text, Touchable, useIsNarrow } from '../ui';
 import { useVenueSelection } from './useVenueSelection';
 
-/** Shows and changes the chosen venue, as a header's `chip` or as the title of a `hero`. */
+/** Shows and changes the chosen venue, as a `Screen`'s `picker` or as the title of a `hero`. */
 export function VenuePicker({ allowAll = true, variant = 'chip' }) {
   const { t } = useTranslation();
   const { venue, venueId, venues, selectVenue } = useVenueSelection({ allowAll });
@@ -43,7 +43,18 @@ export function VenuePicker({ allowAll = true, variant = 'chip' }) {
 }
 
 function ChipTrigger({ name, ...buttonProps }) {
+  const isNarrow = useIsNarrow();
   if (!buttonProps.onPress) return null;
+  if (isNarrow) {
+    return (
+      <Touchable {...buttonProps} style={[styles.title, styles.subtitle]}>
+        <Text variant="label" color="primary" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        <Icon name="chevron-down" size={18} color="primary" />
+      </Touchable>
+    );
+  }
   return (
     <View style={styles.chip}>
       <Chip label={name} trailingIcon="chevron-down" numberOfLines={1} {...buttonProps} />
@@ -52,15 +63,15 @@ function ChipTrigger({ name, ...buttonProps }) {
 }
 
 function HeroTrigger({ name, ...buttonProps }) {
-  const titleVariant = useTitleVariant();
+  const titleVariant = useIsNarrow() ? 'section' : 'title';
   const title = (
-    <Text variant={titleVariant} color="onHero" numberOfLines={2} style={styles.heroName}>
+    <Text variant={titleVariant} color="onHero" numberOfLines={2} style={styles.name}>
       {name}
     </Text>
   );
   if (!buttonProps.onPress) return title;
   return (
-    <Touchable {...buttonProps} style={styles.hero}>
+    <Touchable {...buttonProps} style={styles.title}>
       {title}
       <Icon name="chevron-down" color="onHero" />
     </Touchable>
@@ -70,7 +81,7 @@ function HeroTrigger({ name, ...buttonProps }) {
 const styles = StyleSheet.create({
   // In a narrow header the chip gives up its width before the title does.
   chip: { flexShrink: 10_000, minWidth: 84, maxWidth: 180, marginRight: spacing.md },
-  hero: {
+  title: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,5 +89,6 @@ const styles = StyleSheet.create({
     marginVertical: -10,
     paddingVertical: 10,
   },
-  heroName: { flexShrink: 1 },
+  subtitle: { flexShrink: 1, marginVertical: -12 },
+  name: { flexShrink: 1 },
 });

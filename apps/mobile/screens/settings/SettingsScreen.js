@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }) {
     <Screen
       refreshable
       title={t('more.links.Settings')}
-      actions={canEditVenue && <VenuePicker allowAll={false} />}
+      picker={canEditVenue && <VenuePicker allowAll={false} />}
     >
       {canEditVenue && <SectionHeader title={venue.name} />}
       {canEditVenue && <VenueSettingsCard venue={venue} />}
