@@ -217,7 +217,8 @@ it('never discards a mutation whose outcome is unknown', async () => {
   services.network.setOnline(false);
   await actions.saveMutation(creation);
 
-  await actions.discardMutation(store.getState().queue[0].mutation.id);
+  const discarding = actions.discardMutation(store.getState().queue[0].mutation.id);
 
+  await expect(discarding).rejects.toMatchObject({ code: 'mutation_resent' });
   expect(store.getState().queue).toHaveLength(1);
 });

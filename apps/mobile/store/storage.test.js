@@ -141,6 +141,20 @@ describe('on a full disk', () => {
     expect(listKeys(phone.services, 'queue')).toHaveLength(1);
   });
 
+  it('sends a payment that waits behind a rejected mutation', async () => {
+    const phone = await createTestStore({ records });
+    phone.services.network.setOnline(false);
+    await phone.actions.saveMutation([buildRawUpdate('booking', booking, { guests: 0 })]);
+    await phone.actions.saveMutation([buildPaymentCreate(booking)]);
+    failWritesAfter(phone.services, 0);
+
+    phone.services.network.setOnline(true);
+    await phone.actions.refresh();
+    await phone.actions.refresh();
+
+    expect(phone.server.listRecords('payment')).toHaveLength(1);
+  });
+
   it('recovers at the next sync once there is space', async () => {
     const phone = await createPhoneWithQueuedPayment();
     failWritesAfter(phone.services, 0);

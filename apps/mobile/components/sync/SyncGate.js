@@ -42,12 +42,12 @@ function WaitingState() {
     );
   }
   if (!isSyncing && (error || !isOnline)) {
+    const message =
+      storageError?.code === 'storage_unreadable'
+        ? t('sync.storage.recordsMessage')
+        : t(getErrorKey(error ?? { code: 'offline' }));
     return (
-      <ErrorState
-        title={t('sync.firstSync.errorTitle')}
-        message={t(getErrorKey(error ?? { code: 'offline' }))}
-        onRetry={refresh}
-      >
+      <ErrorState title={t('sync.firstSync.errorTitle')} message={message} onRetry={refresh}>
         <SignOutButton />
       </ErrorState>
     );

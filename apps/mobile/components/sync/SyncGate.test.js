@@ -33,3 +33,15 @@ it('says that nothing is erased when storage cannot be read, and opens the app o
 
   expect(await screen.findByRole('tab', { name: 'Calendar' })).toBeVisible();
 });
+
+it('says that waiting changes are safe when the records are unreadable offline', async () => {
+  const phone = await createTestStore({ services: createFakeDeviceServices() });
+  const { network, storage } = phone.services;
+  network.setOnline(false);
+  const manifestKey = [...storage.values.keys()].find((key) => key.endsWith('/manifest'));
+  storage.values.set(manifestKey, '{');
+
+  await renderStore((await restartPhone(phone)).store);
+
+  expect(screen.getByText(/Your waiting changes are safe/)).toBeVisible();
+});

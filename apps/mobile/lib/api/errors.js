@@ -7,6 +7,7 @@ export const ERROR_CODES = [
   'timeout',
   'storage_full',
   'storage_unreadable',
+  'mutation_resent',
 ];
 
 /** A failure that the app can explain to the user by its `code`. */

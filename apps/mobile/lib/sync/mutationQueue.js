@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
+import { AppError } from '../api/errors';
 import { listDependants, listDiscardedEntries } from './rejections';
 import { createSerialRunner } from './serialRunner';
 
@@ -16,7 +17,7 @@ import { createSerialRunner } from './serialRunner';
 const clearOutcome = ({ sequence, mutation, isResent }) => ({ sequence, mutation, isResent });
 
 /**
- * Loads a mutation queue. Its operations run one at a time, and each changes storage before memory.
+ * Loads a mutation queue. Its operations run one at a time, and store a mutation before showing it.
  * @param {ReturnType<import('./queueStorage').createQueueStorage>} queueStorage
  * @param {(appendedEntry?: QueueEntry) => void} onChange
  */
@@ -55,7 +56,10 @@ export async function loadMutationQueue(queueStorage, onChange) {
   function runOnRejectedEntry(mutationId, operation) {
     return runSerially(async () => {
       const entry = entries.find(({ mutation }) => mutation.id === mutationId);
-      if (entry?.rejection) await operation(entry);
+      if (!entry?.rejection) {
+        throw new AppError('mutation_resent', `mutation ${mutationId} has no rejection`);
+      }
+      await operation(entry);
     });
   }
 
@@ -89,7 +93,12 @@ export async function loadMutationQueue(queueStorage, onChange) {
           appliedIds.has(entry.mutation.id) ? { ...entry, appliedVersion: accountVersion } : entry,
         );
         const rejectedEntry = entries.find(({ mutation }) => mutation.id === error?.mutationId);
-        if (rejectedEntry) await writeEntries([{ ...rejectedEntry, rejection: error }]);
+        if (!rejectedEntry) return;
+        // Memory changes first, so that on a full disk the later entries are still sent. A
+        // rejection that was not stored is received again after a restart.
+        const changedEntries = [{ ...rejectedEntry, rejection: error }];
+        mergeEntries(changedEntries);
+        await queueStorage.writeEntries(changedEntries);
       }),
 
     /** Moves the entries that the stored records cover to the replay log. */
