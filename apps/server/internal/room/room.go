@@ -2,6 +2,7 @@
 package room
 
 import (
+	"slices"
 	"strings"
 
 	"toran/server/api"
@@ -38,10 +39,27 @@ func requireUniqueNumber(tx *sync.Tx, _, record *model.Room) error {
 		return err
 	}
 	for _, other := range rooms {
-		if other.ID != record.ID && !other.Archived && strings.EqualFold(other.Number, record.Number) {
+		if other.ID == record.ID || !strings.EqualFold(strings.TrimSpace(other.Number), strings.TrimSpace(record.Number)) {
+			continue
+		}
+		isTaken, err := isInService(tx, other)
+		if err != nil {
+			return err
+		}
+		if isTaken {
 			return apperror.New(api.ErrorCodeDuplicateRecord, "venue %s already has room %q", record.VenueID, record.Number).
 				WithField("number").WithConflictingID(other.ID.String())
 		}
 	}
 	return nil
+}
+
+// isInService reports whether record can be assigned, or is archived with assigned nights from today on.
+func isInService(tx *sync.Tx, record *model.Room) (bool, error) {
+	if !record.Archived {
+		return true, nil
+	}
+	assignments, err := sync.ListBy[model.RoomAssignment](tx, "roomId", record.ID)
+	isUpcoming := func(assignment *model.RoomAssignment) bool { return assignment.CheckOut > tx.Today }
+	return slices.ContainsFunc(assignments, isUpcoming), err
 }

@@ -95,6 +95,27 @@ func TestRoomNumberIsUniqueInItsVenue(t *testing.T) {
 	assert.Equal(t, "200", hotel.Owner.Push(hotel.AddVenue().BuildRoom("101")).GetOutcome())
 }
 
+func TestRoomNumberIsComparedWithoutSurroundingSpaces(t *testing.T) {
+	hotel := newOccupiedRoom(t)
+
+	assert.Equal(t, "409 duplicate_record number", hotel.Owner.Push(hotel.BuildRoom("101 ")).GetOutcome())
+}
+
+func TestArchivedRoomKeepsItsNumberWhileItHasAnUpcomingStay(t *testing.T) {
+	hotel := newOccupiedRoom(t)
+	hotel.Owner.Save(hotel.suite.Update(fields{"archived": true}))
+
+	assert.Equal(t, "409 duplicate_record number", hotel.Owner.Push(hotel.BuildRoom("101")).GetOutcome())
+}
+
+func TestArchivedRoomWithOnlyPastStaysFreesItsNumber(t *testing.T) {
+	hotel := newOccupiedRoom(t)
+	hotel.Owner.Save(hotel.stay.Update(fields{"checkIn": "2026-01-10", "checkOut": "2026-01-12"}))
+	hotel.Owner.Save(hotel.suite.Update(fields{"archived": true}))
+
+	assert.Equal(t, "200", hotel.Owner.Push(hotel.BuildRoom("101")).GetOutcome())
+}
+
 func TestFrontDeskBillsAndRemovesARoomOfAConfirmedBooking(t *testing.T) {
 	hotel := newOccupiedRoom(t)
 	frontDesk := hotel.AddMember(api.RoleFrontdesk)
