@@ -35,11 +35,14 @@ CREATE TABLE accounts (
     CHECK (id = account_id)
 );
 
--- This table, slot_occupancies and booking_history have no foreign key, whose check would cost as
--- much as the insert. The trigger account_deleted removes their rows.
+-- One row for each mutation that a push applied. Its id is the mutation's.
 CREATE TABLE applied_mutations (
-    account_id uuid NOT NULL,
+    account_id uuid NOT NULL REFERENCES account_versions ON DELETE CASCADE,
     id uuid NOT NULL,
+    version bigint NOT NULL,
+    updated_at timestamptz NOT NULL,
+    deleted_at timestamptz,
+    field_times jsonb,
     PRIMARY KEY (account_id, id)
 );
 

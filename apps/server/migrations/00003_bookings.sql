@@ -39,6 +39,7 @@ CREATE TABLE bookings (
     instalments jsonb NOT NULL,
     opening_total_paise bigint NOT NULL,
     created_by uuid NOT NULL,
+    is_created_cancelled boolean NOT NULL,
     PRIMARY KEY (account_id, id),
     FOREIGN KEY (account_id, venue_id) REFERENCES venues ON DELETE CASCADE,
     FOREIGN KEY (account_id, customer_id) REFERENCES customers ON DELETE CASCADE,
@@ -59,8 +60,10 @@ CREATE TABLE slot_occupancies (
     date date NOT NULL,
     slot_id uuid NOT NULL,
     booking_id uuid NOT NULL,
-    PRIMARY KEY (account_id, venue_id, date, slot_id) DEFERRABLE INITIALLY DEFERRED
+    PRIMARY KEY (account_id, venue_id, date, slot_id) DEFERRABLE INITIALLY DEFERRED,
+    FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE
 );
+CREATE INDEX slot_occupancies_booking_id ON slot_occupancies (account_id, booking_id) WHERE booking_id IS NOT NULL;
 
 -- +goose StatementBegin
 CREATE FUNCTION update_slot_occupancies() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -69,9 +72,7 @@ DECLARE
 BEGIN
     IF TG_OP = 'UPDATE' THEN
         FOR freed IN SELECT * FROM old_bookings WHERE status <> 'cancelled' AND deleted_at IS NULL LOOP
-            DELETE FROM slot_occupancies
-            WHERE (account_id, venue_id, date, booking_id)
-                = (freed.account_id, freed.venue_id, freed.date, freed.id);
+            DELETE FROM slot_occupancies WHERE account_id = freed.account_id AND booking_id = freed.id;
         END LOOP;
     END IF;
     INSERT INTO slot_occupancies
@@ -120,22 +121,10 @@ CREATE TABLE booking_history (
     member_id uuid NOT NULL,
     occurred_at timestamptz NOT NULL,
     changes json NOT NULL,
-    PRIMARY KEY (account_id, booking_id, version, mutation_index)
+    PRIMARY KEY (account_id, booking_id, version, mutation_index),
+    FOREIGN KEY (account_id, booking_id) REFERENCES bookings ON DELETE CASCADE
 );
-
--- +goose StatementBegin
-CREATE FUNCTION delete_account_logs() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-    DELETE FROM applied_mutations WHERE account_id = OLD.id;
-    DELETE FROM slot_occupancies WHERE account_id = OLD.id;
-    DELETE FROM booking_history WHERE account_id = OLD.id;
-    RETURN NULL;
-END
-$$;
--- +goose StatementEnd
-
-CREATE TRIGGER account_deleted AFTER DELETE ON accounts FOR EACH ROW EXECUTE FUNCTION delete_account_logs();
 
 -- +goose Down
 DROP TABLE booking_history, line_items, slot_occupancies, bookings, customers;
-DROP FUNCTION update_slot_occupancies, delete_account_logs CASCADE;
+DROP FUNCTION update_slot_occupancies;

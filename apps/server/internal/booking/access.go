@@ -41,7 +41,7 @@ func RequireEdit(tx *sync.Tx, record *model.Booking) error {
 		return err
 	}
 	// A member who resolves their own conflict by cancelling still has that booking's edits to push.
-	isOwnCancellation := record.IsCancelled() && record.CreatedBy == tx.Actor.MemberID
+	isOwnCancellation := record.IsCreatedCancelled && record.CreatedBy == tx.Actor.MemberID
 	if record.Status == api.BookingStatusTentative || isOwnCancellation && tx.Actor.Can(api.PermissionBookingWrite) {
 		return tx.Actor.Require(api.PermissionBookingWrite)
 	}
@@ -79,7 +79,7 @@ func authorizeCreate(tx *sync.Tx, record *model.Booking) error {
 	if err := cmp.Or(tx.Actor.Require(api.PermissionBookingWrite), tx.Actor.RequireVenue(record.VenueID)); err != nil {
 		return err
 	}
-	if record.Status == api.BookingStatusConfirmed {
+	if record.Status == api.BookingStatusConfirmed || record.CancellationChargePaise != 0 {
 		if err := tx.Actor.Require(api.PermissionBookingConfirm); err != nil {
 			return err
 		}
@@ -102,7 +102,7 @@ func authorizeFields(tx *sync.Tx, change sync.Change[model.Booking]) error {
 	case previous.IsCancelled() && change.HasOnly("cancellationChargePaise"):
 		// Whoever records the refund decides how much is kept.
 		return tx.Actor.Require(api.PermissionBookingConfirm, api.PermissionPaymentWrite)
-	case previous.IsCancelled() && change.Has("cancellationChargePaise"):
+	case change.Record.CancellationChargePaise != previous.CancellationChargePaise:
 		return tx.Actor.Require(api.PermissionBookingConfirm)
 	default:
 		return RequireEdit(tx, previous)

@@ -52,7 +52,7 @@ func applyBooking(tx *sync.Tx, change sync.Change[model.Booking]) error {
 	case record.OpeningTotalPaise != 0 && (change.IsCreate() || record.OpeningTotalPaise != previous.OpeningTotalPaise):
 		return apperror.NewInvalidField("openingTotalPaise", "openingTotalPaise (%d) can only be set to 0", record.OpeningTotalPaise)
 	case change.IsCreate():
-		record.CreatedBy = tx.Actor.MemberID
+		record.CreatedBy, record.IsCreatedCancelled = tx.Actor.MemberID, record.IsCancelled()
 		return validateInitialStatus(record)
 	case isHoldRelease && !previous.IsHoldExpired(tx.Today):
 		return apperror.New(api.ErrorCodeHoldNotExpired, "booking %s is not a tentative booking with an expired hold", record.ID).

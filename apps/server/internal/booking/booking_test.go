@@ -154,6 +154,37 @@ func TestFrontDeskCannotChangeTheCancellationChargeOfItsBooking(t *testing.T) {
 	assert.Equal(t, "403 forbidden", frontDesk.Push(wedding.Update(fields{"cancellationChargePaise": 0})).GetOutcome())
 }
 
+func TestFrontDeskCannotSetACancellationChargeInAdvance(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	frontDesk, charge := hall.AddMember(api.RoleFrontdesk), fields{"cancellationChargePaise": 100}
+	wedding := frontDesk.Save(hall.BuildBooking())
+	for name, change := range map[string]synctest.Change{
+		"create": hall.BuildBooking().With(fields{"date": "2026-12-13"}).With(charge),
+		"update": wedding.Update(charge),
+	} {
+		t.Run(name, func(t *testing.T) { assert.Equal(t, "403 forbidden", frontDesk.Push(change).GetOutcome()) })
+	}
+}
+
+func TestFrontDeskCannotEditItsBookingAfterTheOwnerCancelledIt(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	frontDesk, otherCustomer := hall.AddMember(api.RoleFrontdesk), synctest.BuildCustomer()
+	wedding := frontDesk.Save(hall.BuildBooking(), otherCustomer)
+	hall.Owner.Save(wedding.Update(fields{"status": "cancelled"}))
+
+	assert.Equal(t, "403 forbidden", frontDesk.Push(wedding.Update(fields{"customerId": otherCustomer.ID})).GetOutcome())
+}
+
+func TestFrontDeskCannotChangeTheCustomerOfAConfirmedFunctionThroughItsParent(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	parent, otherCustomer := hall.BuildBooking(), synctest.BuildCustomer()
+	hall.Owner.Save(parent, hall.BuildChild(parent).With(fields{"status": "confirmed"}), otherCustomer)
+
+	actual := hall.AddMember(api.RoleFrontdesk).Push(parent.Update(fields{"customerId": otherCustomer.ID}))
+
+	assert.Equal(t, "403 forbidden", actual.GetOutcome())
+}
+
 func TestPaymentForADeletedFunctionIsKeptAfterTheCustomerChanged(t *testing.T) {
 	hall := synctest.NewAccount(t)
 	parent, newCustomer := hall.BuildBooking(), synctest.BuildCustomer()

@@ -53,11 +53,19 @@ func copyCustomerToChildren(tx *sync.Tx, previous, record *model.Booking) error 
 		return nil
 	}
 	children, err := sync.ListBy[model.Booking](tx, "parentBookingId", record.ID)
+	if err != nil {
+		return err
+	}
 	for _, child := range children {
+		if !child.IsCancelled() {
+			if err := RequireEdit(tx, child); err != nil {
+				return err
+			}
+		}
 		child.CustomerID = record.CustomerID
 		sync.Save(tx, child)
 	}
-	return err
+	return nil
 }
 
 // validateWedding checks what a wedding's functions must share, when record is added or changed in those.

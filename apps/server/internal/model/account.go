@@ -45,6 +45,5 @@ type RolePermission struct {
 
 // AppliedMutation records that a mutation is stored, so that a replay of it changes nothing.
 type AppliedMutation struct {
-	AccountID uuid.UUID
-	ID        uuid.UUID
+	Synced
 }

@@ -39,6 +39,8 @@ type Booking struct {
 	OpeningTotalPaise       int64             `json:"openingTotalPaise"`
 	CreatedBy               uuid.UUID         `json:"createdBy"`
 	IsHoldRelease           bool              `json:"isHoldRelease" gorm:"-"`
+	// IsCreatedCancelled marks a booking whose creator resolved its conflict by cancelling.
+	IsCreatedCancelled bool `json:"-"`
 }
 
 // GetRootID returns the id of the booking that holds the money: the parent's, or the booking's own.

@@ -9,10 +9,7 @@ import (
 	"toran/server/internal/model"
 )
 
-var (
-	historyTable         = newTable(reflect.TypeFor[model.BookingHistory]())
-	appliedMutationTable = newTable(reflect.TypeFor[model.AppliedMutation]())
-)
+var historyTable = newTable(reflect.TypeFor[model.BookingHistory]())
 
 // writeStatement writes the rows of several tables in one round trip. Each table's rows are one JSON
 // parameter, so the statement's text, and so its plan, does not depend on their number.
@@ -35,9 +32,6 @@ func (tx *Tx) writeRows() error {
 		}
 	}
 	if err := statement.add(historyTable, tx.historyRows, false); err != nil {
-		return err
-	}
-	if err := statement.add(appliedMutationTable, tx.appliedMutations, false); err != nil {
 		return err
 	}
 	if err := tx.db.Exec("WITH "+strings.Join(statement.inserts, ", ")+" SELECT", statement.arguments...).Error; err != nil {

@@ -6,6 +6,7 @@ import (
 	"context"
 	"fmt"
 	"reflect"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -34,6 +35,7 @@ type Engine struct {
 
 // NewEngine returns an engine for entities, each of which must follow those that it refers to.
 func NewEngine(db *gorm.DB, timeSource clock.Clock, notifier Notifier, entities []*Entity) *Engine {
+	entities = slices.Concat(entities, []*Entity{appliedMutationEntity})
 	engine := &Engine{
 		db: db, clock: timeSource, notifier: notifier,
 		entities: entities, entitiesByName: map[string]*Entity{}, positions: map[reflect.Type]int{},

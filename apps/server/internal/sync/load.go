@@ -31,7 +31,7 @@ func (tx *Tx) load(needed *lookup, key Key) error {
 			if ids, dates := l.takeRequestedKeys(); len(ids) > 0 {
 				caches, results = append(caches, cache), append(results, new([]byte))
 				subqueries = append(subqueries, fmt.Sprintf(lookupSQL, cache.columnList, cache.tableName, l.condition))
-				arguments = append(arguments, ids, strings.Join(dates, ","), tx.Actor.AccountID)
+				arguments = append(arguments, ids, strings.Join(dates, ","), tx.Actor.AccountID.String())
 			}
 		}
 	}

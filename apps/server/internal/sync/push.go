@@ -14,6 +14,9 @@ import (
 	"toran/server/internal/model"
 )
 
+// appliedMutationEntity is the server-only table that makes a push idempotent.
+var appliedMutationEntity = Define(Rules[model.AppliedMutation]{Name: "appliedMutation"})
+
 // Push applies the mutations of a JSON PushRequest in order, in one transaction, up to the first
 // rejection. The result carries that rejection; an error means that nothing was applied.
 func (e *Engine) Push(ctx context.Context, actor access.Actor, body []byte) (api.PushResult, error) {
@@ -32,52 +35,25 @@ func (e *Engine) Push(ctx context.Context, actor access.Actor, body []byte) (api
 
 func (tx *Tx) applyMutations(mutations []pushedMutation) (api.PushResult, error) {
 	result := api.PushResult{AppliedMutationIds: make([]uuid.UUID, 0, len(mutations))}
-	isApplied, err := tx.findApplied(mutations)
-	if err != nil {
-		return result, err
-	}
-	if err := tx.prefetchChanges(mutations); err != nil {
+	if err := tx.prefetchMutations(mutations); err != nil {
 		return result, err
 	}
 	for _, mutation := range mutations {
-		if !isApplied[mutation.id] {
-			if err := tx.applyMutation(mutation); err != nil {
-				tx.undoMutation()
-				result.Error, err = buildRejection(mutation, err)
-				return result, err
-			}
-			isApplied[mutation.id] = true
-			tx.appliedMutations = append(tx.appliedMutations, &model.AppliedMutation{AccountID: tx.Actor.AccountID, ID: mutation.id})
+		if err := tx.applyMutation(mutation); err != nil {
+			tx.undoMutation()
+			result.Error, err = buildRejection(mutation, err)
+			return result, err
 		}
 		result.AppliedMutationIds = append(result.AppliedMutationIds, mutation.id)
 	}
 	return result, nil
 }
 
-// findApplied returns the ids of the mutations that an earlier push applied.
-func (tx *Tx) findApplied(mutations []pushedMutation) (map[uuid.UUID]bool, error) {
-	ids := make(model.IDs, len(mutations))
-	for index, mutation := range mutations {
-		ids[index] = mutation.id
-	}
-	var appliedIDs []uuid.UUID
-	err := tx.db.Raw(`SELECT key.id FROM unnest(?::text::uuid[]) AS key(id),
-		LATERAL (SELECT FROM applied_mutations r WHERE r.account_id = ? AND r.id = key.id OFFSET 0) found`,
-		ids, tx.Actor.AccountID).Scan(&appliedIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find applied mutations: %w", err)
-	}
-	isApplied := map[uuid.UUID]bool{}
-	for _, id := range appliedIDs {
-		isApplied[id] = true
-	}
-	return isApplied, nil
-}
-
-// prefetchChanges requests what the changes will read, so that a few queries serve the whole push.
-func (tx *Tx) prefetchChanges(mutations []pushedMutation) error {
+// prefetchMutations requests what the mutations will read, so that a few queries serve the whole push.
+func (tx *Tx) prefetchMutations(mutations []pushedMutation) error {
 	var changes []pushedChange
 	for _, mutation := range mutations {
+		Prefetch[model.AppliedMutation](tx, "id", mutation.id)
 		changes = append(changes, mutation.changes...)
 	}
 	for _, change := range changes {
@@ -100,7 +76,11 @@ func (tx *Tx) prefetchChanges(mutations []pushedMutation) error {
 	return nil
 }
 
+// applyMutation changes nothing if mutation was applied before.
 func (tx *Tx) applyMutation(mutation pushedMutation) error {
+	if applied, err := Find[model.AppliedMutation](tx, mutation.id); err != nil || applied != nil {
+		return err
+	}
 	if mutation.err != nil {
 		return mutation.err
 	}
@@ -114,6 +94,7 @@ func (tx *Tx) applyMutation(mutation pushedMutation) error {
 			return recordError{err, change.values.GetSynced().ID.String()}
 		}
 	}
+	Save(tx, &model.AppliedMutation{Synced: model.Synced{ID: mutation.id}})
 	return tx.finishMutation()
 }
 

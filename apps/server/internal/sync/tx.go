@@ -52,11 +52,10 @@ type Tx struct {
 	mutation mutationState
 
 	// The remaining fields describe the finished mutations.
-	hasWrites        bool
-	mutationIndex    int
-	appliedMutations []any
-	historyRows      []any
-	moves            []venueMove
+	hasWrites     bool
+	mutationIndex int
+	historyRows   []any
+	moves         []venueMove
 }
 
 // venueMove says that a record left one venue for another.
@@ -74,7 +73,7 @@ func (e *Engine) transact(ctx context.Context, actor access.Actor, lockSQL strin
 		if err := use(tx); err != nil {
 			return err
 		}
-		if !tx.hasWrites && len(tx.appliedMutations) == 0 {
+		if !tx.hasWrites {
 			return errNothingWritten
 		}
 		return tx.writeRows()
