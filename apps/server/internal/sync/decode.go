@@ -3,7 +3,6 @@ package sync
 import (
 	"cmp"
 	"fmt"
-	"reflect"
 	"slices"
 	"sync"
 	"time"
@@ -24,7 +23,7 @@ const (
 	decodeChunkSize  = 32
 )
 
-// The wire types hold ids and times as text, so that an invalid one rejects only its own mutation.
+// wireMutation is a Mutation before validation.
 type wireMutation struct {
 	ID        string       `json:"id"`
 	UpdatedAt string       `json:"updatedAt"`
@@ -60,7 +59,8 @@ type pushedChange struct {
 
 func (e *Engine) decodePush(actor access.Actor, body []byte) ([]pushedMutation, error) {
 	var request struct {
-		Mutations []wireMutation `json:"mutations"`
+		// Each element is parsed on its own, so that an invalid one rejects only itself.
+		Mutations []json.RawMessage `json:"mutations"`
 	}
 	if err := json.Unmarshal(body, &request); err != nil {
 		return nil, apperror.New(api.ErrorCodeInvalidRequest, "body is not a PushRequest: %.200v", err)
@@ -72,30 +72,32 @@ func (e *Engine) decodePush(actor access.Actor, body []byte) ([]pushedMutation, 
 		return nil, apperror.New(api.ErrorCodeLimitExceeded, "mutation count (%d) must not exceed %d", count, maxMutationCount)
 	}
 	mutations := make([]pushedMutation, len(request.Mutations))
-	// Validation needs no lock and no database, so a large push spreads it over the cores.
+	// Decoding needs no lock and no database, so a large push spreads it over the cores.
 	var decoders sync.WaitGroup
-	for start := decodeChunkSize; start < len(mutations); start += decodeChunkSize {
-		decoders.Go(func() { e.decodeChunk(actor, request.Mutations[start:], mutations[start:]) })
+	for start := 0; start < len(mutations); start += decodeChunkSize {
+		decoders.Go(func() {
+			for index := start; index < min(start+decodeChunkSize, len(mutations)); index++ {
+				mutations[index].err = e.decodeMutation(actor, request.Mutations[index], &mutations[index])
+			}
+		})
 	}
-	e.decodeChunk(actor, request.Mutations, mutations)
 	decoders.Wait()
 	return mutations, nil
 }
 
-// decodeChunk decodes the first decodeChunkSize elements of wires into mutations.
-func (e *Engine) decodeChunk(actor access.Actor, wires []wireMutation, mutations []pushedMutation) {
-	for index, wire := range wires[:min(len(wires), decodeChunkSize)] {
-		mutations[index].err = e.decodeMutation(actor, wire, &mutations[index])
-	}
-}
-
-func (e *Engine) decodeMutation(actor access.Actor, wire wireMutation, mutation *pushedMutation) (err error) {
+// decodeMutation fills mutation as far as it can, so that a rejection can name its id.
+func (e *Engine) decodeMutation(actor access.Actor, encoded []byte, mutation *pushedMutation) (err error) {
 	// Outside the request's goroutine, a panic would end the process.
 	defer func() {
 		if value := recover(); value != nil {
 			err = fmt.Errorf("decode mutation: panic: %v", value)
 		}
 	}()
+	var wire wireMutation
+	if err := json.Unmarshal(encoded, &wire); err != nil {
+		mutation.wireID = findWireID(encoded)
+		return apperror.New(api.ErrorCodeInvalidField, "element of mutations is not a Mutation: %.200v", err)
+	}
 	mutation.wireID = wire.ID
 	if mutation.id, err = schema.ParseID(wire.ID); err != nil {
 		return apperror.NewInvalidField("id", "mutation id: %v", err)
@@ -120,96 +122,13 @@ func (e *Engine) decodeMutation(actor access.Actor, wire wireMutation, mutation 
 	return nil
 }
 
-func (e *Engine) decodeChange(actor access.Actor, wire wireChange) (change pushedChange, err error) {
-	entity := e.entitiesByName[wire.Entity]
-	if entity == nil || entity.schema == nil {
-		return change, apperror.NewInvalidField("entity", "entity %.50q is unknown", wire.Entity)
+// findWireID returns the id of a mutation that has a property of the wrong type, or "" if it has none.
+func findWireID(encoded []byte) string {
+	var identified struct {
+		ID string `json:"id"`
 	}
-	if !wire.Operation.Valid() {
-		return change, apperror.NewInvalidField("operation", "operation %.50q is unknown", wire.Operation)
+	if err := json.Unmarshal(encoded, &identified); err != nil {
+		return ""
 	}
-	if err := entity.authorizePush(actor); err != nil {
-		return change, err
-	}
-	change = pushedChange{entity: entity, operation: wire.Operation, values: entity.newRecord()}
-	if change.values.GetSynced().ID, err = schema.ParseID(wire.ID); err != nil {
-		return change, apperror.NewInvalidField("id", "%s id: %v", entity.name, err)
-	}
-	change.fields = make([]string, 0, len(wire.Fields))
-	for name := range wire.Fields {
-		change.fields = append(change.fields, name)
-	}
-	slices.Sort(change.fields)
-	for _, name := range change.fields {
-		if err := entity.schema.ValidateField(name, wire.Fields[name]); err != nil {
-			return change, err
-		}
-		if err := assignValue(entity.fields[name].getValue(change.values), wire.Fields[name]); err != nil {
-			return change, apperror.NewInvalidField(name, "%s.%s: %.200v", entity.name, name, err)
-		}
-	}
-	if wire.Operation == api.ChangeOperationCreate {
-		err = entity.completeCreate(change.values, wire.Fields)
-	}
-	return change, err
-}
-
-func (e *Entity) authorizePush(actor access.Actor) error {
-	switch {
-	case !e.isPushable:
-		return apperror.New(api.ErrorCodeForbidden, "only the server writes %s", e.name)
-	case e.writers == nil:
-		return actor.RequireOwner()
-	default:
-		return actor.Require(e.writers...)
-	}
-}
-
-// completeCreate checks the required fields and a derived id, and applies the defaults to record.
-func (e *Entity) completeCreate(record model.Record, fields map[string]any) error {
-	if err := e.schema.ValidateRequired(fields); err != nil {
-		return err
-	}
-	for name, value := range e.schema.Defaults {
-		if _, isPushed := fields[name]; !isPushed {
-			if err := assignValue(e.fields[name].getValue(record), value); err != nil {
-				return fmt.Errorf("apply the default of %s.%s: %w", e.name, name, err)
-			}
-		}
-	}
-	if sourceID := e.getSourceID(record); sourceID != nil {
-		if expectedID := model.DeriveID(*sourceID, e.name); record.GetSynced().ID != expectedID {
-			return apperror.NewInvalidField("id", "the %s of %s must have the id %s", e.name, sourceID, expectedID)
-		}
-	}
-	return nil
-}
-
-// assignValue sets the zero-valued target to a decoded JSON value that has passed its schema.
-func assignValue(target reflect.Value, value any) error {
-	if value == nil {
-		return nil
-	}
-	if target.Kind() == reflect.Pointer {
-		target.Set(reflect.New(target.Type().Elem()))
-		target = target.Elem()
-	}
-	switch target.Kind() {
-	case reflect.String, reflect.Bool, reflect.Int, reflect.Int64, reflect.Float64:
-		target.Set(reflect.ValueOf(value).Convert(target.Type()))
-		return nil
-	}
-	switch typed := target.Addr().Interface().(type) {
-	case *uuid.UUID:
-		return typed.Scan(value)
-	case *time.Time:
-		instant, err := schema.ParseTimestamp(fmt.Sprint(value))
-		*typed = instant
-		return err
-	}
-	encoded, err := json.Marshal(value)
-	if err != nil {
-		return err
-	}
-	return json.Unmarshal(encoded, target.Addr().Interface())
+	return identified.ID
 }
