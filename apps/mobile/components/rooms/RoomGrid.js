@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  night: { flex: 1, alignItems: 'center' },
+  night: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   today: { textDecorationLine: 'underline' },
   hint: { paddingTop: spacing.md, paddingBottom: spacing.xl },
 });

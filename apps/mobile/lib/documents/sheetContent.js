@@ -9,6 +9,8 @@ import { groupDigits } from '../domain/money';
  * @typedef {{ heading: string, rows: { label: string, value?: string }[] }} SheetSection
  */
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Names a function, as in "Kulkarni wedding". */
 export function formatEventTitle(t, { booking, customer }) {
   return formatBookingTitle(t, booking, customer);
@@ -19,7 +21,7 @@ export function formatEventVenueAndTime(t, { venue, slots, span }) {
   return [
     venue?.name,
     slots.map(({ label }) => label).join(', '),
-    span && formatTimeRange(t, span.start, span.end),
+    span && formatTimeRange(t, span.start, span.end).replace(/ /g, NO_BREAK_SPACE),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -42,12 +42,14 @@ test('each function of a wedding has its own kitchen sheet', () => {
   expect(buildKitchenSheetDocument(locale, selectFunction(haldi)).html).toContain('<b>120</b>');
 });
 
-test.each(['DJ console', '101 · Sunita Kulkarni', '300 guests', '5 pm – 11 pm'])(
-  'the event sheet shows %s',
-  (expected) => {
-    expect(buildEventSheetDocument(locale, selectFunction(wedding)).html).toContain(expected);
-  },
-);
+test.each([
+  'DJ console',
+  '101 · Sunita Kulkarni',
+  '300 guests',
+  '5\u00a0pm\u00a0–\u00a011\u00a0pm',
+])('the event sheet shows %s', (expected) => {
+  expect(buildEventSheetDocument(locale, selectFunction(wedding)).html).toContain(expected);
+});
 
 test("the event sheet escapes a user's text", () => {
   expect(buildEventSheetDocument(locale, dayEvents).html).toContain('&lt;b&gt;Baraat');

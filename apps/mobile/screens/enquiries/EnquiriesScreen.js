@@ -39,15 +39,13 @@ export function EnquiriesScreen({ navigation, route }) {
     <Screen
       title={t('common.tabs.Enquiries')}
       scroll={false}
+      picker={<VenuePicker />}
       actions={
-        <>
-          <VenuePicker />
-          <IconButton
-            icon="magnify"
-            label={t('common.search')}
-            onPress={() => navigation.navigate('Search')}
-          />
-        </>
+        <IconButton
+          icon="magnify"
+          label={t('common.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
       }
       toolbar={
         hasEnquiries && (

@@ -34,7 +34,7 @@ export function MenuScreen() {
     <Screen
       title={t('menu.title')}
       scroll={false}
-      actions={<VenuePicker allowAll={false} />}
+      picker={<VenuePicker allowAll={false} />}
       toolbar={
         hasDishes && (
           <SearchField value={input} onChangeText={setInput} placeholder={t('menu.search')} />

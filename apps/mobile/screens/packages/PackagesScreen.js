@@ -20,7 +20,7 @@ export function PackagesScreen({ navigation }) {
     <Screen
       title={t('packages.title')}
       scroll={false}
-      actions={<VenuePicker allowAll={false} />}
+      picker={<VenuePicker allowAll={false} />}
       floatingButton={
         canEdit &&
         packages.length > 0 && <FloatingButton label={t('packages.add')} onPress={openForm} />

@@ -47,7 +47,7 @@ export function ReportsScreen() {
     <Screen
       refreshable
       title={t('reports.title')}
-      actions={<VenuePicker />}
+      picker={<VenuePicker />}
       toolbar={
         <ChipGroup
           scroll

@@ -24,7 +24,7 @@ export function RoomInventoryScreen() {
     <Screen
       title={t('rooms.inventory.title')}
       scroll={false}
-      actions={<VenuePicker />}
+      picker={<VenuePicker />}
       floatingButton={
         rooms.length > 0 && (
           <FloatingButton label={t('rooms.inventory.add')} onPress={() => setSheet({})} />

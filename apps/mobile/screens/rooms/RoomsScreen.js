@@ -79,17 +79,12 @@ export function RoomsScreen({ navigation, route }) {
       )}
     </Stack>
   );
-  const gridActions = (
-    <>
-      <VenuePicker />
-      {hasRooms && can('catalog.write') && (
-        <IconButton
-          icon="playlist-edit"
-          label={t('rooms.inventory.title')}
-          onPress={() => navigation.navigate('RoomInventory')}
-        />
-      )}
-    </>
+  const inventoryButton = hasRooms && can('catalog.write') && (
+    <IconButton
+      icon="playlist-edit"
+      label={t('rooms.inventory.title')}
+      onPress={() => navigation.navigate('RoomInventory')}
+    />
   );
 
   return (
@@ -101,7 +96,8 @@ export function RoomsScreen({ navigation, route }) {
         formatBookingTitle(t, booking, records.get('customer', booking.customerId))
       }
       scroll={isGrid && !hasRooms}
-      actions={isGrid && gridActions}
+      picker={isGrid && <VenuePicker />}
+      actions={isGrid && inventoryButton}
       toolbar={toolbar}
       footer={
         canAssign &&
