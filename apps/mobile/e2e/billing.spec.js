@@ -232,6 +232,16 @@ test('collects a due at an archived venue', async ({ app }) => {
   await expect(app.getText(/^HALL\/R\d{4}\/0001$/)).toBeVisible();
 });
 
+test('does not issue the invoice on a double tap that closes the event', async ({ app }) => {
+  const { owner, bookingId } = await createBilledAccount({ booking: { date: getToday() } });
+  await app.signIn(owner, 'CloseEvent', { bookingId });
+
+  await app.getControl('Save and review invoice').dblclick();
+
+  await expect(app.getControl('Issue invoice')).toBeEnabled();
+  expect(await owner.listRecords('invoice')).toEqual([]);
+});
+
 test('reminds a customer of the instalment that is due', async ({ app }) => {
   const { owner, bookingId } = await createBilledAccount({
     booking: { date: addDays(getToday(), 60) },

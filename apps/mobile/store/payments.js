@@ -17,7 +17,7 @@ const CHART_MONTH_COUNT = 6;
  * @param {string} monthKey
  * @returns {Schemas['Payment'][]}
  */
-export function selectMonthPayments(records, venueIds, monthKey) {
+function selectMonthPayments(records, venueIds, monthKey) {
   const venueIdSet = new Set(venueIds);
   return records
     .listBy('payment', 'month', monthKey)

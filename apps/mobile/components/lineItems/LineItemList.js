@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../lib/domain/money';
 import { formatLineDescription } from '../bookings/bookingText';
 import { ListCard, ListRow } from '../ui';
-import { calculateItemPaise, formatItemPricing } from './lineItemText';
+import { calculateItemPaise, formatItemPricing, joinItemDetails } from './lineItemText';
 
 /**
  * A card of priced items. With `onPressItem(index)`, every row is a button except those that follow a
@@ -22,7 +22,7 @@ export function LineItemList({ items, guests, chargesGst = true, onPressItem }) 
           <ListRow
             key={item.id ?? index}
             title={formatLineDescription(t, item)}
-            subtitle={details.filter(Boolean).join(' · ')}
+            subtitle={joinItemDetails(details)}
             value={formatRupees(calculateItemPaise(item, guests))}
             onPress={onPressItem && !item.sourceId ? () => onPressItem(index) : undefined}
           />

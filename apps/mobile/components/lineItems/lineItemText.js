@@ -23,3 +23,15 @@ export function formatItemPricing(t, { qty, unitPaise, perGuest }) {
   if (perGuest) return t('items.pricePerGuest', { price });
   return qty === 1 ? null : price;
 }
+
+/**
+ * Joins an item's details so that a line breaks only between them.
+ * @param {(string | null | false)[]} details
+ * @returns {string}
+ */
+export function joinItemDetails(details) {
+  return details
+    .filter(Boolean)
+    .map((detail) => detail.replace(/ /g, '\u00a0'))
+    .join('\u00a0· ');
+}

@@ -9,8 +9,6 @@ import { multiplyAndRound, PAISE_PER_RUPEE, sumPaise } from './money';
 const DUE_SOON_DAYS = 7;
 const PERCENT_TOTAL = 100;
 
-export const DUE_GROUPS = ['overdue', 'soon', 'later'];
-
 /** The plans that are offered besides the venue's own. */
 export const STANDARD_PLANS = [
   [{ percent: 50 }, { percent: 50, daysBeforeEvent: 0 }],
@@ -30,16 +28,8 @@ export function buildInstalments(plan, { totalPaise, eventDate, today }) {
     const rupees = multiplyAndRound(totalPaise, percent, PERCENT_TOTAL * PAISE_PER_RUPEE);
     return { dueOn: plannedOn > today ? plannedOn : today, amountPaise: rupees * PAISE_PER_RUPEE };
   });
-  return fitInstalments(sortInstalments(instalments), totalPaise);
-}
-
-/**
- * Returns a copy of `instalments`, earliest first.
- * @param {Schemas['Instalment'][]} instalments
- * @returns {Schemas['Instalment'][]}
- */
-export function sortInstalments(instalments) {
-  return [...instalments].sort((a, b) => countDaysBetween(b.dueOn, a.dueOn));
+  instalments.sort((a, b) => countDaysBetween(b.dueOn, a.dueOn));
+  return fitInstalments(instalments, totalPaise);
 }
 
 /**

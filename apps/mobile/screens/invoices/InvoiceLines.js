@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatItemPricing } from '../../components/lineItems/lineItemText';
+import { formatItemPricing, joinItemDetails } from '../../components/lineItems/lineItemText';
 import { Divider, ListRow, Text } from '../../components/ui';
 import { formatEventType } from '../../lib/domain/bookings';
 import { formatShortDate } from '../../lib/domain/dateFormat';
@@ -13,13 +13,11 @@ import { formatRupees } from '../../lib/domain/money';
 export function InvoiceLines({ invoice }) {
   const { t } = useTranslation();
   const describeLine = (line) =>
-    [
+    joinItemDetails([
       formatItemPricing(t, line),
       invoice.supplier.chargesGst &&
         t('items.sacAndRate', { sac: line.hsnSac, rate: line.gstRatePct }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
 
   return groupLinesByEvent(invoice).map(({ event, lines }) => (
     <View key={event.bookingId}>

@@ -3,41 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/form';
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  ChipRow,
-  Notice,
-  OverflowMenu,
-  Screen,
-  Text,
-} from '../../components/ui';
+import { Chip, ChipGroup, ChipRow, Notice, OverflowMenu, Screen } from '../../components/ui';
 import { calculateBalance, calculateOpeningPaise } from '../../lib/domain/balance';
 import { listMissingDetails } from '../../lib/domain/invoice';
-import { useAppStore, usePermissions, useRecords } from '../../store/hooks';
+import { usePermissions, useRecords } from '../../store/hooks';
 import { selectInvoiceDraft } from '../../store/invoices';
 import { CustomerBillingSheet } from './CustomerBillingSheet';
 import { ImportedTotalNotice } from './ImportedTotalNotice';
 import { InvoiceCard } from './InvoiceCard';
+import { IssueFooter } from './IssueFooter';
 import { NothingToInvoice } from './NothingToInvoice';
-import { useIssueInvoice } from './useIssueInvoice';
-
-function IssueFooter({ bill, draft }) {
-  const { t } = useTranslation();
-  const isOnline = useAppStore(({ sync }) => sync.isOnline);
-  const { run, isRunning } = useIssueInvoice(bill, draft);
-  return (
-    <>
-      {!isOnline && (
-        <Text variant="caption" align="center">
-          {t('invoices.needsConnection')}
-        </Text>
-      )}
-      <Button label={t('invoices.issue')} loading={isRunning} onPress={run} />
-    </>
-  );
-}
 
 /** The invoice as it would be issued now, with the choices and details that are still open. */
 export function InvoicePreview({ bill }) {

@@ -83,3 +83,11 @@ func TestListDues(t *testing.T) {
 		})
 	}
 }
+
+func TestPushCannotSetOpeningTotal(t *testing.T) {
+	f := newFixture(t)
+
+	actual := f.Owner.Push(f.booking.Update(fields{"openingTotalPaise": 1_00_000_00}))
+
+	assert.Equal(t, "422 invalid_field openingTotalPaise", actual.GetOutcome())
+}
