@@ -1,95 +1,89 @@
-import { getParentBookingId } from '../lib/domain/bookings';
 import { getMonthKey } from '../lib/domain/dates';
-import { parseSearchQuery } from '../lib/domain/search';
+import { includesAllTerms, parseSearchQuery } from '../lib/domain/search';
 
 const isLive = ({ status }) => status !== 'cancelled';
+const isEvent = (booking) => isLive(booking) && !booking.isBlock;
 
 const FILTERS = {
-  upcoming: { createTest: (today) => (row) => row.date >= today && isLive(row) },
-  today: { createTest: (today) => (row) => row.date === today && isLive(row) && !row.isBlock },
+  upcoming: { createTest: (today) => (booking) => booking.date >= today && isLive(booking) },
+  today: { createTest: (today) => (booking) => booking.date === today && isEvent(booking) },
   month: {
     createTest: (today) => {
       const monthKey = getMonthKey(today);
-      return (row) => row.monthKey === monthKey && isLive(row) && !row.isBlock;
+      return (booking) => booking.date.startsWith(monthKey) && isEvent(booking);
     },
   },
-  tentative: { createTest: () => (row) => row.status === 'tentative' },
-  past: { createTest: (today) => (row) => row.date < today && isLive(row), isLatestFirst: true },
-  cancelled: { createTest: () => (row) => !isLive(row), isLatestFirst: true },
-  all: { createTest: () => () => true, isLatestFirst: true },
+  tentative: { createTest: () => (booking) => booking.status === 'tentative' },
+  past: {
+    createTest: (today) => (booking) => booking.date < today && isLive(booking),
+    isLatestFirst: true,
+  },
+  cancelled: {
+    createTest: () => (booking) => !isLive(booking) && !booking.isBlock,
+    isLatestFirst: true,
+  },
+  all: { createTest: () => (booking) => isLive(booking) || !booking.isBlock, isLatestFirst: true },
 };
 
 export const BOOKING_FILTERS = Object.keys(FILTERS);
 
-/** Returns the parent's id for a function of a wedding, and null for a booking that stands alone. */
-function selectWeddingId(records, booking) {
-  const parentId = getParentBookingId(booking);
-  return records.listBy('booking', 'parentBookingId', parentId).length > 0 ? parentId : null;
+/** A stable sort in linear time, for string keys that many items share. */
+function sortByBucket(items, getKey) {
+  const buckets = new Map();
+  items.forEach((item) => {
+    const key = getKey(item);
+    const bucket = buckets.get(key);
+    if (bucket) bucket.push(item);
+    else buckets.set(key, [item]);
+  });
+  return [].concat(...[...buckets.keys()].sort().map((key) => buckets.get(key)));
 }
 
-function selectStartTime(records, { slotIds }) {
-  return slotIds.map((slotId) => records.get('slot', slotId)?.start).sort()[0];
+function sortByStart(records, bookings) {
+  const startsBySlotId = new Map(records.list('slot').map(({ id, start }) => [id, start]));
+  const getStart = (slotId) => startsBySlotId.get(slotId);
+  const bookingsByTime = sortByBucket(bookings, ({ slotIds }) =>
+    slotIds.length === 1 ? getStart(slotIds[0]) : slotIds.map(getStart).sort()[0],
+  );
+  return sortByBucket(bookingsByTime, ({ date }) => date);
 }
 
-const BOOKING_ROWS = {
-  entity: 'booking',
-  compute: (booking, records) => {
-    if (booking.isBlock && !isLive(booking)) return undefined;
-    const customer = records.get('customer', booking.customerId);
-    return {
-      booking,
-      venueId: booking.venueId,
-      weddingId: selectWeddingId(records, booking),
-      date: booking.date,
-      startsAt: `${booking.date} ${selectStartTime(records, booking)}`,
-      monthKey: getMonthKey(booking.date),
-      status: booking.status,
-      isBlock: booking.isBlock,
-      phone: customer?.phone ?? '',
-      searchText: `${customer?.name ?? ''} ${booking.eventType}`.toLowerCase(),
-    };
-  },
-  dependencies: {
-    booking: (booking) => booking.parentBookingId,
-    customer: (customer, records) =>
-      records.listBy('booking', 'customerId', customer.id).map(({ id }) => id),
-    slot: (slot, records) => records.listBy('booking', 'slotIds', slot.id).map(({ id }) => id),
-  },
-  watchedFields: { customer: ['name', 'phone'], slot: ['start'] },
-  compare: (first, second) => {
-    if (first.startsAt === second.startsAt) return 0;
-    return first.startsAt < second.startsAt ? -1 : 1;
-  },
-};
-
-function createSearchTest(searchText) {
+function filterBySearch(records, bookings, searchText) {
   const { terms, digits } = parseSearchQuery(searchText);
-  if (digits !== null) return (row) => row.phone.includes(digits);
-  if (terms.length === 0) return () => true;
-  return (row) => terms.every((term) => row.searchText.includes(term));
+  if (digits === null && terms.length === 0) return bookings;
+  return bookings.filter(({ customerId, eventType }) => {
+    const customer = records.get('customer', customerId);
+    if (digits !== null) return customer?.phone?.includes(digits);
+    return includesAllTerms(`${customer?.name ?? ''} ${eventType}`, terms);
+  });
+}
+
+/** Keeps only the first of each wedding's functions. */
+function collapseWeddings(bookings) {
+  const weddingIds = new Set();
+  bookings.forEach(({ parentBookingId }) => parentBookingId && weddingIds.add(parentBookingId));
+  const unlistedIds = new Set(weddingIds);
+  return bookings.filter(({ id, parentBookingId }) => {
+    const weddingId = parentBookingId ?? id;
+    return !weddingIds.has(weddingId) || unlistedIds.delete(weddingId);
+  });
 }
 
 /**
- * Lists bookings by date and time. A wedding appears once, as its first function that matches, except under
- * `today`, which lists every event of the day.
+ * Lists bookings by date and time. A wedding appears once, as its first function that matches,
+ * except under `today`, which lists every event of the day.
  * @param {object} records
  * @param {{ venueIds: string[], filter: string, searchText?: string, today: string }} options
  */
 export function selectBookingList(records, { venueIds, filter, searchText = '', today }) {
-  const isInFilter = FILTERS[filter].createTest(today);
-  const isInSearch = createSearchTest(searchText);
-  const venueIdSet = new Set(venueIds);
-  const listedWeddingIds = new Set();
-  const bookings = [];
-  records.derive(BOOKING_ROWS).values.forEach((row) => {
-    if (!isInFilter(row) || !venueIdSet.has(row.venueId) || !isInSearch(row)) return;
-    if (row.weddingId && filter !== 'today') {
-      if (listedWeddingIds.has(row.weddingId)) return;
-      listedWeddingIds.add(row.weddingId);
-    }
-    bookings.push(row.booking);
-  });
-  return FILTERS[filter].isLatestFirst ? bookings.reverse() : bookings;
+  const { createTest, isLatestFirst } = FILTERS[filter];
+  const venueBookings = [].concat(
+    ...venueIds.map((id) => records.listBy('booking', 'venueId', id)),
+  );
+  const matches = filterBySearch(records, venueBookings.filter(createTest(today)), searchText);
+  const sortedMatches = sortByStart(records, matches);
+  const bookings = filter === 'today' ? sortedMatches : collapseWeddings(sortedMatches);
+  return isLatestFirst ? bookings.reverse() : bookings;
 }
 
 /** Reports whether any of the venues has ever had a booking. */

@@ -53,6 +53,13 @@ it('finds a booking by the new name of its customer', () => {
   expect(listEventTypes({ searchText: 'exports' }, renamed)).toEqual(['Conference']);
 });
 
+it('finds nothing by phone for a member who cannot see contacts', () => {
+  const customer = [{ ...rao, phone: undefined }];
+  const records = buildRecords({ ...hall.records, customer, booking: bookings });
+
+  expect(listEventTypes({ searchText: '98765' }, records)).toEqual([]);
+});
+
 it('orders the events of one date by start time', () => {
   const booking = [
     hall.buildBooking({ date: today, eventType: 'Reception' }),

@@ -7,6 +7,7 @@ import { USER_ACTIONS, handleRejection, syncPhone } from './userActions';
 
 const MEMBER_ROLES = ['manager', 'manager', 'accountant', 'frontdesk'];
 const STEP_COUNT = 100;
+const PERMISSION_CHANGE_INTERVAL = 30;
 const MAX_SETTLING_ROUND_COUNT = 100;
 
 const listRecords = (records) =>
@@ -66,7 +67,8 @@ export async function runSimulation(server, seed) {
   await syncAll();
   phones.forEach((phone) => phone.setFaults(true));
   for (let step = 0; step < STEP_COUNT; step++) {
-    if (random.hasChance(3)) await changePermissions();
+    if (step % PERMISSION_CHANGE_INTERVAL === PERMISSION_CHANGE_INTERVAL - 1)
+      await changePermissions();
     else if (random.hasChance(4)) await syncAll();
     else await runAction(random.pickItem(phones), random.pickItem(USER_ACTIONS));
   }
@@ -98,5 +100,6 @@ export async function runSimulation(server, seed) {
       serverRecords: listRecords(newPhone.getState().records),
     });
   }
-  return { journal, accountId: owner.session.accountId, phones: results };
+  const injectedFaults = new Set(phones.flatMap((phone) => [...phone.injectedFaults]));
+  return { journal, injectedFaults, accountId: owner.session.accountId, phones: results };
 }

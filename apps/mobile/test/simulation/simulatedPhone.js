@@ -17,6 +17,15 @@ const OFFLINE_NETWORK = {
   },
 };
 
+/** The chance of each fault in percent: for each request, or for each user action. */
+export const FAULT_PERCENTS = {
+  lostRequest: 10,
+  duplicateRequest: 10,
+  lostResponse: 15,
+  clockJump: 3,
+  kill: 15,
+};
+
 /** Starts the app's real store on a network, a disk and a clock that fail as `seed` decides. */
 export async function startSimulatedPhone(server, session, seed) {
   const random = createRandom(seed);
@@ -25,13 +34,20 @@ export async function startSimulatedPhone(server, session, seed) {
   let clockErrorMs = random.pickItem(CLOCK_ERRORS_MS);
   let store;
   const isKilled = () => remainingWriteCount < 0;
-  const hasFault = (percent) => hasFaults && random.hasChance(percent);
+  const injectedFaults = new Set();
+
+  function hasFault(name) {
+    const isInjected = hasFaults && random.hasChance(FAULT_PERCENTS[name]);
+    if (isInjected) injectedFaults.add(name);
+    return isInjected;
+  }
 
   async function sendWithFaults(config) {
-    if (isKilled() || hasFault(10)) throw new AxiosError('request was lost', 'ERR_NETWORK');
-    if (hasFault(10)) await server.httpAdapter({ ...config, validateStatus: null });
+    if (isKilled() || hasFault('lostRequest'))
+      throw new AxiosError('request was lost', 'ERR_NETWORK');
+    if (hasFault('duplicateRequest')) await server.httpAdapter({ ...config, validateStatus: null });
     const response = await server.httpAdapter(config);
-    if (hasFault(15)) throw new AxiosError('response was lost', 'ETIMEDOUT');
+    if (hasFault('lostResponse')) throw new AxiosError('response was lost', 'ETIMEDOUT');
     return response;
   }
 
@@ -44,7 +60,9 @@ export async function startSimulatedPhone(server, session, seed) {
   });
   await writeSession(services, session);
   services.storage.beforeWrite = () => {
-    if (--remainingWriteCount < 0) throw new Error('process was killed');
+    if (--remainingWriteCount >= 0) return;
+    injectedFaults.add('interruptedWrite');
+    throw new Error('process was killed');
   };
 
   async function restart() {
@@ -59,13 +77,14 @@ export async function startSimulatedPhone(server, session, seed) {
     session,
     random,
     restart,
+    injectedFaults,
     getState: () => store.getState(),
     setFaults: (value) => (hasFaults = value),
 
     /** Runs `action`, sometimes with a kill after a few storage writes or a jump of the clock. */
     async run(action) {
-      if (hasFault(3)) clockErrorMs = random.pickItem(CLOCK_ERRORS_MS);
-      const willBeKilled = hasFault(15);
+      if (hasFault('clockJump')) clockErrorMs = random.pickItem(CLOCK_ERRORS_MS);
+      const willBeKilled = hasFault('kill');
       if (willBeKilled) remainingWriteCount = random.pickInteger(8);
       try {
         await action(store.getState());

@@ -4,9 +4,12 @@ import { listDates } from '../../lib/domain/dates';
 import { countNights } from '../../lib/domain/rooms';
 import { START_TIMEOUT_MS, startGoServer } from '../goServer';
 import { runSimulation } from './runSimulation';
+import { FAULT_PERCENTS } from './simulatedPhone';
 
+const DEFAULT_SEED_COUNT = 5;
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
-const SEEDS = range(FIRST_SEED, FIRST_SEED + Number(process.env.SIMULATION_SEED_COUNT ?? 5));
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? DEFAULT_SEED_COUNT);
+const SEEDS = range(FIRST_SEED, FIRST_SEED + SEED_COUNT);
 
 /** Any other code, such as `duplicate_record`, means that a phone got in its own way. */
 const LEGITIMATE_REJECTION_CODES = [
@@ -18,6 +21,12 @@ const LEGITIMATE_REJECTION_CODES = [
   'record_in_use',
 ];
 
+const ENTITIES_UNDER_TEST = ['booking', 'invoice', 'payment', 'roomAssignment'];
+/** A seed takes about a second on an idle machine, and far longer beside the other suites. */
+const SEED_TIMEOUT_MS = 300_000;
+
+const injectedFaults = new Set();
+const storedEntities = new Set();
 let server;
 beforeAll(async () => {
   server = await startGoServer({ DEMO_DATA: 'false' });
@@ -32,7 +41,11 @@ describe.each(SEEDS)('seed %i', (seed) => {
   const listAll = (entity) => [...result.phones[0].serverRecords[entity].values()];
   beforeAll(async () => {
     result = await runSimulation(server, seed);
-  });
+    result.injectedFaults.forEach((name) => injectedFaults.add(name));
+    ENTITIES_UNDER_TEST.filter((entity) => listAll(entity).length > 0).forEach((entity) =>
+      storedEntities.add(entity),
+    );
+  }, SEED_TIMEOUT_MS);
   afterAll(() => {
     result = undefined;
   });
@@ -104,3 +117,16 @@ describe.each(SEEDS)('seed %i', (seed) => {
     expect(numbers).toEqual(expected);
   });
 });
+
+// A single seed, as when one is repeated, need not meet every case.
+if (SEED_COUNT >= DEFAULT_SEED_COUNT) {
+  describe('all seeds together', () => {
+    it('inject every kind of fault', () => {
+      expect(injectedFaults).toEqual(new Set([...Object.keys(FAULT_PERCENTS), 'interruptedWrite']));
+    });
+
+    it('store records of every entity that the invariants concern', () => {
+      expect(storedEntities).toEqual(new Set(ENTITIES_UNDER_TEST));
+    });
+  });
+}

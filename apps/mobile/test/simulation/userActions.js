@@ -3,7 +3,12 @@
 import sortBy from 'lodash/sortBy';
 import { addDays } from '../../lib/domain/dates';
 import { buildCreate, buildDelete, buildUpdate, mergeChanges } from '../../lib/sync/changes';
-import { findRejectedChange, isResolvable, listDependants } from '../../lib/sync/rejections';
+import {
+  findRejectedChange,
+  isResolvable,
+  listDependants,
+  listDiscardedEntries,
+} from '../../lib/sync/rejections';
 import { buildCustomer, buildLineItem } from '../factories';
 import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../hall';
 
@@ -93,9 +98,13 @@ export async function handleRejection({ queue, actions }, context, { isFinal } =
   const entry = queue.find(({ rejection }) => rejection);
   if (!entry) return;
   const { id, changes } = entry.mutation;
-  const shownEntries = [entry, ...listDependants(queue, (other) => other === entry)];
-  context.journal.rejections.push(entry.rejection);
-  shownEntries.forEach(({ mutation }) => context.journal.refusedMutationIds.add(mutation.id));
+  const { journal } = context;
+  journal.rejections.push(entry.rejection);
+  journal.refusedMutationIds.add(id);
+  // A resolution may empty a dependant of its edits, but never drops one that records a payment.
+  listDependants(queue, (other) => other === entry)
+    .filter(({ mutation }) => mutation.changes.every(({ entity }) => entity !== 'payment'))
+    .forEach(({ mutation }) => journal.refusedMutationIds.add(mutation.id));
 
   const change = findRejectedChange(entry);
   if (isResolvable(entry) && !isFinal && context.random.hasChance(60)) {
@@ -109,9 +118,10 @@ export async function handleRejection({ queue, actions }, context, { isFinal } =
   } else if (isResolvable(entry) && change.entity === 'booking') {
     await actions.cancelRejectedBooking(id);
   } else {
-    shownEntries.forEach(({ mutation }) =>
-      mutation.changes.forEach((shown) => context.journal.discardedRecordIds.add(shown.id)),
-    );
+    for (const { mutation } of listDiscardedEntries(queue, entry)) {
+      journal.refusedMutationIds.add(mutation.id);
+      mutation.changes.forEach((discarded) => journal.discardedRecordIds.add(discarded.id));
+    }
     await actions.discardMutation(id);
   }
 }
