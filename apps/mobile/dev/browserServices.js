@@ -50,6 +50,7 @@ export function createBrowserServices() {
     },
     linking: {
       getUrlPrefix: () => location.origin,
+      takeLaunchUrl: () => location.href,
       openUrl: async (url) => recordExternalAction({ type: 'openUrl', url }),
     },
     files: {

@@ -10,7 +10,12 @@ const DOCUMENT_TITLE = { enabled: false };
 export function NavigationProvider({ theme, initialState, children }) {
   const { linking } = useServices();
   const linkingOptions = useMemo(
-    () => ({ prefixes: [linking.getUrlPrefix()], config: LINKING_CONFIG }),
+    () => ({
+      prefixes: [linking.getUrlPrefix()],
+      config: LINKING_CONFIG,
+      // The default drops a link that takes over 150 ms to read, as it can on a slow phone.
+      getInitialURL: linking.takeLaunchUrl,
+    }),
     [linking],
   );
   const navigationTheme = useMemo(() => {

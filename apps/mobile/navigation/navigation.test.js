@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { AppError } from '../lib/api/errors';
 import { createTestStore, startStore } from '../test/createTestStore';
+import { buildEnquiry } from '../test/factories';
 import { createFakeDeviceServices } from '../test/fakeDeviceServices';
 import { buildHall } from '../test/hall';
 import { press, renderApp, renderStore } from '../test/renderApp';
@@ -36,17 +36,20 @@ test('shows the not-permitted state for a route outside the role', async () => {
 });
 
 test('opens the record of a link', async () => {
-  Linking.getInitialURL.mockResolvedValueOnce(`toran://booking-detail?bookingId=${booking.id}`);
-
-  await renderApp({ records });
+  await renderApp({ records, launchUrl: `toran://booking-detail?bookingId=${booking.id}` });
 
   expect(await screen.findByText(booking.note)).toBeOnTheScreen();
 });
 
+test('opens Home from a sign-in link when already signed in', async () => {
+  await renderApp({ records, launchUrl: 'toran://sign-in?token=used' });
+
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
+
 test('goes back to Home from a screen that throws', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  Linking.getInitialURL.mockResolvedValueOnce('toran://booking-detail');
-  await renderApp({ records });
+  await renderApp({ records, launchUrl: 'toran://booking-detail' });
   await screen.findByText('Everything that you saved is safe.');
 
   await press('Back');
@@ -77,6 +80,32 @@ describe('reminders', () => {
       'The hold for Asha ends on 2 Dec.',
       expect.objectContaining({ actionLabel: 'View' }),
     );
+  });
+
+  test('open their record from the snackbar', async () => {
+    const { services } = await renderApp({ route: 'More', records });
+    const [[handler]] = services.pushGateway.onMessage.mock.calls;
+    handler({ reminder, wasTapped: false });
+    const [, { onAction }] = services.snackbar.show.mock.lastCall;
+
+    await act(async () => onAction());
+
+    expect(await screen.findByText(booking.note)).toBeOnTheScreen();
+  });
+
+  test('open the enquiry of a follow-up', async () => {
+    const enquiry = buildEnquiry({
+      venueId: booking.venueId,
+      customerId: booking.customerId,
+      note: 'Wants the lawn',
+    });
+    const { services } = await renderApp({ records: { ...records, enquiry: [enquiry] } });
+    const [[handler]] = services.pushGateway.onMessage.mock.calls;
+    const followUp = { ...reminder, kind: 'follow_up_due', recordId: enquiry.id };
+
+    await act(async () => handler({ reminder: followUp, wasTapped: true }));
+
+    expect(await screen.findByText(enquiry.note)).toBeOnTheScreen();
   });
 
   test('register again with the same token on the launch after a failure', async () => {

@@ -11,7 +11,7 @@ function FakeDateTimePicker({ mode, value, onConfirm, onDismiss }) {
 }
 
 /** Creates the services that screens use, as Jest mock functions that succeed. */
-export function createFakeDeviceServices() {
+export function createFakeDeviceServices({ launchUrl = null } = {}) {
   const pushGateway = {
     register: jest.fn(async () => {}),
     refresh: jest.fn(async () => {}),
@@ -23,7 +23,11 @@ export function createFakeDeviceServices() {
     DateTimePicker: FakeDateTimePicker,
     snackbar: { show: jest.fn() },
     haptics: { notifySuccess: jest.fn() },
-    linking: { getUrlPrefix: () => 'toran://', openUrl: jest.fn(async () => {}) },
+    linking: {
+      getUrlPrefix: () => 'toran://',
+      takeLaunchUrl: () => launchUrl,
+      openUrl: jest.fn(async () => {}),
+    },
     printing: {
       createPdf: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
       print: jest.fn(async () => {}),

@@ -33,13 +33,20 @@ export async function renderStore(store, { route, params, children } = {}) {
 /**
  * Renders the whole app on the in-memory server.
  * @param {object} [options] The options of `createTestStore`, and the `route` to open with its
- *   `params`. A route that is not a tab opens above More.
+ *   `params`, or a `launchUrl`. A route that is not a tab opens above More.
  * @returns {Promise<object>} The result of `createTestStore`.
  */
-export async function renderApp({ route, params, children, services, ...storeOptions } = {}) {
+export async function renderApp({
+  route,
+  params,
+  launchUrl,
+  children,
+  services,
+  ...storeOptions
+} = {}) {
   const context = await createTestStore({
     ...storeOptions,
-    services: { ...createFakeDeviceServices(), ...services },
+    services: { ...createFakeDeviceServices({ launchUrl }), ...services },
   });
   await renderStore(context.store, { route, params, children });
   return context;

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { AppError } from '../../lib/api/errors';
@@ -126,4 +127,14 @@ test('leaves a screen with edits once the user agrees to discard them', async ()
   await press('Discard');
 
   expect(screen.queryByLabelText('Venue name')).toBeNull();
+});
+
+test('closes the keyboard so that a failure can be read', async () => {
+  const { onSave } = await renderForm();
+  onSave.mockRejectedValue(new AppError('offline', 'no connection'));
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await press('Save');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

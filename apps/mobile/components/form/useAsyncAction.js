@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { AppError, getErrorKey } from '../../lib/api/errors';
 import { useServices } from '../../lib/services/ServicesContext';
@@ -23,6 +24,8 @@ export function useAsyncAction(action) {
       await action(...parameters);
     } catch (error) {
       if (!(error instanceof AppError)) console.error(error);
+      // On iOS the keyboard covers the snackbar.
+      Keyboard.dismiss();
       snackbar.show(t(getErrorKey(error)));
     } finally {
       isRunningRef.current = false;

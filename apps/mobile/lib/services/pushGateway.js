@@ -22,6 +22,13 @@ import { describeReminder } from '../i18n/reminders';
  */
 export function createPushGateway({ api, subscribeToReminders, getNowMs, notifications }) {
   let clearCount = 0;
+  let lastWrite = Promise.resolve();
+
+  // Scheduling takes one native call for each reminder, so writes must not interleave.
+  function enqueueWrite(write) {
+    lastWrite = lastWrite.then(write, write);
+    return lastWrite;
+  }
 
   return {
     async register(token) {
@@ -48,12 +55,13 @@ export function createPushGateway({ api, subscribeToReminders, getNowMs, notific
         data: reminder,
         fireAtMs: Date.parse(reminder.fireAt),
       }));
-      await notifications.replaceScheduled(entries.filter(({ fireAtMs }) => fireAtMs > getNowMs()));
+      const upcomingEntries = entries.filter(({ fireAtMs }) => fireAtMs > getNowMs());
+      await enqueueWrite(() => notifications.replaceScheduled(upcomingEntries));
     },
 
     async clear() {
       clearCount += 1;
-      await notifications.clear();
+      await enqueueWrite(() => notifications.clear());
     },
   };
 }

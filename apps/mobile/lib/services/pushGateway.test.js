@@ -77,6 +77,21 @@ test('schedules nothing from a reply that arrives after clear', async () => {
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
+test('cancels the reminders that were being scheduled when clear was called', async () => {
+  const reminders = ['a', 'b', 'c'].map((id) => ({ ...reminder, id }));
+  const { gateway } = createGateway(reminders);
+  const { cancelAllScheduledNotificationsAsync, scheduleNotificationAsync } = Notifications;
+  const cleared = new Promise((resolve) =>
+    scheduleNotificationAsync.mockImplementationOnce(() => resolve(gateway.clear())),
+  );
+
+  await Promise.all([gateway.refresh(), cleared]);
+
+  expect(cancelAllScheduledNotificationsAsync.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+    scheduleNotificationAsync.mock.invocationCallOrder.at(-1),
+  );
+});
+
 test('delivers a reminder from the socket', () => {
   const { gateway, subscribeToReminders } = createGateway();
   const handler = jest.fn();

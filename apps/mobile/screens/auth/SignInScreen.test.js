@@ -80,19 +80,27 @@ test('offers only e-mail when the server has no SMS gateway', async () => {
 });
 
 test('signs in from an e-mail link that launched the app', async () => {
-  const { actions, server, store } = await createSignedOutStore();
+  const { actions, server, services, store } = await createSignedOutStore();
   await actions.api.auth.requestLink({ email: 'asha@example.com' });
-  Linking.getInitialURL.mockResolvedValueOnce(`toran://sign-in?token=${server.getLastCode()}`);
+  services.linking.takeLaunchUrl = () => `toran://sign-in?token=${server.getLastCode()}`;
 
   await renderStore(store);
 
   expect(await screen.findByText('Set up your venue')).toBeOnTheScreen();
 });
 
-test('explains a link that no longer works', async () => {
-  Linking.getInitialURL.mockResolvedValueOnce('toran://sign-in?token=used');
+test('signs in from an e-mail link that arrives while the app is open', async () => {
+  const { actions, server } = await renderApp({ isSignedIn: false });
+  await actions.api.auth.requestLink({ email: 'asha@example.com' });
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
 
-  await renderApp({ isSignedIn: false });
+  await act(async () => handleLink({ url: `toran://sign-in?token=${server.getLastCode()}` }));
+
+  expect(await screen.findByText('Set up your venue')).toBeOnTheScreen();
+});
+
+test('explains a link that no longer works', async () => {
+  await renderApp({ isSignedIn: false, launchUrl: 'toran://sign-in?token=used' });
 
   expect(await screen.findByText(/This link has expired/)).toBeOnTheScreen();
 });
