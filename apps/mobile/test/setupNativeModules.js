@@ -33,10 +33,5 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
-// BottomTabView sets state from its own timer after each transition, which no test can wrap in act.
-const logError = console.error;
-console.error = (message, ...values) => {
-  const isTabTimerWarning =
-    String(message).includes('not wrapped in act') && values[0] === 'BottomTabView';
-  if (!isTabTimerWarning) logError(message, ...values);
-};
+// Tab transitions never end, because BottomTabView then sets state from a timer, outside act.
+require('react-native').Animated.parallel = () => ({ start() {}, stop() {}, reset() {} });
