@@ -47,7 +47,7 @@ export function EmptyState({
           icon={actionIcon}
           label={actionLabel}
           onPress={onAction}
-          style={styles.text}
+          style={styles.action}
         />
       ) : null}
       {children}
@@ -56,7 +56,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: 56 },
+  container: { alignItems: 'center', paddingVertical: 56 },
   compact: { gap: spacing.sm, paddingVertical: spacing.xl },
   art: {
     width: ART_SIZE,
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: ART_SIZE / 2,
     overflow: 'hidden',
   },
-  text: { maxWidth: '100%' },
+  text: { maxWidth: '100%', paddingHorizontal: spacing.sm },
+  action: { maxWidth: '100%' },
 });

@@ -28,14 +28,16 @@ export function ScreenHeader({ title, subtitle, leading, onBack, picker, actions
         />
       )}
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant={isNarrow ? 'section' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-        >
-          {title}
-        </Text>
+        {title ? (
+          <Text
+            role="heading"
+            variant={isNarrow ? 'section' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Text>
+        ) : null}
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {isNarrow && picker}
       </View>
