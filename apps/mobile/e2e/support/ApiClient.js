@@ -11,14 +11,16 @@ export const createPhone = () => `8${randomInt(100_000_000, 1_000_000_000)}`;
 
 /** Calls the Go server as one user, to arrange what a test starts from. */
 export class ApiClient {
-  constructor(session) {
+  constructor(session, serverUrl = process.env.E2E_SERVER_URL) {
     this.session = session;
+    this.serverUrl = serverUrl;
     this.venueIds = [];
   }
 
   /** Signs in as any number, through the dev server's own route. */
-  static async signIn(phone = createPhone()) {
-    return new ApiClient(await new ApiClient().call('POST', '/dev/sign-in', { phone }));
+  static async signIn(phone = createPhone(), serverUrl = undefined) {
+    const session = await new ApiClient(null, serverUrl).call('POST', '/dev/sign-in', { phone });
+    return new ApiClient(session, serverUrl);
   }
 
   /** Signs in to the demo account, which tests share and therefore only read. */
@@ -28,10 +30,10 @@ export class ApiClient {
   }
 
   /** Creates an account of its own for a test, with factory `records` listed by entity. */
-  static async createAccount(records = {}) {
-    const user = await ApiClient.signIn();
+  static async createAccount(records = {}, serverUrl = undefined) {
+    const user = await ApiClient.signIn(createPhone(), serverUrl);
     const account = { id: randomUUID(), name: 'Shubham Celebrations' };
-    const owner = new ApiClient(await user.call('POST', '/accounts', account));
+    const owner = new ApiClient(await user.call('POST', '/accounts', account), serverUrl);
     await owner.createRecords(records);
     return owner;
   }
@@ -45,8 +47,7 @@ export class ApiClient {
   /** Resolves with the axios response, whatever its status. */
   request(method, url, data) {
     const headers = this.session && { Authorization: `Bearer ${this.session.token}` };
-    const baseURL = process.env.E2E_SERVER_URL;
-    return axios({ baseURL, method, url, data, headers, validateStatus: null });
+    return axios({ baseURL: this.serverUrl, method, url, data, headers, validateStatus: null });
   }
 
   /** Resolves with the response's body, and rejects on a failure status. */
@@ -83,7 +84,7 @@ export class ApiClient {
       ...overrides,
     });
     await this.createRecords({ member: [member] });
-    return ApiClient.signIn(member.phone);
+    return ApiClient.signIn(member.phone, this.serverUrl);
   }
 
   /** Lists the records of one entity that this user may see. */
