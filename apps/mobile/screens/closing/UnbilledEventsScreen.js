@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BillRow } from '../../components/billing/BillRow';
 import { useMoneyVenueIds } from '../../components/billing/useMoneyVenueIds';
-import { EmptyState, List, Row, Screen } from '../../components/ui';
+import { EmptyState, List, Screen } from '../../components/ui';
 import { VenuePicker } from '../../components/venues';
 import { formatRupees } from '../../lib/domain/money';
 import { selectVenueName } from '../../store/billing';
@@ -23,15 +23,10 @@ export function UnbilledEventsScreen({ navigation }) {
     [records, venueIds, today],
   );
   return (
-    <Screen title={t('invoices.closing.unbilledTitle')} scroll={false}>
+    <Screen title={t('invoices.closing.unbilledTitle')} picker={<VenuePicker />} scroll={false}>
       <List
         grouped
         data={bills}
-        header={
-          <Row>
-            <VenuePicker />
-          </Row>
-        }
         keyExtractor={getBookingId}
         renderItem={({ item: { bookingId, venueId, totalPaise } }) => (
           <BillRow

@@ -60,7 +60,7 @@ export function PaymentsScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title={t('payments.title')} actions={<VenuePicker />} scroll={false}>
+    <Screen title={t('payments.title')} picker={<VenuePicker />} scroll={false}>
       <List
         grouped
         data={items}
