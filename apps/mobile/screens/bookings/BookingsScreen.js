@@ -54,7 +54,7 @@ export function BookingsScreen({ navigation, route }) {
     <Screen
       scroll={false}
       title={t('bookings.list.title')}
-      actions={<VenuePicker />}
+      picker={<VenuePicker />}
       toolbar={hasBookings && toolbar}
       floatingButton={hasBookings && can('booking.write') && <NewBookingButton />}
     >

@@ -35,7 +35,7 @@ export function CalendarScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen refreshable title={t('common.tabs.Calendar')} actions={<VenuePicker />}>
+    <Screen refreshable title={t('common.tabs.Calendar')} picker={<VenuePicker />}>
       <Card padded={false}>
         <MonthSwitcher monthKey={monthKey} onChange={setBrowsedMonthKey} />
         <MonthGrid
