@@ -121,7 +121,9 @@ function describeDetailChange(change, context) {
   const summary = { ...previousFields, ...fields };
   const roomId = summary.roomId ?? records.get(entity, id)?.roomId;
   const name =
-    records.get('room', roomId)?.number ?? formatLineDescription(t, { description: label });
+    entity === 'lineItem'
+      ? formatLineDescription(t, { description: label })
+      : (records.get('room', roomId)?.number ?? label);
   return [
     joinFacts([
       t(`bookings.history.changes.${entity}.${operation}`, { name }),

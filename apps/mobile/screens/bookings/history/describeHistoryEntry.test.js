@@ -37,3 +37,9 @@ it('puts a payment before the items of the same entry', () => {
 
   expect(actual).toEqual(['Deposit of ₹50,000 taken', 'Added Generator']);
 });
+
+it('describes a food order, which has no label', () => {
+  const actual = listLines({ entity: 'cateringOrder', operation: 'delete', fields: {} });
+
+  expect(actual).toEqual(['Food order removed']);
+});
