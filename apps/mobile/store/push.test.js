@@ -57,11 +57,11 @@ describe('saving', () => {
 });
 
 describe('pushing', () => {
-  function recordPushSizes(server, shouldTimeOut = () => false) {
+  function recordPushSizes(server, shouldTimeOut = () => false, errorCode = 'ETIMEDOUT') {
     const sizes = [];
     const push = server.setRoute('POST /sync/push', (request) => {
       sizes.push(request.body.mutations.length);
-      if (shouldTimeOut(sizes.at(-1))) throw new AxiosError('timeout', 'ETIMEDOUT');
+      if (shouldTimeOut(sizes.at(-1))) throw new AxiosError('timeout', errorCode);
       return push(request);
     });
     return sizes;
@@ -109,9 +109,12 @@ describe('pushing', () => {
     expect(sizes).toEqual([500, 1]);
   });
 
-  it('halves a push that timed out', async () => {
+  it.each([
+    ['iOS', 'ETIMEDOUT'],
+    ['Android', 'ERR_NETWORK'],
+  ])('halves a push that timed out, as %s reports it', async (_, errorCode) => {
     const phone = await createTestStore();
-    const sizes = recordPushSizes(phone.server, (size) => size > 4);
+    const sizes = recordPushSizes(phone.server, (size) => size > 4, errorCode);
 
     await saveCustomersOffline(phone, 8);
     await phone.actions.refresh();

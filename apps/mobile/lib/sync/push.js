@@ -3,7 +3,8 @@ import { MAX_MUTATIONS_PER_PUSH } from '../domain/limits';
 
 /** A character takes at most 3 bytes, which keeps a push under the server's 5 MB. */
 const MAX_PUSH_LENGTH = 1_600_000;
-const OVERSIZED_PUSH_CODES = ['timeout', 'limit_exceeded'];
+/** React Native on Android reports OkHttp's call timeout as a network error, which is `offline`. */
+const OVERSIZED_PUSH_CODES = ['timeout', 'offline', 'limit_exceeded'];
 
 function takeBatch(entries, maxCount) {
   const mutations = [];
