@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,22 +25,42 @@ export function SyncBanner({ children }) {
   );
 }
 
+/** The banner is outside the navigator, so `navigation` is the container. */
+function useCurrentRouteName() {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (listener) => navigation.addListener('state', listener),
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation.getCurrentRoute()?.name);
+}
+
 function Banner({ icon, text, showsProgress, topInset }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isLink = useCurrentRouteName() !== 'SyncChanges';
+  const status = (
+    <>
+      <Icon name={icon} size={18} color="onBanner" />
+      <Text variant="captionStrong" color="onBanner" style={styles.fill}>
+        {text}
+      </Text>
+    </>
+  );
   return (
     <View aria-live="polite" style={{ paddingTop: topInset, backgroundColor: colors.banner }}>
       <StatusBar style="light" />
-      <Touchable onPress={() => navigation.navigate('SyncChanges')} style={styles.row}>
-        <Icon name={icon} size={18} color="onBanner" />
-        <Text variant="captionStrong" color="onBanner" style={styles.fill}>
-          {text}
-        </Text>
-        <Text variant="captionStrong" color="onBanner">
-          {t('common.view')}
-        </Text>
-      </Touchable>
+      {isLink ? (
+        <Touchable onPress={() => navigation.navigate('SyncChanges')} style={styles.row}>
+          {status}
+          <Text variant="captionStrong" color="onBanner">
+            {t('common.view')}
+          </Text>
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{status}</View>
+      )}
       {showsProgress && <SyncProgress color="accent" trackColor="banner" height={3} />}
     </View>
   );

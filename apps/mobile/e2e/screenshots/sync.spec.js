@@ -1,7 +1,7 @@
 import { buildCustomer, buildEnquiry } from '../../test/factories';
 import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from '../../test/hall';
 import { ApiClient, expect, test } from '../support/fixtures';
-import { interceptPulls, storeMutations } from '../support/syncFaults';
+import { interceptPulls, storeMutations, waitForStoredRecords } from '../support/syncFaults';
 
 test('changes to send', async ({ app, capture }) => {
   const hall = buildHall();
@@ -55,9 +55,7 @@ test('first sync', async ({ app, capture }) => {
 test('slow sync', async ({ app, capture }) => {
   await app.signIn(await ApiClient.signInToDemo());
   await expect(app.getControl('Calendar', 'tab')).toBeVisible();
-  await app.page.waitForFunction(() =>
-    Object.keys(localStorage).some((key) => key.endsWith('/manifest')),
-  );
+  await waitForStoredRecords(app);
   await interceptPulls(app, () => {});
   await app.open('Home');
   await expect(app.getText('Syncing')).toBeVisible();

@@ -16,6 +16,22 @@ export async function storeMutations({ page }, { session }, changeLists) {
   );
 }
 
+/** Resolves once the first sync is in the phone's storage. */
+export function waitForStoredRecords({ page }) {
+  return page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.endsWith('/manifest')),
+  );
+}
+
+/** Replaces each stored chunk of records with text that is not JSON. */
+export function damageStoredRecords({ page }) {
+  return page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('toran/records/') && !key.endsWith('/manifest'))
+      .forEach((key) => localStorage.setItem(key, '[{')),
+  );
+}
+
 /** Makes every later write to the phone's storage fail, until the next launch. */
 export function fillStorage({ page }) {
   return page.evaluate(() => {

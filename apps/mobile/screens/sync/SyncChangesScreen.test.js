@@ -33,6 +33,15 @@ it('opens from the offline banner and names the waiting payment', async () => {
   expect(screen.getByText('₹50,000')).toBeVisible();
 });
 
+it('keeps the banner as plain text while the list is open', async () => {
+  await saveOffline([[buildPaymentCreate(rival)]], 'More');
+
+  await press(/Offline – 1 change waiting/);
+
+  expect(screen.getByText('Offline – 1 change waiting')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Offline/ })).toBeNull();
+});
+
 it('shows no banner and no change once the queue is sent', async () => {
   await saveAndReconnect([[buildPaymentCreate(rival)]]);
 
