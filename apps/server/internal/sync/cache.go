@@ -17,12 +17,14 @@ type cache struct {
 	lookups   []*lookup
 }
 
+// entry is one record of a cache.
 type entry struct {
 	cache *cache
 	// record is the current state, and stored the database's, or nil if there is no row.
 	record, stored model.Record
 	// previous is the state before the current mutation, while isChanged.
-	previous            model.Record
+	previous model.Record
+	// isChanged and isQueued say that the entry is in the mutation's changedEntries and validationQueue.
 	isChanged, isQueued bool
 }
 

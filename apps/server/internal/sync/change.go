@@ -9,6 +9,7 @@ import (
 	"toran/server/internal/model"
 )
 
+// applyChange creates, updates or deletes one record, depending on the change and on what is stored.
 func (tx *Tx) applyChange(change pushedChange) error {
 	cache, id := tx.getCache(change.entity.recordType), change.values.GetSynced().ID
 	current, err := tx.find(cache, id)
@@ -42,6 +43,7 @@ func (tx *Tx) applyChange(change pushedChange) error {
 	return tx.applyWrite(cache, change, current, merged)
 }
 
+// applyWrite saves a created or updated record. previous is nil for a create.
 func (tx *Tx) applyWrite(cache *cache, change pushedChange, previous, record model.Record) error {
 	isOwnerDeleted, err := tx.resolveReferences(cache.Entity, previous, record)
 	if err != nil {

@@ -21,10 +21,7 @@ type writeStatement struct {
 // writeRows stores the finished mutations.
 func (tx *Tx) writeRows() error {
 	var statement writeStatement
-	for _, cache := range tx.caches {
-		if cache == nil {
-			continue
-		}
+	for _, cache := range tx.listUsedCaches() {
 		// The updates go first, because one may free a unique key that an insert takes.
 		updated, inserted := cache.takeChangedRecords()
 		if err := statement.add(cache.table, append(updated, inserted...), len(updated) > 0); err != nil {

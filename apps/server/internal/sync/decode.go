@@ -20,7 +20,8 @@ import (
 const (
 	maxMutationCount = 500
 	maxChangeCount   = 500
-	decodeChunkSize  = 32
+	// decodeChunkSize is the number of mutations that one goroutine decodes.
+	decodeChunkSize = 32
 )
 
 // wireMutation is a Mutation before validation.

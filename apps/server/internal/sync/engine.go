@@ -1,5 +1,3 @@
-// Package sync is the only writer of synced records. It applies pushes, serves pulls, and runs the
-// server's own writes, each in one transaction that holds the account's version row.
 package sync
 
 import (

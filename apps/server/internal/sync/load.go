@@ -8,42 +8,54 @@ import (
 )
 
 // lookupSQL selects the rows of a lookup's keys as one JSON array, or null. OFFSET 0 keeps the plan an
-// index scan for each key. The ids are cast from text because the driver would otherwise parse them.
+// index scan for each key. Ids are passed as text because the driver would otherwise parse them.
 const lookupSQL = `(SELECT json_agg(found)
 	FROM unnest(?::text::uuid[], string_to_array(?, ',')::date[]) AS key(id, date),
 		LATERAL (SELECT %s FROM %s r WHERE r.account_id = ? AND %s OFFSET 0) found)`
 
-// load reads the records of key unless it has. The same query reads every requested key of every entity.
+// loadQuery has one column for each lookup that has requested keys.
+type loadQuery struct {
+	columns   []string
+	arguments []any
+	// caches holds the cache that receives each column's rows.
+	caches []*cache
+}
+
+// load reads the records of key unless they are cached. The same query reads every requested key of
+// every entity.
 func (tx *Tx) load(needed *lookup, key Key) error {
 	if needed.isLoaded[key] {
 		return nil
 	}
 	needed.request(key)
 
-	var caches []*cache
-	var subqueries []string
-	var arguments, results []any
-	for _, cache := range tx.caches {
-		if cache == nil {
-			continue
-		}
-		for _, l := range cache.lookups {
-			if ids, dates := l.takeRequestedKeys(); len(ids) > 0 {
-				caches, results = append(caches, cache), append(results, new([]byte))
-				subqueries = append(subqueries, fmt.Sprintf(lookupSQL, cache.columnList, cache.tableName, l.condition))
-				arguments = append(arguments, ids, strings.Join(dates, ","), tx.Actor.AccountID.String())
-			}
-		}
+	query := tx.buildLoadQuery()
+	encodedRows, destinations := make([][]byte, len(query.columns)), make([]any, len(query.columns))
+	for index := range encodedRows {
+		destinations[index] = &encodedRows[index]
 	}
-	if err := tx.db.Raw("SELECT "+strings.Join(subqueries, ", "), arguments...).Row().Scan(results...); err != nil {
+	if err := tx.db.Raw("SELECT "+strings.Join(query.columns, ", "), query.arguments...).Row().Scan(destinations...); err != nil {
 		return fmt.Errorf("load records: %w", err)
 	}
-	for index, cache := range caches {
-		if err := cache.addRows(*results[index].(*[]byte)); err != nil {
+	for index, cache := range query.caches {
+		if err := cache.addRows(encodedRows[index]); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+func (tx *Tx) buildLoadQuery() (query loadQuery) {
+	for _, cache := range tx.listUsedCaches() {
+		for _, lookup := range cache.lookups {
+			if ids, dates := lookup.takeRequestedKeys(); len(ids) > 0 {
+				query.columns = append(query.columns, fmt.Sprintf(lookupSQL, cache.columnList, cache.tableName, lookup.condition))
+				query.arguments = append(query.arguments, ids, strings.Join(dates, ","), tx.Actor.AccountID.String())
+				query.caches = append(query.caches, cache)
+			}
+		}
+	}
+	return query
 }
 
 // takeRequestedKeys marks the requested keys as loaded. dates is empty for a lookup by id alone.
