@@ -7,6 +7,7 @@ import { IconTile } from './IconTile';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 /**
  * A row that starts with an `icon` tile, a `date` badge or a `leading` element, and ends with a
@@ -28,6 +29,8 @@ export function ListRow({
   children,
   ...accessibilityProps
 }) {
+  // In a narrow window a long word needs the chevron's width.
+  const isNarrow = useIsNarrow();
   const pressableProps = onPress ? { onPress, ...accessibilityProps } : accessibilityProps;
   const Container = onPress ? Touchable : View;
   return (
@@ -53,7 +56,7 @@ export function ListRow({
             </View>
           ) : null}
         </View>
-        {chevron && <Icon name="chevron-right" />}
+        {chevron && !isNarrow && <Icon name="chevron-right" />}
       </Container>
       {action}
     </Row>
