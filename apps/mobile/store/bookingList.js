@@ -77,10 +77,12 @@ function collapseWeddings(bookings) {
  */
 export function selectBookingList(records, { venueIds, filter, searchText = '', today }) {
   const { createTest, isLatestFirst } = FILTERS[filter];
-  const venueBookings = [].concat(
-    ...venueIds.map((id) => records.listBy('booking', 'venueId', id)),
-  );
-  const matches = filterBySearch(records, venueBookings.filter(createTest(today)), searchText);
+  const isInFilter = createTest(today);
+  const venueIdSet = new Set(venueIds);
+  const candidates = records
+    .list('booking')
+    .filter((booking) => isInFilter(booking) && venueIdSet.has(booking.venueId));
+  const matches = filterBySearch(records, candidates, searchText);
   const sortedMatches = sortByStart(records, matches);
   const bookings = filter === 'today' ? sortedMatches : collapseWeddings(sortedMatches);
   return isLatestFirst ? bookings.reverse() : bookings;
