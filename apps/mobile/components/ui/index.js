@@ -3,7 +3,6 @@ export { Card, ListCard } from './Card';
 export { Chip } from './Chip';
 export { ChipGroup, ChipRow } from './ChipRow';
 export { ConfirmProvider, useConfirm } from './ConfirmProvider';
-export { DateBadge } from './DateBadge';
 export { EmptyState } from './EmptyState';
 export { ActionTile, KeyValueRow, ProgressBar, Stat, StatTile } from './Figures';
 export { FloatingButton } from './FloatingButton';
