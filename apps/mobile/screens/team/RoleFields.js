@@ -28,7 +28,6 @@ export function RoleFields({ control }) {
         options={venues.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <ChipsField
-        scroll
         control={control}
         name="role"
         label={t('team.role')}
