@@ -83,8 +83,10 @@ func validateNights(tx *sync.Tx, previous, assignment *model.RoomAssignment) err
 	if err != nil {
 		return err
 	}
-	if assigned.Archived && (previous == nil || previous.RoomID != assignment.RoomID) {
-		return apperror.NewInvalidField("roomId", "room %q is archived", assigned.Number)
+	if previous == nil || previous.RoomID != assignment.RoomID {
+		if err := requireUnarchived(tx, assigned); err != nil {
+			return err
+		}
 	}
 	assignments, err := sync.ListBy[model.RoomAssignment](tx, "roomId", assignment.RoomID)
 	if err != nil {
@@ -96,6 +98,17 @@ func validateNights(tx *sync.Tx, previous, assignment *model.RoomAssignment) err
 				assigned.Number, assignment.CheckIn, assignment.CheckOut, other.CheckIn, other.CheckOut).
 				WithField("roomId").WithConflictingID(other.ID.String())
 		}
+	}
+	return nil
+}
+
+func requireUnarchived(tx *sync.Tx, assigned *model.Room) error {
+	venue, err := sync.Get[model.Venue](tx, assigned.VenueID)
+	if err != nil {
+		return err
+	}
+	if assigned.Archived || venue.Archived {
+		return apperror.NewInvalidField("roomId", "room %q or its venue is archived", assigned.Number)
 	}
 	return nil
 }

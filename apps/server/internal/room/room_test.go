@@ -82,6 +82,13 @@ func TestArchivedRoomTakesNoNewGuest(t *testing.T) {
 	assert.Equal(t, "422 invalid_field roomId", hotel.Owner.Push(hotel.buildStay("2026-12-20", "2026-12-21")).GetOutcome())
 }
 
+func TestRoomOfAnArchivedVenueTakesNoNewGuest(t *testing.T) {
+	hotel := newOccupiedRoom(t)
+	hotel.Owner.Save(hotel.Record.Update(fields{"archived": true}))
+
+	assert.Equal(t, "422 invalid_field roomId", hotel.Owner.Push(hotel.buildStay("2026-12-20", "2026-12-21")).GetOutcome())
+}
+
 func TestAssignedRoomCannotBeDeleted(t *testing.T) {
 	hotel := newOccupiedRoom(t)
 
