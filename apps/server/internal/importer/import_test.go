@@ -124,6 +124,16 @@ func TestImportStoresExactOpeningFiguresWithoutNumberOrTax(t *testing.T) {
 	assert.Empty(t, bill.Payments[0].Taxes)
 }
 
+func TestPushCannotChangeOpeningTotalToAnotherAmount(t *testing.T) {
+	f := newFixture(t)
+	f.importLines(raoLine, "")
+	imported := synctest.Change{Entity: "booking", ID: f.getBill().Booking.ID}
+
+	actual := f.Owner.Push(imported.Update(fields{"openingTotalPaise": 100}))
+
+	assert.Equal(t, "422 invalid_field openingTotalPaise", actual.GetOutcome())
+}
+
 func TestLineItemAddsToOpeningTotal(t *testing.T) {
 	f := newFixture(t)
 	f.importLines(raoLine, "")
