@@ -10,7 +10,13 @@ import axios from 'axios';
 import { Client } from 'pg';
 
 const SERVER_DIRECTORY = join(__dirname, '../../server');
-const POSTGRES_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
+const POSTGRES_ADDRESS = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432';
+
+const buildDatabaseUrl = (name) =>
+  Object.assign(new URL(POSTGRES_ADDRESS), { pathname: name }).href;
+
+// The database that DATABASE_URL names need not exist, but `postgres` always does.
+const MAINTENANCE_URL = buildDatabaseUrl('postgres');
 
 /** Covers compiling the server with an empty build cache. */
 export const START_TIMEOUT_MS = 600_000;
@@ -50,7 +56,7 @@ export async function startGoServer(environment) {
   const executable = join(directory, 'server');
   const databaseName = `toran_test_${randomUUID().replaceAll('-', '')}`;
   const backupName = `${databaseName}_backup`;
-  const databaseUrl = Object.assign(new URL(POSTGRES_URL), { pathname: databaseName }).href;
+  const databaseUrl = buildDatabaseUrl(databaseName);
   let child;
   let port = '0';
   let redisUrl;
@@ -74,9 +80,9 @@ export async function startGoServer(environment) {
   }
 
   const dropDatabase = (name) =>
-    runQuery(POSTGRES_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+    runQuery(MAINTENANCE_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
   const copyDatabase = (source, target) =>
-    runQuery(POSTGRES_URL, `CREATE DATABASE ${target} TEMPLATE ${source}`);
+    runQuery(MAINTENANCE_URL, `CREATE DATABASE ${target} TEMPLATE ${source}`);
 
   async function stop() {
     await stopProcess();
