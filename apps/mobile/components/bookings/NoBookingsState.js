@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { IMPORT_PERMISSIONS } from '../../lib/domain/imports';
 import { usePermissions } from '../../store/hooks';
 import { Button, EmptyState } from '../ui';
-
-const IMPORT_PERMISSIONS = ['booking.write', 'booking.confirm', 'payment.write'];
 
 /** The state of a venue without bookings, which offers to add one or to import a diary. */
 export function NoBookingsState() {

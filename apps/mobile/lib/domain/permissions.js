@@ -17,7 +17,7 @@ export const DEFAULT_ROLE_FLAGS = {
 };
 
 const FLAGS_IMPLYING_PAYMENT_READ = ['invoice.issue', 'payment.write', 'reports.read'];
-const PRICE_PERMISSIONS = ['booking.write', 'enquiry.write', 'payment.read'];
+export const PRICE_PERMISSIONS = ['booking.write', 'enquiry.write', 'payment.read'];
 
 /** Returns `flags` with the permissions that they imply. */
 export function expandFlags(flags) {
