@@ -26,7 +26,7 @@ function isTakingRoom(records, assignment) {
 }
 
 /** Lists the assignments that take a night of `stay` in `stay.roomId`, other than `stay.id`. */
-export function selectOverlappingAssignments(records, stay) {
+function selectOverlappingAssignments(records, stay) {
   return records
     .listBy('roomAssignment', 'roomId', stay.roomId)
     .filter(

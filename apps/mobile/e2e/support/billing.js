@@ -18,7 +18,7 @@ const ROOM_COUNT = 20;
 const NIGHT_COUNT = 3;
 const AT_5_PERCENT = { gstRatePct: 5 };
 
-export const BILLING_DETAILS = {
+const BILLING_DETAILS = {
   legalName: 'Shubham Celebrations LLP',
   address: '14 Fergusson College Road\nShivajinagar, Pune 411004',
   gstin: '27ZZZCZ9901Z1Z9',

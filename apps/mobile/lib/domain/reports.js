@@ -13,7 +13,7 @@ const CASH_DIRECTIONS = { payment: 1, deposit: 1, refund: -1, deposit_refund: -1
 
 /** The age buckets of dues, by the highest number of days overdue that each holds. */
 const DUE_AGE_LIMITS = { notDue: 0, upTo30: 30, upTo60: 60, upTo90: 90 };
-export const DUE_AGES = [...Object.keys(DUE_AGE_LIMITS), 'over90'];
+const DUE_AGES = [...Object.keys(DUE_AGE_LIMITS), 'over90'];
 
 function addToGroup(groups, key, amountPaise) {
   groups[key] ??= { key, amountPaise: 0, count: 0 };
