@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, Screen, SectionHeader, Stack } from '../../components/ui';
+import { IMPORT_PERMISSIONS } from '../../lib/domain/imports';
+import { PRICE_PERMISSIONS } from '../../lib/domain/permissions';
 import { usePermissions } from '../../store/hooks';
 import { AccountCard } from './AccountCard';
 
-const PRICE_PERMISSIONS = ['booking.write', 'enquiry.write', 'payment.read'];
-
-/** The links of each section. A link is shown to the owner, and to a member with one of `requires`. */
+/** The links of each section. A member other than the owner needs one of `requires` and all of `requiresAll`. */
 const SECTIONS = {
   work: [
     { route: 'Bookings', icon: 'calendar-check-outline' },
@@ -21,7 +21,7 @@ const SECTIONS = {
     { route: 'Reports', icon: 'chart-box-outline', requires: ['reports.read'] },
     { route: 'Team', icon: 'account-group-outline', requires: [] },
     { route: 'Venues', icon: 'office-building-outline', requires: ['settings.write'] },
-    { route: 'Import', icon: 'file-import-outline', requires: ['booking.confirm'] },
+    { route: 'Import', icon: 'file-import-outline', requiresAll: IMPORT_PERMISSIONS },
   ],
   app: [
     { route: 'Settings', icon: 'cog-outline' },
@@ -33,8 +33,9 @@ const SECTIONS = {
 /** Links to everything that has no tab. */
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation();
-  const { canAny, isOwner } = usePermissions();
-  const isPermitted = ({ requires }) => !requires || isOwner || canAny(requires);
+  const { can, canAny, isOwner } = usePermissions();
+  const isPermitted = ({ requires, requiresAll = [] }) =>
+    isOwner || ((!requires || canAny(requires)) && requiresAll.every(can));
 
   return (
     <Screen title={t('common.tabs.More')} refreshable>
