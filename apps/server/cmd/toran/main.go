@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"os"
 	"os/signal"
-	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -18,12 +17,7 @@ var errUsage = errors.New(`usage:
   toran renew-epoch                      after a restore: make every phone reset and resend its recent changes
   toran raise-counters COUNT [VENUE_ID]  after a restore: skip COUNT numbers of each document series`)
 
-// gcPercent is twice Go's default. A request's data is short-lived and the live heap is small, so
-// this saves a sixth to a third of a push's CPU time for about 40 MB at peak.
-const gcPercent = 200
-
 func main() {
-	debug.SetGCPercent(gcPercent)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()))
 	stop()
