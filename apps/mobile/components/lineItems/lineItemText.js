@@ -32,6 +32,7 @@ export function formatItemPricing(t, { qty, unitPaise, perGuest }) {
 export function joinItemDetails(details) {
   return details
     .filter(Boolean)
+    .flatMap((detail) => detail.split(' · '))
     .map((detail) => detail.replace(/ /g, '\u00a0'))
     .join('\u00a0· ');
 }

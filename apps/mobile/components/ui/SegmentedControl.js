@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 /** Switches between two to four views. `options` are `{ value, label }`. */
 export function SegmentedControl({ options, value, onChange }) {
   const { colors } = useTheme();
+  const hasTwoRows = useIsNarrow() && options.length === 4;
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.track }]}>
       {options.map((option) => {
@@ -17,7 +19,7 @@ export function SegmentedControl({ options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasTwoRows && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}>
               <Text variant="label" align="center" color={isSelected ? 'primary' : 'neutral'}>
@@ -34,6 +36,7 @@ export function SegmentedControl({ options, value, onChange }) {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.sheet },
   target: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  halfWidth: { flexBasis: '50%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

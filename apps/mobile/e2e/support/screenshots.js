@@ -59,7 +59,10 @@ async function applyVariant(page, language, { colorScheme, width, height, fontSc
     language,
   );
   await page.emulateMedia({ colorScheme });
+  // The scale is lifted first, because a resize makes the app set new font sizes.
+  await page.evaluate(applyFontScale, 1);
   await page.setViewportSize({ width, height });
+  await page.evaluate(waitForStableDocument);
   await page.evaluate(applyFontScale, fontScale);
   await page.evaluate(waitForStableDocument);
 }

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAsyncAction } from '../../components/form';
-import { Button, Icon, ListCard, ListRow, Screen, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  Icon,
+  ListCard,
+  ListRow,
+  Screen,
+  Stack,
+  Text,
+  useIsNarrow,
+} from '../../components/ui';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useClientConfig } from '../../store/useServerData';
 import { spacing } from '../../theme';
@@ -25,6 +34,7 @@ const TOPIC_ICONS = {
 export function HelpScreen() {
   const { t } = useTranslation();
   const { linking } = useServices();
+  const isNarrow = useIsNarrow();
   const [openTopic, setOpenTopic] = useState(null);
   const supportUrl = useClientConfig()?.supportUrl;
   const openSupport = useAsyncAction(() => linking.openUrl(supportUrl));
@@ -40,7 +50,7 @@ export function HelpScreen() {
           return (
             <Stack key={topic} gap="xs" style={isOpen && styles.openTopic}>
               <ListRow
-                icon={icon}
+                icon={isNarrow ? undefined : icon}
                 title={t(`help.questions.${topic}`)}
                 aria-label={t(`help.questions.${topic}`)}
                 aria-expanded={isOpen}

@@ -54,7 +54,7 @@ func (s *script) addUpcomingEvents() {
 	s.addAdvance(sahyadri, 1_00_000)
 
 	kulkarni := s.addEvent(event{customer: "Kulkarni family", eventType: "Wedding", venue: s.lotus, day: 10, bookedDay: -38, slotIndex: evening, guests: 450, nonVegPlates: 70, plateRupees: 850, decorRupees: 60_000})
-	s.assignRooms(kulkarni, []stay{{"101", "Kulkarni family", host, 9, 11, 0}, {"102", "Justice Ranade", vip, 9, 11, 0}})
+	s.assignRooms(kulkarni, []stay{{"101", "Kulkarni family", host, 9, 11, 0}, {"102", "Dr Sathe", vip, 9, 11, 0}})
 	s.addAdvance(kulkarni, 2_00_000)
 	s.addPayment(kulkarni, -3, api.PaymentKindDeposit, 25_000)
 
