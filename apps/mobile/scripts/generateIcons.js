@@ -5,9 +5,9 @@ const { chromium } = require('@playwright/test');
 
 const { launchOptions } = require('../playwright.config').use;
 const { buildGarlandShapes, SWAG_WIDTH } = require('../theme/garland');
-const { brandColors } = require('../theme/palettes');
+const { lightPalette } = require('../theme/palettes');
 
-const WHITE = '#FFFFFF';
+const { hero: BACKGROUND_COLOR, onHero: MARK_COLOR } = lightPalette.colors;
 
 /** Two swags of garland over a doorway, centred on the origin. `color` makes it one colour. */
 function drawMark(color) {
@@ -20,17 +20,17 @@ function drawMark(color) {
     ),
   ];
   return `<g transform="translate(${-SWAG_WIDTH} -60)">${garland.join('')}</g>
-    <path fill="${WHITE}" fill-rule="evenodd" d="M-42 62 V28 C-42 4 -14 2 0 -12 C14 2 42 4 42 28 V62 H26 V30
+    <path fill="${MARK_COLOR}" fill-rule="evenodd" d="M-42 62 V28 C-42 4 -14 2 0 -12 C14 2 42 4 42 28 V62 H26 V30
       C26 16 10 16 0 8 C-10 16 -26 16 -26 30 V62 Z"/>`;
 }
 
 /** `extent` is the side of the canvas in the mark's units: larger leaves more margin. */
 const IMAGES = [
-  { fileName: 'icon.png', sizePx: 1024, extent: 184, background: brandColors.navy },
+  { fileName: 'icon.png', sizePx: 1024, extent: 184, background: BACKGROUND_COLOR },
   { fileName: 'adaptive-icon.png', sizePx: 1024, extent: 300 },
-  { fileName: 'monochrome-icon.png', sizePx: 1024, extent: 300, color: WHITE },
+  { fileName: 'monochrome-icon.png', sizePx: 1024, extent: 300, color: MARK_COLOR },
   { fileName: 'splash-icon.png', sizePx: 1024, extent: 250 },
-  { fileName: 'notification-icon.png', sizePx: 96, extent: 150, color: WHITE },
+  { fileName: 'notification-icon.png', sizePx: 96, extent: 150, color: MARK_COLOR },
 ];
 
 async function generateIcons() {

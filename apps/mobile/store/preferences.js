@@ -15,7 +15,7 @@ const DEFAULT_PREFERENCES = { language: null, venueIdByAccount: {}, pushToken: n
  * Creates the store of preferences. They are conveniences, so a storage failure is only logged.
  * @param {import('../lib/services/ServicesContext').Services['storage']} storage
  */
-export function createPreferenceStore(storage) {
+function createPreferenceStore(storage) {
   return createStore((set, get) => ({
     preferences: null,
 
