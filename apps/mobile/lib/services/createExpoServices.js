@@ -23,6 +23,7 @@ export function createExpoServices(serverUrl) {
     serverUrl,
     deviceName: modelName ?? '',
     deviceLanguages: getLocales().map(({ languageCode }) => languageCode),
+    getDeviceLanguages: () => getLocales().map(({ languageCode }) => languageCode),
     createId: randomUUID,
     clock: { now: Date.now },
     WebSocket,
