@@ -370,7 +370,7 @@ components:
     ImportColumns:
       name: columns
       in: query
-      description: The field of each column, in order. Without it, columns are matched by heading.
+      description: The field of each of the preview's `columns`, in order. Without it, they are matched by heading.
       explode: false
       schema: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/ImportField' } }
   requestBodies:
@@ -1415,6 +1415,11 @@ components:
         heading: { type: string }
         field: { $ref: '#/components/schemas/ImportField' }
         sample: { type: string, description: The column's first value. }
+        sheetName:
+          description: |
+            Present if the first worksheet lacks the column: the first worksheet that has it. Only
+            `ignore`, `advance` and `note` may repeat among the columns with the same `sheetName`.
+          type: string
     ImportProblem:
       type: object
       required: [code, message]
@@ -1456,7 +1461,14 @@ components:
       type: object
       required: [columns, rows]
       properties:
-        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
+        columns:
+          description: The first worksheet's columns, then those that only later worksheets have.
+          type: array
+          items: { $ref: '#/components/schemas/ImportColumn' }
+        skippedSheetNames:
+          description: The visible worksheets that have rows but no header. Absent if there is none.
+          type: array
+          items: { type: string }
         rows: { type: array, items: { $ref: '#/components/schemas/ImportRow' } }
     ImportResult:
       type: object

@@ -41,7 +41,10 @@ func Preview(ctx context.Context, db *gorm.DB, actor access.Actor, request Reque
 		return api.ImportPreview{}, err
 	}
 	hasSeveralSheets := slices.ContainsFunc(p.rows, func(row plannedRow) bool { return row.SheetName != p.rows[0].SheetName })
-	preview := api.ImportPreview{Columns: p.columns, Rows: make([]api.ImportRow, len(p.rows))}
+	preview := api.ImportPreview{Columns: p.file.Columns, Rows: make([]api.ImportRow, len(p.rows))}
+	if len(p.file.SkippedSheetNames) > 0 {
+		preview.SkippedSheetNames = &p.file.SkippedSheetNames
+	}
 	for index := range p.rows {
 		preview.Rows[index] = describeRow(&p.rows[index], hasSeveralSheets)
 	}

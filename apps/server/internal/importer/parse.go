@@ -2,7 +2,6 @@
 package importer
 
 import (
-	"cmp"
 	"slices"
 
 	"toran/server/api"
@@ -12,83 +11,44 @@ import (
 
 // File is the content of an import file.
 type File struct {
-	// Columns describes the first worksheet that has a header.
+	// Columns describes the first worksheet that has a header, then the columns that only later ones have.
 	Columns []api.ImportColumn
 	Entries []Entry
+	// SkippedSheetNames lists the worksheets that have rows but no header.
+	SkippedSheetNames []string
 }
 
-// Parse reads every worksheet that has a header. If fields is not nil, it gives the field of each
-// column of the first such worksheet, and of the columns with the same headings in the others.
+// Parse reads every worksheet that has a header. If fields is not nil, it gives the field of each of
+// File.Columns.
 func Parse(content []byte, fields []api.ImportField) (File, error) {
-	if err := checkFieldsAreDistinct(fields); err != nil {
-		return File{}, err
-	}
-	tables, err := spreadsheet.Read(content)
+	allTables, err := spreadsheet.Read(content)
 	if err != nil {
 		return File{}, err
 	}
-	tables = selectTablesWithHeader(tables)
+	tables := selectTablesWithHeader(allTables)
 	if len(tables) == 0 {
 		return File{}, apperror.New(api.ErrorCodeHeaderMissing, "no row has headings such as Date, Name and Phone")
 	}
 
-	firstHeadings := tables[0].Rows[0].Cells
-	if fields == nil {
-		fields = matchColumns(firstHeadings)
-	}
-	file := File{Columns: describeColumns(tables[0], fields)}
+	file, list := File{SkippedSheetNames: listSkippedSheetNames(allTables, tables)}, newColumnList(fields)
 	for _, table := range tables {
-		tableFields := fields
-		if headings := table.Rows[0].Cells; !slices.Equal(headings, firstHeadings) {
-			tableFields = copyColumnFields(file.Columns, headings)
-		}
-		file.Entries = append(file.Entries, parseTable(table, tableFields)...)
+		file.Entries = append(file.Entries, parseTable(table, list.addTable(table))...)
 	}
 	if len(file.Entries) > spreadsheet.MaxDataRowCount {
 		return File{}, spreadsheet.ErrTooManyRows
 	}
-	return file, nil
+	// A request can name the fields of only this many columns. The rest stay matched by heading.
+	file.Columns = list.columns[:min(len(list.columns), spreadsheet.MaxColumnCount)]
+	return file, validateColumns(file.Columns)
 }
 
-func checkFieldsAreDistinct(fields []api.ImportField) error {
-	for index, field := range fields {
-		if !isAdditive(field) && slices.Contains(fields[:index], field) {
-			return apperror.NewInvalidField("columns", "columns must not name %s twice", field)
+func listSkippedSheetNames(allTables, selectedTables []spreadsheet.Table) []string {
+	var names []string
+	for _, table := range allTables {
+		isSameSheet := func(selected spreadsheet.Table) bool { return selected.SheetName == table.SheetName }
+		if len(table.Rows) > 0 && !slices.ContainsFunc(selectedTables, isSameSheet) {
+			names = append(names, table.SheetName)
 		}
 	}
-	return nil
-}
-
-func describeColumns(table spreadsheet.Table, fields []api.ImportField) []api.ImportColumn {
-	header := table.Rows[0]
-	columns := make([]api.ImportColumn, len(header.Cells))
-	for index, heading := range header.Cells {
-		column := api.ImportColumn{Heading: heading, Field: api.ImportFieldIgnore}
-		if index < len(fields) {
-			column.Field = fields[index]
-		}
-		for _, row := range table.Rows[1:] {
-			column.Sample = cmp.Or(column.Sample, row.GetCell(index))
-		}
-		// A workbook stores a date as a serial number, which the user would not recognize.
-		date, err := dateParser{isDate1904: table.IsDate1904}.parse(column.Sample)
-		if err == nil && column.Field == api.ImportFieldDate && serialPattern.MatchString(column.Sample) {
-			column.Sample = date
-		}
-		columns[index] = column
-	}
-	return columns
-}
-
-// copyColumnFields matches headings, and gives those that also occur in columns the same field.
-func copyColumnFields(columns []api.ImportColumn, headings []string) []api.ImportField {
-	fields := matchColumns(headings)
-	for index, heading := range headings {
-		for _, column := range columns {
-			if heading != "" && foldText(column.Heading) == foldText(heading) {
-				fields[index] = column.Field
-			}
-		}
-	}
-	return fields
+	return names
 }

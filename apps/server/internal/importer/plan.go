@@ -39,7 +39,7 @@ type plan struct {
 	actor        access.Actor
 	calendar     *calendar
 	defaultVenue *model.Venue
-	columns      []api.ImportColumn
+	file         File
 	rows         []plannedRow
 	// firstEntries holds the first ready entry for each booking id.
 	firstEntries map[uuid.UUID]Entry
@@ -67,7 +67,7 @@ func buildPlan(ctx context.Context, db *gorm.DB, actor access.Actor, request Req
 		return nil, err
 	}
 
-	p := &plan{actor: actor, columns: file.Columns, firstEntries: map[uuid.UUID]Entry{}}
+	p := &plan{actor: actor, file: file, firstEntries: map[uuid.UUID]Entry{}}
 	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		p.calendar, err = loadCalendar(tx, actor.AccountID, listDates(file.Entries))
 		return err
