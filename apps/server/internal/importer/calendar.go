@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"toran/server/api"
 	"toran/server/internal/model"
 )
 
@@ -15,7 +16,8 @@ type calendar struct {
 	venueLabels []labelledID
 	slotLabels  map[uuid.UUID][]labelledID
 	customerIDs map[customerKey]uuid.UUID
-	// hasBookingID includes deleted bookings, so that a second import does not bring one back.
+	// hasBookingID includes deleted bookings and those on any date, so that a second import recognizes
+	// a booking that was deleted or moved.
 	hasBookingID map[uuid.UUID]bool
 	occupants    map[slotKey]occupant
 }
@@ -39,18 +41,20 @@ type occupant struct {
 // loadCalendar reads the active venues and slots, the customers, and the bookings on dates.
 func loadCalendar(tx *gorm.DB, accountID uuid.UUID, dates []string) (*calendar, error) {
 	var (
-		venues    []*model.Venue
-		slots     []model.Slot
-		customers []model.Customer
-		bookings  []model.Booking
+		venues     []*model.Venue
+		slots      []model.Slot
+		customers  []model.Customer
+		bookings   []model.Booking
+		bookingIDs []uuid.UUID
 	)
 	account := tx.Where("account_id = ?", accountID).Session(&gorm.Session{})
 	err := errors.Join(
 		account.Where("NOT archived").Find(&venues).Error,
 		account.Where("NOT archived").Order("start_time").Find(&slots).Error,
 		account.Select("id", "name", "phone").Order("id").Find(&customers).Error,
-		account.Unscoped().Select("id", "deleted_at", "customer_id", "date", "slot_ids", "status").
-			Where("date IN ?", dates).Find(&bookings).Error,
+		account.Select("id", "customer_id", "date", "slot_ids").
+			Where("date IN ? AND status <> ?", dates, api.BookingStatusCancelled).Find(&bookings).Error,
+		account.Model(&model.Booking{}).Unscoped().Pluck("id", &bookingIDs).Error,
 	)
 	if err != nil {
 		return nil, err
@@ -72,11 +76,10 @@ func loadCalendar(tx *gorm.DB, accountID uuid.UUID, dates []string) (*calendar, 
 		phones[customer.ID] = customer.Phone
 		c.customerIDs[customerKey{customer.Phone, foldText(customer.Name)}] = customer.ID
 	}
+	for _, id := range bookingIDs {
+		c.hasBookingID[id] = true
+	}
 	for _, booking := range bookings {
-		c.hasBookingID[booking.ID] = true
-		if booking.IsDeleted() || booking.IsCancelled() {
-			continue
-		}
 		holder := occupant{bookingID: booking.ID}
 		if booking.CustomerID != nil {
 			holder.phone = phones[*booking.CustomerID]

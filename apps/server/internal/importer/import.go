@@ -96,6 +96,9 @@ func Import(ctx context.Context, db *gorm.DB, engine *sync.Engine, actor access.
 func (p *plan) saveRows(tx *sync.Tx, rows []plannedRow) (savedCount int, err error) {
 	for _, row := range rows {
 		sync.Prefetch[model.Booking](tx, "id", row.bookingID)
+		if customerID, isKnown := p.calendar.customerIDs[row.getCustomerKey()]; isKnown {
+			sync.Prefetch[model.Customer](tx, "id", customerID)
+		}
 	}
 	for _, row := range rows {
 		// A concurrent import of the same file may have stored the row since the plan was made.
@@ -103,23 +106,33 @@ func (p *plan) saveRows(tx *sync.Tx, rows []plannedRow) (savedCount int, err err
 		if err != nil {
 			return 0, err
 		}
-		if stored == nil {
-			saveBooking(tx, row, p.findOrSaveCustomer(tx, row))
-			savedCount++
+		if stored != nil {
+			continue
 		}
+		customerID, err := p.findOrSaveCustomer(tx, row)
+		if err != nil {
+			return 0, err
+		}
+		saveBooking(tx, row, customerID)
+		savedCount++
 	}
 	return savedCount, nil
 }
 
-func (p *plan) findOrSaveCustomer(tx *sync.Tx, row plannedRow) uuid.UUID {
-	key := customerKey{row.Phone, foldText(row.CustomerName)}
+// findOrSaveCustomer restores a customer that was deleted since the plan was made, as a push would.
+func (p *plan) findOrSaveCustomer(tx *sync.Tx, row plannedRow) (uuid.UUID, error) {
+	key := row.getCustomerKey()
 	if id, isKnown := p.calendar.customerIDs[key]; isKnown {
-		return id
+		return id, sync.Restore[model.Customer](tx, id)
 	}
 	customer := &model.Customer{Synced: model.Synced{ID: uuid.New()}, Name: row.CustomerName, Phone: row.Phone, StateCode: row.venue.StateCode}
 	sync.Save(tx, customer)
 	p.calendar.customerIDs[key] = customer.ID
-	return customer.ID
+	return customer.ID, nil
+}
+
+func (r plannedRow) getCustomerKey() customerKey {
+	return customerKey{r.Phone, foldText(r.CustomerName)}
 }
 
 func saveBooking(tx *sync.Tx, row plannedRow, customerID uuid.UUID) {

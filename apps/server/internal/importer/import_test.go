@@ -4,11 +4,13 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"toran/server/api"
+	"toran/server/internal/apitest"
 	"toran/server/internal/billing"
 	"toran/server/internal/sync/synctest"
 )
@@ -137,4 +139,34 @@ func TestImportNeedsPermissionsAndVenue(t *testing.T) {
 			assert.Equal(t, expected, f.upload(device, path, "", bookingsHeader+raoLine).Status, path)
 		}
 	}
+}
+
+func TestSecondImportDoesNotBringBackBookingThatWasMovedAndThenDeleted(t *testing.T) {
+	const line = "12/12/2026,Evening,Rao,9000000011\n"
+	f := newFixture(t)
+	f.importLines(line, "")
+	imported := synctest.Change{Entity: "booking", ID: f.getBill().Booking.ID}
+	f.Owner.Save(imported.Update(fields{"date": "2027-01-01"}))
+	f.Owner.Save(imported.Delete())
+
+	assert.Equal(t, api.ImportResult{}, f.importLines(line, ""))
+}
+
+func TestImportRestoresCustomerThatWasDeletedAfterItsPlanWasMade(t *testing.T) {
+	f := newFixture(t)
+	var request sync.WaitGroup
+	deletion := f.Server.DB.Begin()
+	require.NoError(t, deletion.Exec("UPDATE account_versions SET version = version + 1; UPDATE customers SET deleted_at = now()").Error)
+
+	request.Go(func() { f.importLines("12/12/2026,Evening,Asha Patil,9000000001\n", "") })
+	assert.EventuallyWithT(t, func(t *assert.CollectT) {
+		var waitingCount int64
+		assert.NoError(t, f.Server.DB.Table("pg_stat_activity").
+			Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&waitingCount).Error)
+		assert.EqualValues(t, 1, waitingCount, "the import waits for the account's lock")
+	}, apitest.EventTimeout, 10*time.Millisecond)
+	require.NoError(t, deletion.Commit().Error)
+	request.Wait()
+
+	assert.NotNil(t, f.Owner.Find(f.Customer))
 }

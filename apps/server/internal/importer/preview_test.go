@@ -8,6 +8,7 @@ import (
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
+	"toran/server/internal/sync/synctest"
 )
 
 func TestPreviewGivesEachRowItsStatusAndCause(t *testing.T) {
@@ -79,4 +80,12 @@ func TestUploadAboveTenMegabytesIsRefused(t *testing.T) {
 	response := f.upload(f.Owner, "/imports/preview", "", strings.Repeat("\n", 10<<20+1))
 
 	assert.Equal(t, api.ErrorCodeFileTooLarge, response.GetError().Code)
+}
+
+func TestPreviewCallsRowDuplicateAfterItsBookingWasMoved(t *testing.T) {
+	f := newFixture(t)
+	f.importLines(raoLine, "")
+	f.Owner.Save(synctest.Change{Entity: "booking", ID: f.getBill().Booking.ID}.Update(fields{"date": "2027-01-01"}))
+
+	assert.Equal(t, []string{"2 duplicate"}, f.previewStatuses(raoLine))
 }

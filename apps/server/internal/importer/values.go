@@ -23,7 +23,9 @@ const (
 
 var (
 	currencyPattern = regexp.MustCompile(`^(₹|rs\.?|inr|रु\.?) ?| ?(/[-–=]|=00|only|₹|rs\.?|inr|rupees)$`)
-	amountPattern   = regexp.MustCompile(`^([\d,. ]*\d) ?([a-z]*)$`)
+	// lostRupeeSignPattern matches "? 5,000": Excel's plain CSV has no ₹, and writes "?" in its place.
+	lostRupeeSignPattern = regexp.MustCompile(`^\? *([\d-])`)
+	amountPattern        = regexp.MustCompile(`^([\d,. ]*\d) ?([a-z]*)$`)
 	// groupedPattern admits Indian and international digit grouping.
 	groupedPattern    = regexp.MustCompile(`^(\d+|[1-9]\d{0,2}([, ]\d{2,3})*[, ]\d{3})(\.\d+)?$`)
 	dotGroupedPattern = regexp.MustCompile(`^[1-9]\d{0,2}\.\d{3}$`)
@@ -99,7 +101,8 @@ func expandExponent(text string) (string, error) {
 
 // parseAmount returns the paise of an amount in rupees, such as "₹1,00,000/-" or "1.5 lakh".
 func parseAmount(text string) (int64, error) {
-	text = currencyPattern.ReplaceAllString(strings.TrimSuffix(foldNumber(text), " only"), "")
+	text = lostRupeeSignPattern.ReplaceAllString(foldNumber(text), "$1")
+	text = currencyPattern.ReplaceAllString(strings.TrimSuffix(text, " only"), "")
 	if isBlank(text) {
 		return 0, nil
 	}

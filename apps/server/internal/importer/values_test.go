@@ -79,11 +79,15 @@ func TestParseAmountReadsCommonForms(t *testing.T) {
 	})
 }
 
+func TestParseAmountReadsRupeeSignThatWindowsCSVSavesAsQuestionMark(t *testing.T) {
+	assertParsed(t, parseAmount, map[string]int64{"? 1,00,000.00": 1_00_000_00, "?5000": 5_000_00, "? -": 0})
+}
+
 func TestParseAmountRefusesUnclearForms(t *testing.T) {
 	assertRefused(t, parseAmount, problemCodes{
 		"25.000": ambiguousValue, "1.00.000": ambiguousValue, "1000,50": ambiguousValue, "5000 3000": ambiguousValue,
 		"-500": invalidValue, "5000+3000": invalidValue, "paid": invalidValue, "101 crore": invalidValue, "#REF!": invalidValue,
-		"1.18E+05": ambiguousValue,
+		"1.18E+05": ambiguousValue, "?": invalidValue, "5000?": invalidValue,
 	})
 }
 
