@@ -1,13 +1,15 @@
 import union from 'lodash/union';
 
-import { classifyFoodLines, countBilledPlates } from '../lib/domain/catering';
+import {
+  classifyFoodLines,
+  countBilledPlates,
+  ORDER_LINE_DESCRIPTIONS,
+} from '../lib/domain/catering';
 import { getCateringOrderId } from '../lib/domain/ids';
+import { isSameLine } from '../lib/domain/suggestedLines';
 import { getTaxDefault } from '../lib/domain/taxDefaults';
 import { buildCreate, buildDelete, buildUpdate } from '../lib/sync/changes';
 import { buildSourceLineChange } from './sourceLines';
-
-// Line descriptions are English, like the invoice that shows them.
-const FOOD_LINE_DESCRIPTION = 'Catering';
 
 /** Returns a booking's catering order, if it has one. */
 export function selectCateringOrder(records, bookingId) {
@@ -28,18 +30,35 @@ export function selectFoodLines(records, booking) {
   return classifyFoodLines(records.listBy('lineItem', 'bookingId', booking.id), plateCounts);
 }
 
-function buildFoodLineChanges(
-  records,
-  booking,
-  order,
-  { plateRatePaise, addedPerPlateLineIds = [] },
-) {
+/** Reports whether any of a booking's food lines takes the billed plate count. */
+export function isBilledPerPlate(records, booking) {
+  const { orderLine, perPlateLines } = selectFoodLines(records, booking);
+  return Boolean(orderLine) || perPlateLines.length > 0;
+}
+
+/**
+ * Lists the lines that appear to charge for one meal: an order's line that is not marked as an extra,
+ * and the package's or per-plate food beside it. Two offline phones can each add one of them.
+ */
+export function selectDuplicateFoodLines(records, booking) {
+  const { orderLine, includedLines, perPlateLines } = selectFoodLines(records, booking);
+  if (orderLine?.description !== ORDER_LINE_DESCRIPTIONS.standard) return [];
+  const components = records.get('package', booking.packageId)?.components ?? [];
+  const mealLines = includedLines.filter(
+    (line) =>
+      perPlateLines.includes(line) || components.some((component) => isSameLine(component, line)),
+  );
+  return mealLines.length > 0 ? [orderLine, ...mealLines] : [];
+}
+
+function buildFoodLineChanges(records, booking, order, pricing) {
+  const { plateRatePaise, isExtraCharge, addedPerPlateLineIds = [] } = pricing;
   const { orderLine, includedLines, perPlateLines } = selectFoodLines(records, booking);
   const addedLines = includedLines.filter(({ id }) => addedPerPlateLineIds.includes(id));
   const qty = countBilledPlates(order);
   const newLineFields = {
     kind: 'food',
-    description: FOOD_LINE_DESCRIPTION,
+    description: ORDER_LINE_DESCRIPTIONS[isExtraCharge ? 'extra' : 'standard'],
     ...getTaxDefault('food', { venue: records.get('venue', booking.venueId) }),
   };
   const fields = { ...(orderLine ? {} : newLineFields), qty, unitPaise: plateRatePaise };
@@ -56,18 +75,20 @@ function buildFoodLineChanges(
  * put on the booking, take the billed plate count.
  * @param {object} records
  * @param {{ booking: object, order?: object }} target `order` as the form loaded it.
- * @param {object} values The order's fields; `plateRatePaise`, where null adds no food line; and
- *   `addedPerPlateLineIds`, the further food lines that take the billed plate count.
+ * @param {object} values The order's fields; `plateRatePaise`, where null adds no food line;
+ *   `isExtraCharge`, which marks a new line as an extra; and `addedPerPlateLineIds`, the further food
+ *   lines that take the billed plate count.
  */
 export function buildCateringChanges(records, { booking, order }, values) {
-  const { plateRatePaise, addedPerPlateLineIds, ...fields } = values;
+  const { plateRatePaise, isExtraCharge, addedPerPlateLineIds, ...fields } = values;
+  const pricing = { plateRatePaise, isExtraCharge, addedPerPlateLineIds };
   const id = getCateringOrderId(booking.id);
   const savedOrder = { ...order, ...fields, id: order?.id ?? id, bookingId: booking.id };
   return [
     order
       ? buildUpdate('cateringOrder', order, fields)
       : buildCreate('cateringOrder', id, { ...fields, bookingId: booking.id }),
-    ...buildFoodLineChanges(records, booking, savedOrder, { plateRatePaise, addedPerPlateLineIds }),
+    ...buildFoodLineChanges(records, booking, savedOrder, pricing),
   ].filter(Boolean);
 }
 
@@ -78,6 +99,19 @@ export function buildActualPlatesChanges(records, bookingId, actualPlates) {
   if (!order) return [];
   const plateRatePaise = selectFoodLines(records, booking).orderLine?.unitPaise ?? null;
   return buildCateringChanges(records, { booking, order }, { actualPlates, plateRatePaise });
+}
+
+/** Builds the change that marks the line of a booking's order as an extra. */
+export function buildExtraChargeChanges(records, booking) {
+  const { orderLine } = selectFoodLines(records, booking);
+  return [buildUpdate('lineItem', orderLine, { description: ORDER_LINE_DESCRIPTIONS.extra })];
+}
+
+/** Builds the removal of a food line. Without the order's line, the per-plate lines take its count. */
+export function buildFoodLineRemoval(records, booking, line) {
+  if (!line.sourceId) return [buildDelete('lineItem', line.id)];
+  const order = selectCateringOrder(records, booking.id);
+  return buildCateringChanges(records, { booking, order }, { plateRatePaise: null });
 }
 
 /** Builds the removal of a catering order and of its own food line. */

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { applySuggestedLines } from '../lib/domain/suggestedLines';
-import { applyChanges, buildPackage, buildRecords } from '../test/factories';
+import { applyChanges, buildLineItem, buildPackage, buildRecords } from '../test/factories';
 import { buildHall } from '../test/hall';
 import { buildEditedBookingChanges } from './bookingChanges';
 import { selectExistingDraft, selectSuggestedLines } from './bookingDraft';
-import { buildCateringChanges, selectCateringOrder } from './catering';
+import {
+  buildCateringChanges,
+  buildExtraChargeChanges,
+  buildFoodLineRemoval,
+  selectCateringOrder,
+  selectDuplicateFoodLines,
+} from './catering';
 
 const hall = buildHall();
 const { id: bookingId, ...bookingFields } = hall.buildBooking({ guests: 300 });
@@ -65,4 +71,53 @@ it('keeps the guaranteed plates on the bill when the guest count drops', () => {
   const records = editBooking(guaranteed, { guests: 250 });
 
   expect(records.list('lineItem')).toMatchObject([{ qty: 300, unitPaise: 800_00 }]);
+});
+
+describe("an order's line beside other food", () => {
+  const getBooking = (records) => records.get('booking', bookingId);
+  const selectLines = (records) => selectDuplicateFoodLines(records, getBooking(records));
+
+  /** Applies to a booking with the package an order that was priced without seeing it. */
+  function mergeConcurrentEdits() {
+    const records = buildBookedRecords();
+    const values = { plates: 320, vegPlates: 320, plateRatePaise: 900_00 };
+    const changes = buildCateringChanges(records, { booking: getBooking(records) }, values);
+    return applyChanges(choosePackage(records), changes);
+  }
+
+  it('is a duplicate when two phones added them concurrently', () => {
+    expect(selectLines(mergeConcurrentEdits())).toMatchObject([
+      { description: 'Catering' },
+      { description: 'Dinner' },
+    ]);
+  });
+
+  it('is no duplicate once it is marked as an extra', () => {
+    const records = mergeConcurrentEdits();
+
+    const changes = buildExtraChargeChanges(records, getBooking(records));
+
+    expect(selectLines(applyChanges(records, changes))).toEqual([]);
+  });
+
+  it('is no duplicate of a lump sum that is in no package', () => {
+    const cake = buildLineItem({ bookingId, kind: 'food', description: 'Cake' });
+    const records = buildRecords({
+      ...hall.records,
+      booking: [{ ...bookingFields, id: bookingId }],
+      lineItem: [cake],
+    });
+
+    expect(selectLines(saveOrder(records, { plateRatePaise: 900_00 }))).toEqual([]);
+  });
+
+  it("passes the order's plates to the package's food when it is removed", () => {
+    const records = mergeConcurrentEdits();
+
+    const changes = buildFoodLineRemoval(records, getBooking(records), selectLines(records)[0]);
+
+    expect(applyChanges(records, changes).list('lineItem')).toMatchObject([
+      { description: 'Dinner', qty: 320 },
+    ]);
+  });
 });

@@ -25,7 +25,7 @@ import { VegMark } from './VegMark';
 /** Ticks the dishes of a venue's menu on and off in an order's `items`. */
 export function DishPickerSheet({ venueId, items, onChange, onClose }) {
   const { t } = useTranslation();
-  const { can } = usePermissions();
+  const canAdd = usePermissions().can('catalog.write');
   const [input, setInput] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const isChosen = (id) => items.some(({ menuItemId }) => menuItemId === id);
@@ -76,10 +76,10 @@ export function DishPickerSheet({ venueId, items, onChange, onClose }) {
             compact
             icon="silverware-fork-knife"
             title={t('menu.emptyTitle')}
-            message={t('menu.emptyMessage')}
+            message={canAdd ? t('menu.emptyMessage') : t('menu.readOnlyMessage')}
           />
         ))}
-      {can('catalog.write') && (
+      {canAdd && (
         <Button
           variant="text"
           icon="plus"

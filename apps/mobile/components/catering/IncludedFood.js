@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { countBilledPlates } from '../../lib/domain/catering';
 import { joinFacts } from '../bookings/bookingText';
 import { SwitchField, useField } from '../form';
+import { formatLineDescription } from '../lineItems/lineDescriptions';
 import { formatItemPricing } from '../lineItems/lineItemText';
 import { Notice, SwitchRow } from '../ui';
 
@@ -21,7 +22,7 @@ export function IncludedFood({ control, includedLines, perPlateLines }) {
   function describeLine(line) {
     const isPerPlate = perPlateLines.includes(line) || chosenIds.includes(line.id);
     const qty = isPerPlate ? billedPlates : line.qty;
-    return joinFacts([line.description, formatItemPricing(t, { ...line, qty })]);
+    return joinFacts([formatLineDescription(t, line), formatItemPricing(t, { ...line, qty })]);
   }
 
   return (
@@ -37,7 +38,7 @@ export function IncludedFood({ control, includedLines, perPlateLines }) {
         .map(({ id, description }) => (
           <SwitchRow
             key={id}
-            label={t('catering.billPerPlate', { name: description })}
+            label={t('catering.billPerPlate', { name: formatLineDescription(t, { description }) })}
             value={chosenIds.includes(id)}
             onChange={() => setValue(xor(chosenIds, [id]))}
           />

@@ -21,6 +21,7 @@ export function PreferenceFields({ form }) {
     <>
       <TextField
         optional
+        multiline
         control={form.control}
         name="preferences"
         label={t('catering.preferences')}

@@ -19,6 +19,12 @@ export const COURSES = {
   desserts: 'Desserts',
 };
 
+/**
+ * The descriptions of an order's line item, in English like the invoice. `extra` marks a charge that
+ * the user chose to bill on top of the booking's other food.
+ */
+export const ORDER_LINE_DESCRIPTIONS = { standard: 'Catering', extra: 'Extra catering' };
+
 const COURSE_ORDER = Object.values(COURSES);
 
 /** Translates a standard course, and returns any other `category` unchanged. */

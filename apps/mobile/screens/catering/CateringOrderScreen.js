@@ -15,7 +15,7 @@ import {
   useDiscardGuard,
   useSubmit,
 } from '../../components/form';
-import { NotFoundState, NotPermittedState, Screen } from '../../components/ui';
+import { EmptyState, NotFoundState, NotPermittedState, Screen } from '../../components/ui';
 import { formatBookingTitle } from '../../lib/domain/bookings';
 import { canEditCatering, countBilledPlates } from '../../lib/domain/catering';
 import { useServices } from '../../lib/services/ServicesContext';
@@ -32,13 +32,20 @@ import { buildCateringValues, cateringSchema } from './cateringForm';
 export function CateringOrderScreen({ route }) {
   const { t } = useTranslation();
   const { can } = usePermissions();
-  const booking = useRecords().get('booking', route.params.bookingId);
+  const booking = useRecords().get('booking', route.params?.bookingId);
   if (booking && canEditCatering(booking, can)) return <CateringOrderForm booking={booking} />;
   return (
     <Screen title={t('catering.title')}>
-      {booking ? <NotPermittedState /> : <NotFoundState />}
+      <UnavailableState booking={booking} />
     </Screen>
   );
+}
+
+function UnavailableState({ booking }) {
+  const { t } = useTranslation();
+  if (!booking) return <NotFoundState />;
+  if (booking.status !== 'cancelled') return <NotPermittedState />;
+  return <EmptyState icon="calendar-remove-outline" title={t('errors.booking_cancelled')} />;
 }
 
 function CateringOrderForm({ booking }) {
@@ -55,6 +62,7 @@ function CateringOrderForm({ booking }) {
   });
   const values = useWatch({ control: form.control });
   const billedPlates = countBilledPlates(values);
+  const chargesGst = records.get('venue', booking.venueId)?.chargesGst !== false;
   useDiscardGuard(form);
 
   const { submit, isSubmitting } = useSubmit(form, async ({ isCharged, ...fields }) => {
@@ -73,7 +81,9 @@ function CateringOrderForm({ booking }) {
       leading="close"
       footer={
         <AmountFooter
-          amountLabel={t('catering.charge', { count: billedPlates })}
+          amountLabel={
+            chargesGst ? t('catering.charge', { count: billedPlates }) : t('items.amount')
+          }
           amountPaise={values.isCharged ? billedPlates * values.plateRatePaise : 0}
           label={t('catering.save')}
           loading={isSubmitting}
@@ -96,7 +106,9 @@ function CateringOrderForm({ booking }) {
           form={form}
           label={t('catering.delete')}
           title={t('catering.deleteTitle')}
-          message={t('catering.deleteMessage')}
+          message={
+            foodLines.orderLine ? t('catering.deleteMessage') : t('catering.deleteUnbilledMessage')
+          }
           buildChanges={() => buildCateringRemoval(records, order)}
         />
       )}

@@ -72,3 +72,17 @@ test('does not let the front desk edit the order of a confirmed booking', async 
 
   expect(screen.getByText('This is not part of your role')).toBeTruthy();
 });
+
+test('marks a charge on top of the food on the bill as an extra', async () => {
+  const buffet = buildLineItem({ bookingId: booking.id, kind: 'food', qty: 300 });
+  const { store } = await renderOrder({ lineItem: [buffet] });
+
+  await press('Charge extra per plate', 'switch');
+  await fill('Rate per plate', '100');
+  await press('Save order');
+
+  expect(store.getState().records.list('lineItem')).toMatchObject([
+    { id: buffet.id },
+    { description: 'Extra catering', unitPaise: 100_00 },
+  ]);
+});

@@ -65,7 +65,7 @@ export function MenuScreen() {
             <EmptyState
               icon="silverware-fork-knife"
               title={t('menu.emptyTitle')}
-              message={t('menu.emptyMessage')}
+              message={canEdit ? t('menu.emptyMessage') : t('menu.readOnlyMessage')}
               actionLabel={t('menu.add')}
               onAction={addDish}
             />
