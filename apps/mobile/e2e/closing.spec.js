@@ -1,6 +1,7 @@
 import { addDays, getToday } from '../lib/domain/dates';
-import { buildResort, readDocumentText } from './support/billing';
+import { readDocumentText } from '../test/documentText';
 import { ApiClient, expect, test } from './support/fixtures';
+import { buildResort } from './support/wedding';
 
 const WEDDING_DATE = addDays(getToday(), -1);
 const FUNCTIONS = {

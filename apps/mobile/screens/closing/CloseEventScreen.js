@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BalanceRows } from '../../components/billing/BalanceRows';
 import { useStatement } from '../../components/billing/useStatement';
+import { DuplicateFoodNotice } from '../../components/catering/DuplicateFoodNotice';
 import { TotalsSummary } from '../../components/lineItems/TotalsSummary';
 import {
   Button,
@@ -23,7 +24,7 @@ import { useClosingForm } from './useClosingForm';
 function CloseEventForm({ statement }) {
   const { t } = useTranslation();
   const { can } = usePermissions();
-  const { booking, customer, venue } = statement.bill;
+  const { booking, customer, venue, payments } = statement.bill;
   const {
     form,
     values,
@@ -49,14 +50,16 @@ function CloseEventForm({ statement }) {
         />
       }
     >
+      <DuplicateFoodNotice bookingId={booking.id} />
       {canEditCharges && (
         <PlateFields control={control} meals={loadedMeals} values={values.meals} />
       )}
       {canEditCharges && <ExtrasField control={control} venue={venue} />}
       {canSettleDeposit && (
         <DepositFields
-          control={control}
+          form={form}
           heldPaise={statement.balance.depositHeldPaise}
+          duePaise={calculateBalance({ ...closedBill, payments, invoice: totals }).balancePaise}
           values={values}
         />
       )}
@@ -77,7 +80,7 @@ function CloseEventForm({ statement }) {
 /** Settles a finished event: plates served, extras and the deposit, then on to the invoice. */
 export function CloseEventScreen({ route }) {
   const { t } = useTranslation();
-  const statement = useStatement(route.params.bookingId);
+  const statement = useStatement(route.params?.bookingId);
   if (statement && !isBillCancelled(statement.bill))
     return <CloseEventForm statement={statement} />;
   return (

@@ -1,21 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBilledBooking } from '../../test/bills';
+import { buildCateringOrder } from '../../test/factories';
 import { fill, press, renderApp } from '../../test/renderApp';
 
 const DAMAGES = { kind: 'addon', description: 'Broken chairs', unitPaise: 2_000_00 };
 
-async function renderClosing({ role, ...overrides } = {}) {
+async function renderClosing({ role, order, ...overrides } = {}) {
   const { recordsByEntity, booking } = buildBilledBooking({
     booking: { date: '2026-11-30' },
     payments: [{ kind: 'deposit', mode: 'cash' }],
     ...overrides,
   });
+  const cateringOrder = order
+    ? [buildCateringOrder({ bookingId: booking.id, vegPlates: 0, ...order })]
+    : [];
   const { store } = await renderApp({
     route: 'CloseEvent',
     params: { bookingId: booking.id },
     role,
-    records: recordsByEntity,
+    records: { ...recordsByEntity, cateringOrder },
   });
   return (entity) => store.getState().records.list(entity);
 }
@@ -57,4 +61,26 @@ test('raises the rate of a room above ₹7,500 a night in the item editor', asyn
 test('offers an accountant no extras', async () => {
   await renderClosing({ role: 'accountant' });
   expect(screen.queryByText('Extras')).toBeNull();
+});
+
+test('starts the amount to apply at the balance when that is below the deposit', async () => {
+  await renderClosing({ payments: [{ kind: 'deposit' }, { amountPaise: 110_000_00 }] });
+  await press('Apply to bill', 'radio');
+  expect(screen.getByLabelText('Amount to apply')).toHaveDisplayValue('8,000');
+});
+
+test('warns when more of the deposit is applied than is due', async () => {
+  await renderClosing({ payments: [{ kind: 'deposit' }, { amountPaise: 110_000_00 }] });
+  await press('Apply to bill', 'radio');
+  await fill('Amount to apply', '10000');
+  expect(screen.getByText('This is ₹2,000 more than is due.')).toBeTruthy();
+});
+
+test.each([
+  [300, '340 will be billed.'],
+  [1, 'Food is not charged per plate, so this count does not change the bill.'],
+])('describes the plates served beside a food line of quantity %s', async (qty, expected) => {
+  await renderClosing({ order: { plates: 300 }, lineItems: [{ kind: 'food', qty }] });
+  await fill('Wedding plates', '340');
+  expect(screen.getByText(expected)).toBeTruthy();
 });

@@ -4,12 +4,23 @@ import { PaymentModeField } from '../../components/billing/PaymentModeField';
 import { AmountField, ChipsField } from '../../components/form';
 import { SectionHeader } from '../../components/ui';
 import { formatRupees } from '../../lib/domain/money';
+import { getExpectedPaise } from '../../lib/domain/payments';
 
 const DEPOSIT_ACTIONS = ['return', 'apply', 'keep'];
 
-/** Chooses whether the deposit held is returned, applied in whole or in part, or kept for now. */
-export function DepositFields({ control, heldPaise, values: { depositAction, appliedPaise } }) {
+/**
+ * Chooses whether the deposit held is returned, applied in whole or in part, or kept for now.
+ * `duePaise` is the final bill's balance before any of the deposit is applied.
+ */
+export function DepositFields({ form, heldPaise, duePaise, values }) {
   const { t } = useTranslation();
+  const { control } = form;
+  const { depositAction, appliedPaise } = values;
+  const expectedPaise = getExpectedPaise('deposit_applied', {
+    balancePaise: duePaise,
+    depositHeldPaise: heldPaise,
+  });
+  const excessPaise = (appliedPaise ?? 0) - Math.max(duePaise, 0);
   const returnedPaise = { return: heldPaise, apply: heldPaise - (appliedPaise ?? 0), keep: 0 }[
     depositAction
   ];
@@ -24,12 +35,16 @@ export function DepositFields({ control, heldPaise, values: { depositAction, app
           value: action,
           label: t(`invoices.closing.depositActions.${action}`),
         }))}
+        onValueChange={() => form.setValue('appliedPaise', expectedPaise || null)}
       />
       {depositAction === 'apply' && (
         <AmountField
           control={control}
           name="appliedPaise"
           label={t('invoices.closing.appliedAmount')}
+          warning={
+            excessPaise > 0 && t('payments.warnings.excess', { amount: formatRupees(excessPaise) })
+          }
           hint={
             returnedPaise > 0
               ? t('invoices.closing.returnedRest', { amount: formatRupees(returnedPaise) })

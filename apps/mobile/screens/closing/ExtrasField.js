@@ -6,19 +6,23 @@ import { useField } from '../../components/form';
 import { LineItemSheet } from '../../components/lineItems/LineItemSheet';
 import { LineItemsField } from '../../components/lineItems/LineItemsField';
 import { Chip, ChipRow } from '../../components/ui';
+import { STANDARD_EXTRAS } from '../../lib/domain/extras';
 import { formatRupees } from '../../lib/domain/money';
+import { findPresetKey } from '../../lib/domain/presets';
 import { getTaxDefault } from '../../lib/domain/taxDefaults';
 
-const STANDARD_PRESET_KEYS = ['overtime', 'generator', 'damages'];
+function formatPreset(t, { description, unitPaise }) {
+  const key = findPresetKey(STANDARD_EXTRAS, description);
+  const name = key ? t(`invoices.closing.presets.${key}`) : description;
+  return unitPaise ? `${name} · ${formatRupees(unitPaise)}` : name;
+}
 
 /** The form field `extras`. A preset with a price is added in one tap; one without asks for it. */
 export function ExtrasField({ control, venue }) {
   const { t } = useTranslation();
   const { value: extras, setValue } = useField({ control, name: 'extras' });
   const [unpricedPreset, setUnpricedPreset] = useState(null);
-  const standardPresets = STANDARD_PRESET_KEYS.map((key) => ({
-    description: t(`invoices.closing.presets.${key}`),
-  }));
+  const standardPresets = Object.values(STANDARD_EXTRAS).map((description) => ({ description }));
   const presets = uniqBy([...venue.extraPresets, ...standardPresets], ({ description }) =>
     description.toLowerCase(),
   );
@@ -41,11 +45,7 @@ export function ExtrasField({ control, venue }) {
           <Chip
             key={preset.description}
             icon="plus"
-            label={
-              preset.unitPaise
-                ? `${preset.description} · ${formatRupees(preset.unitPaise)}`
-                : preset.description
-            }
+            label={formatPreset(t, preset)}
             onPress={() => (preset.unitPaise ? addExtra(preset) : setUnpricedPreset(preset))}
           />
         ))}

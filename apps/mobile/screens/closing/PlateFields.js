@@ -5,13 +5,17 @@ import { SectionHeader } from '../../components/ui';
 import { formatEventType } from '../../lib/domain/bookings';
 import { countBilledPlates } from '../../lib/domain/catering';
 import { groupDigits } from '../../lib/domain/money';
+import { isBilledPerPlate } from '../../store/catering';
+import { useRecords } from '../../store/hooks';
 
 /** The plates served at each of `meals`, with the count that will be billed. */
 export function PlateFields({ control, meals, values }) {
   const { t } = useTranslation();
+  const records = useRecords();
   if (meals.length === 0) return null;
 
-  function describeBilling(order, actualPlates) {
+  function describeBilling({ booking, order }, actualPlates) {
+    if (!isBilledPerPlate(records, booking)) return t('catering.notBilledPerPlate');
     const billed = groupDigits(countBilledPlates({ ...order, actualPlates }));
     if (!order.guaranteedPlates) return t('invoices.closing.billed', { billed });
     return t('invoices.closing.guaranteed', {
@@ -31,7 +35,7 @@ export function PlateFields({ control, meals, values }) {
           label={t('invoices.closing.platesLabel', {
             event: formatEventType(t, booking.eventType),
           })}
-          hint={describeBilling(order, values[index].actualPlates)}
+          hint={describeBilling({ booking, order }, values[index].actualPlates)}
         />
       ))}
     </>

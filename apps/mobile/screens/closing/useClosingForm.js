@@ -57,7 +57,7 @@ export function useClosingForm({ bill, balance: { depositHeldPaise } }) {
       extras: loadedExtras,
       // Money is recorded as returned only when the user says so.
       depositAction: 'keep',
-      appliedPaise: depositHeldPaise,
+      appliedPaise: null,
       mode: getDefaultMode('deposit_refund', bill.payments),
     },
   });
