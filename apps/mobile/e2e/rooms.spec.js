@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getSourceLineItemId } from '../lib/domain/ids';
-import { buildLineItem, buildRoom, buildRoomAssignment } from '../test/factories';
+import { buildLineItem, buildRoom, buildRoomAssignment, buildVenue } from '../test/factories';
 import { buildHall } from '../test/hall';
 import { ApiClient, expect, test } from './support/fixtures';
 
@@ -152,6 +152,46 @@ test.describe('a stay that was changed offline into nights that another phone to
 
     await expect.poll(getBooking).toMatchObject({ date: '2040-12-15' });
     expect(await getLine()).toBeUndefined();
+  });
+});
+
+test.describe('a room of one venue that is assigned to a booking at another', () => {
+  async function createAccount() {
+    const hall = buildHall();
+    const hotel = buildVenue({ name: 'Hotel', invoicePrefix: 'HOTEL' });
+    const room = buildRoom({ venueId: hotel.id });
+    const booking = hall.buildBooking();
+    const stay = { checkIn: booking.date, checkOut: '2040-12-13' };
+    const assignment = buildRoomAssignment({ ...stay, roomId: room.id, bookingId: booking.id });
+    const owner = await ApiClient.createAccount({
+      ...hall.records,
+      venue: [hall.venue, hotel],
+      room: [room],
+      booking: [booking],
+      roomAssignment: [assignment],
+    });
+    const addManager = ({ id }) => owner.addMember('manager', { venueIds: [id] });
+    return { hallVenue: hall.venue, hotel, booking, assignment, addManager };
+  }
+
+  test("is listed at the booking's venue", async ({ app }) => {
+    const { hallVenue, booking, addManager } = await createAccount();
+    await app.signIn(await addManager(hallVenue), 'BookingDetail', { bookingId: booking.id });
+
+    await app.press(/^Rooms/);
+
+    await expect(app.getText('Another venue · Sunita Kulkarni')).toBeVisible();
+  });
+
+  test("cannot be priced at the room's venue", async ({ app }) => {
+    const { hotel, assignment, addManager } = await createAccount();
+
+    await app.signIn(await addManager(hotel), 'RoomAssignmentForm', {
+      assignmentId: assignment.id,
+    });
+
+    await expect(app.getText(/^This room is for a booking at another venue/)).toBeVisible();
+    await expect(app.getText('Complimentary')).toBeHidden();
   });
 });
 

@@ -57,14 +57,16 @@ export function selectRoomConflicts(records, assignments) {
   });
 }
 
-/** Lists a booking's assignments with their rooms, by room number. A cancelled booking has none. */
+/**
+ * Lists a booking's assignments with their rooms, by room number. A cancelled booking has none, and
+ * `room` is undefined at a venue that the member cannot see.
+ */
 export function selectBookingStays(records, bookingId) {
   if (records.get('booking', bookingId)?.status === 'cancelled') return [];
   const stays = records
     .listBy('roomAssignment', 'bookingId', bookingId)
-    .map((assignment) => ({ assignment, room: records.get('room', assignment.roomId) }))
-    .filter(({ room }) => room);
-  return sortBy(stays, [({ room }) => getRoomSortKey(room), 'assignment.checkIn']);
+    .map((assignment) => ({ assignment, room: records.get('room', assignment.roomId) }));
+  return sortBy(stays, [({ room }) => room && getRoomSortKey(room), 'assignment.checkIn']);
 }
 
 /** Returns the name that identifies a stay: the guest's, or else the booking customer's. */
@@ -107,7 +109,7 @@ export function selectRoomGrid(records, { venueIds, startDate, nightCount }) {
 }
 
 /**
- * Plans the move of bookings' rooms along with their dates.
+ * Plans the move of bookings' rooms along with their dates, at the venues that the member may write to.
  * @param {object} records
  * @param {{ bookingId: string, dayCount: number }[]} shifts
  * @returns {{ changes: Schemas['Change'][], conflicts: RoomConflict[] }}
@@ -116,14 +118,16 @@ export function planRoomShift(records, shifts) {
   const moves = shifts
     .filter(({ dayCount }) => dayCount !== 0)
     .flatMap(({ bookingId, dayCount }) =>
-      selectBookingStays(records, bookingId).map(({ assignment }) => ({
-        assignment,
-        dayCount,
-        stay: {
-          checkIn: addDays(assignment.checkIn, dayCount),
-          checkOut: addDays(assignment.checkOut, dayCount),
-        },
-      })),
+      selectBookingStays(records, bookingId)
+        .filter(({ room }) => room)
+        .map(({ assignment }) => ({
+          assignment,
+          dayCount,
+          stay: {
+            checkIn: addDays(assignment.checkIn, dayCount),
+            checkOut: addDays(assignment.checkOut, dayCount),
+          },
+        })),
     );
   // The stay furthest in the direction of the move goes first, so that no step overlaps the next.
   const orderedMoves = sortBy(

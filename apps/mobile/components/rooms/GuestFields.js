@@ -5,8 +5,8 @@ import { GUEST_TYPES } from '../../lib/domain/rooms';
 import { AmountField, ChipsField, SwitchField, TextField } from '../form';
 import { GUEST_TYPE_STYLES } from './guestTypes';
 
-/** Who stays in the rooms, and what they are charged. */
-export function GuestFields({ control }) {
+/** Who stays in the rooms and, with `canPrice`, what they are charged. */
+export function GuestFields({ control, canPrice }) {
   const { t } = useTranslation();
   const [roomIds, isComplimentary] = useWatch({ control, name: ['roomIds', 'isComplimentary'] });
   const typeOptions = GUEST_TYPES.map((type) => ({
@@ -30,13 +30,15 @@ export function GuestFields({ control }) {
         label={t('rooms.form.guestType')}
         options={typeOptions}
       />
-      <SwitchField
-        control={control}
-        name="isComplimentary"
-        label={t('rooms.complimentary')}
-        description={t('rooms.form.complimentaryHint')}
-      />
-      {!isComplimentary && (
+      {canPrice && (
+        <SwitchField
+          control={control}
+          name="isComplimentary"
+          label={t('rooms.complimentary')}
+          description={t('rooms.form.complimentaryHint')}
+        />
+      )}
+      {canPrice && !isComplimentary && (
         <AmountField
           optional
           control={control}

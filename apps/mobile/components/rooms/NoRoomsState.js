@@ -8,16 +8,16 @@ import { RoomSheet } from './RoomSheet';
 /** Offers to add the first rooms of a venue. */
 export function NoRoomsState({ venueId }) {
   const { t } = useTranslation();
-  const { can } = usePermissions();
+  const canAdd = usePermissions().can('catalog.write');
   const [isAdding, setIsAdding] = useState(false);
   return (
     <>
       <EmptyState
         icon="bed-outline"
         title={t('rooms.emptyTitle')}
-        message={t('rooms.emptyMessage')}
+        message={canAdd ? t('rooms.emptyMessage') : t('menu.readOnlyMessage')}
         actionLabel={t('rooms.inventory.add')}
-        onAction={can('catalog.write') && venueId ? () => setIsAdding(true) : undefined}
+        onAction={canAdd && venueId ? () => setIsAdding(true) : undefined}
       />
       {isAdding && <RoomSheet venueId={venueId} onClose={() => setIsAdding(false)} />}
     </>

@@ -1,18 +1,22 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatBookingTitle } from '../../lib/domain/bookings';
 import { formatShortDate } from '../../lib/domain/dateFormat';
 import { addDays } from '../../lib/domain/dates';
-import { countNights } from '../../lib/domain/rooms';
+import { countNights, isStayFarFrom } from '../../lib/domain/rooms';
+import { selectFunctions } from '../../store/bookings';
 import { useRecords } from '../../store/hooks';
 import { selectAssignableBookings } from '../../store/roomAssignments';
 import { DateField, SelectField } from '../form';
-import { Columns } from '../ui';
+import { Columns, Notice } from '../ui';
 
-/** The dates of a stay, and its booking. A new check-in keeps the number of nights. */
-export function StayFields({ form, venueIds, isBookingFixed }) {
+/**
+ * The dates of a stay, and its booking unless that is fixed. A new check-in keeps the number of
+ * nights. The dates follow the chosen booking until the user picks them, here or in the grid.
+ */
+export function StayFields({ form, venueIds, isBookingFixed, hasChosenNight }) {
   const { t } = useTranslation();
   const records = useRecords();
   const { control } = form;
@@ -20,38 +24,42 @@ export function StayFields({ form, venueIds, isBookingFixed }) {
     control,
     name: ['bookingId', 'checkIn', 'checkOut'],
   });
+  const [hasChosenDates, setHasChosenDates] = useState(hasChosenNight);
   const nightCount = countNights({ checkIn, checkOut });
-  const bookings = useMemo(() => {
-    const candidates = isBookingFixed ? [] : selectAssignableBookings(records, venueIds, checkIn);
-    return [...new Set([...candidates, records.get('booking', bookingId)])].filter(Boolean);
-  }, [records, venueIds, checkIn, bookingId, isBookingFixed]);
+  const booking = records.get('booking', bookingId);
+  const isFarFromEvent =
+    booking &&
+    selectFunctions(records, booking).every(({ date }) =>
+      isStayFarFrom({ checkIn, checkOut }, date),
+    );
 
-  const options = bookings.map((booking) => ({
-    value: booking.id,
-    label: formatBookingTitle(t, booking, records.get('customer', booking.customerId)),
-    description: [formatShortDate(t, booking.date), records.get('venue', booking.venueId)?.name]
-      .filter(Boolean)
-      .join(' · '),
-  }));
+  function moveStay(date) {
+    form.setValue('checkIn', date, { shouldDirty: true });
+    form.setValue('checkOut', addDays(date, Math.max(nightCount, 1)), { shouldDirty: true });
+  }
+
+  function handleCheckInChange(date) {
+    setHasChosenDates(true);
+    moveStay(date);
+  }
 
   return (
     <>
-      <SelectField
-        control={control}
-        name="bookingId"
-        label={t('rooms.form.booking')}
-        options={options}
-        disabled={isBookingFixed}
-        warning={!isBookingFixed && options.length === 0 && t('rooms.form.noBookings')}
-      />
+      {!isBookingFixed && (
+        <BookingField
+          control={control}
+          booking={booking}
+          venueIds={venueIds}
+          fromDate={hasChosenDates ? checkIn : form.formState.defaultValues.checkIn}
+          onValueChange={(id) => !hasChosenDates && moveStay(records.get('booking', id).date)}
+        />
+      )}
       <Columns minWidth={150}>
         <DateField
           control={control}
           name="checkIn"
           label={t('rooms.form.checkIn')}
-          onValueChange={(date) =>
-            form.setValue('checkOut', addDays(date, Math.max(nightCount, 1)), { shouldDirty: true })
-          }
+          onValueChange={handleCheckInChange}
         />
         <DateField
           control={control}
@@ -59,8 +67,43 @@ export function StayFields({ form, venueIds, isBookingFixed }) {
           label={t('rooms.form.checkOut')}
           minimumDate={addDays(checkIn, 1)}
           hint={nightCount > 0 && t('rooms.nightCount', { count: nightCount })}
+          onValueChange={() => setHasChosenDates(true)}
         />
       </Columns>
+      {isFarFromEvent && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          message={t('rooms.form.farFromEvent', {
+            date: formatShortDate(t, booking.date, checkIn),
+          })}
+        />
+      )}
     </>
+  );
+}
+
+function BookingField({ booking: chosenBooking, venueIds, fromDate, ...fieldProps }) {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const candidates = useMemo(
+    () => selectAssignableBookings(records, venueIds, fromDate),
+    [records, venueIds, fromDate],
+  );
+  const options = [...new Set([...candidates, chosenBooking])].filter(Boolean).map((booking) => ({
+    value: booking.id,
+    label: formatBookingTitle(t, booking, records.get('customer', booking.customerId)),
+    description: [formatShortDate(t, booking.date), records.get('venue', booking.venueId)?.name]
+      .filter(Boolean)
+      .join(' · '),
+  }));
+  return (
+    <SelectField
+      {...fieldProps}
+      name="bookingId"
+      label={t('rooms.form.booking')}
+      options={options}
+      warning={options.length === 0 && t('rooms.form.noBookings')}
+    />
   );
 }

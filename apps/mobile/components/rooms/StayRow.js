@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDateRange } from '../../lib/domain/dateFormat';
+import { formatRoomNumber } from '../../lib/domain/rooms';
 import { usePermissions, useRecords } from '../../store/hooks';
 import { selectSourceLine } from '../../store/sourceLines';
 import { ListRow, Pill } from '../ui';
@@ -25,7 +26,7 @@ export function StayRow({ assignment, room, onPress }) {
     <ListRow
       icon={rejection ? 'alert-circle-outline' : icon}
       tone={rejection ? 'danger' : tone}
-      title={`${room.number} · ${guestName || t('rooms.unnamed')}`}
+      title={`${formatRoomNumber(t, room)} · ${guestName || t('rooms.unnamed')}`}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={rejection && <Pill tone="danger" label={rejectionLabel} />}
       onPress={onPress}

@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy';
+
 export const MAX_ROOMS_PER_ENTRY = 200;
 export const MAX_ROOM_NUMBER_LENGTH = 20;
 
@@ -11,21 +13,29 @@ const RANGE_PATTERN = /^(\D*)(\d{1,9})\s*(?:-|–|to)\s*(?:\1)?(\d{1,9})$/i;
  * @returns {{ numbers: string[], error?: 'empty' | 'reversedRange' | 'tooMany' | 'tooLong' }}
  */
 export function parseRoomNumbers(text) {
-  const numbers = new Set();
-  for (const entry of text.split(/[,;\n]/).map((part) => part.trim())) {
+  const numbers = [];
+  for (const entry of splitEntries(text)) {
     const range = RANGE_PATTERN.exec(entry);
     if (!range) {
-      if (entry) numbers.add(entry);
+      if (entry) numbers.push(entry);
       continue;
     }
     const [, prefix, first, last] = range;
     if (Number(last) < Number(first)) return { numbers: [], error: 'reversedRange' };
     if (last - first >= MAX_ROOMS_PER_ENTRY) return { numbers: [], error: 'tooMany' };
     for (let number = Number(first); number <= Number(last); number += 1) {
-      numbers.add(prefix + String(number).padStart(first.length, '0'));
+      numbers.push(prefix + String(number).padStart(first.length, '0'));
     }
   }
-  return validateRoomNumbers([...numbers]);
+  return validateRoomNumbers(uniqBy(numbers, (number) => number.toLowerCase()));
+}
+
+/** A space separates entries only between two digits, so that "Bridal suite" stays one room. */
+function splitEntries(text) {
+  return text
+    .replace(/(\d)\s+(?=\d)/g, '$1,')
+    .split(/[,;\n]/)
+    .map((entry) => entry.trim());
 }
 
 function validateRoomNumbers(numbers) {

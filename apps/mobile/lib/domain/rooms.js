@@ -7,6 +7,8 @@ import { getTaxDefault } from './taxDefaults';
  * @typedef {{ checkIn: string, checkOut: string }} Stay
  */
 
+const MAX_USUAL_GAP_DAYS = 3;
+
 export const GUEST_TYPES = ['guest', 'vip', 'host'];
 
 /** The stored `type` of each suggested room type. */
@@ -21,6 +23,22 @@ export const ROOM_TYPES = {
 export function formatRoomType(t, type) {
   const key = findPresetKey(ROOM_TYPES, type);
   return key ? t(`rooms.inventory.types.${key}`) : type;
+}
+
+/** Returns a room's number. A member's phone does not hold the rooms of other venues. */
+export function formatRoomNumber(t, room) {
+  return room?.number ?? t('bookings.otherVenue');
+}
+
+/**
+ * Reports whether a stay starts after, or ends before, the days around `date`.
+ * @param {Stay} stay
+ * @param {string} date
+ * @returns {boolean}
+ */
+export function isStayFarFrom({ checkIn, checkOut }, date) {
+  const gapDayCount = Math.max(countDaysBetween(date, checkIn), countDaysBetween(checkOut, date));
+  return gapDayCount > MAX_USUAL_GAP_DAYS;
 }
 
 /**

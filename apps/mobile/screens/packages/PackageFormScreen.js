@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { leaveRemovedForm } from '../../components/form/leaveRemovedForm';
 import { CatalogRemovalButtons } from '../../components/catalog/CatalogRemovalButtons';
 import { ComponentsField, componentsSchema } from '../../components/packages/ComponentsField';
 import { formatPackagePrice } from '../../components/packages/packageText';
-import { Button, Card, Screen, Stat, Text } from '../../components/ui';
+import { Button, Card, NotFoundState, Screen, Stat, Text } from '../../components/ui';
 import { toComponent } from '../../lib/domain/packages';
 import { nameSchema } from '../../lib/i18n/validation';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
@@ -17,12 +18,24 @@ import { useActions, useRecords } from '../../store/hooks';
 const schema = z.object({ name: nameSchema, components: componentsSchema });
 
 /** Creates or edits a package. */
-export function PackageFormScreen({ navigation, route }) {
+export function PackageFormScreen({ route }) {
   const { t } = useTranslation();
-  const { saveMutation, createId } = useActions();
   const records = useRecords();
-  const { venueId, packageId } = route.params;
+  const { venueId, packageId } = route.params ?? {};
   const [record] = useState(() => records.get('package', packageId));
+  const venue = records.get('venue', packageId ? record?.venueId : venueId);
+  if (venue) return <PackageForm venue={venue} record={record} />;
+  return (
+    <Screen title={t('packages.package')}>
+      <NotFoundState />
+    </Screen>
+  );
+}
+
+function PackageForm({ venue, record }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { saveMutation, createId } = useActions();
   const form = useAppForm({
     schema,
     defaultValues: { name: record?.name ?? '', components: record?.components ?? [] },
@@ -36,7 +49,7 @@ export function PackageFormScreen({ navigation, route }) {
     await saveMutation([
       record
         ? buildUpdate('package', record, fields)
-        : buildCreate('package', createId(), { ...fields, venueId }),
+        : buildCreate('package', createId(), { ...fields, venueId: venue.id }),
     ]);
     navigation.goBack();
   });
@@ -51,13 +64,13 @@ export function PackageFormScreen({ navigation, route }) {
       <ComponentsField
         control={control}
         name="components"
-        venue={records.get('venue', venueId)}
+        venue={venue}
         emptyText={t('packages.emptyItems')}
       />
       {components.length > 0 && (
         <Card tone="primary">
           <Stat
-            label={t('packages.price')}
+            label={venue.chargesGst ? t('packages.price') : t('items.price')}
             value={formatPackagePrice(t, components)}
             color="primary"
             labelColor="primary"

@@ -49,7 +49,7 @@ export function PackagesScreen({ navigation }) {
           <EmptyState
             icon="gift-outline"
             title={t('packages.emptyTitle')}
-            message={t('packages.emptyMessage')}
+            message={canEdit ? t('packages.emptyMessage') : t('menu.readOnlyMessage')}
             actionLabel={t('packages.add')}
             onAction={canEdit ? openForm : undefined}
           />

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildLineItem, buildRoom, buildRoomAssignment } from '../../test/factories';
 import { buildHall } from '../../test/hall';
-import { fill, press, renderApp } from '../../test/renderApp';
+import { fill, press, renderApp, selectOption } from '../../test/renderApp';
 
 const hall = buildHall();
 const booking = hall.buildBooking();
@@ -61,4 +61,30 @@ test('frees a room that has unsaved edits after one question', async () => {
 
   expect(store.getState().records.list('roomAssignment')).toEqual([]);
   expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
+
+test('moves the dates to the chosen booking', async () => {
+  await renderForm({ date: '2040-11-01' });
+
+  await selectOption('Booking', /wedding/);
+
+  expect(screen.getByRole('button', { name: 'Check-in, 12 Dec 2040' })).toBeTruthy();
+});
+
+test('warns when the night chosen in the grid is far from the event', async () => {
+  await renderForm({ date: '2040-11-01', roomId: hall.room.id });
+
+  await selectOption('Booking', /wedding/);
+
+  expect(screen.getByText('The event is on 12 Dec. Check these dates.')).toBeTruthy();
+});
+
+test('offers no room to a cancelled booking', async () => {
+  await renderApp({
+    records: { ...hall.records, booking: [{ ...booking, status: 'cancelled' }] },
+    route: 'RoomAssignmentForm',
+    params: { bookingId: booking.id },
+  });
+
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });

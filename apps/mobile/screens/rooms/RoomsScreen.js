@@ -44,7 +44,7 @@ export function RoomsScreen({ navigation, route }) {
     () => selectRoomGrid(records, { venueIds, startDate, nightCount }),
     [records, venueIds, startDate, nightCount],
   );
-  const canAssign = can('booking.write');
+  const canAssign = can('booking.write') && booking?.status !== 'cancelled';
   const hasRooms = grid.rows.length > 0;
   const isGrid = view === 'grid';
   const openForm = (params) => navigation.navigate('RoomAssignmentForm', { bookingId, ...params });
@@ -57,7 +57,7 @@ export function RoomsScreen({ navigation, route }) {
     else navigation.navigate('EventSheet', { bookingId: stayBookingId });
   }
 
-  const toolbar = (
+  const toolbar = (booking || hasRooms) && (
     <Stack gap="xs">
       {booking && (
         <SegmentedControl
@@ -114,12 +114,14 @@ export function RoomsScreen({ navigation, route }) {
           grouped
           data={selectBookingStays(records, bookingId)}
           keyExtractor={({ assignment }) => assignment.id}
-          renderItem={({ item }) => <StayRow {...item} onPress={() => openStay(item.assignment)} />}
+          renderItem={({ item }) => (
+            <StayRow {...item} onPress={item.room && (() => openStay(item.assignment))} />
+          )}
           empty={
             <EmptyState
               icon="bed-outline"
               title={t('rooms.noStaysTitle')}
-              message={t('rooms.noStaysMessage')}
+              message={canAssign && t('rooms.noStaysMessage')}
             />
           }
         />
