@@ -15,7 +15,7 @@ import { selectBookingStays } from './rooms';
  * @property {Schemas['CateringOrder']} [order]
  * @property {import('../lib/domain/catering').Dish[]} dishes
  * @property {Schemas['LineItem'][]} services The items that staff must arrange.
- * @property {{ assignment: Schemas['RoomAssignment'], room: Schemas['Room'] }[]} stays
+ * @property {{ assignment: Schemas['RoomAssignment'], room?: Schemas['Room'] }[]} stays
  */
 
 function buildSheetEvent(records, booking) {

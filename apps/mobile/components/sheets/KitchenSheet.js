@@ -1,10 +1,12 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { formatPlateSplit, listPlateCounts } from '../../lib/documents/sheetContent';
 import { calculateKitchenQuantities, formatCourse } from '../../lib/domain/catering';
+import { spacing } from '../../theme';
 import { VegMark } from '../catering/VegMark';
-import { Columns, ListCard, ListRow, Notice, SectionHeader, StatTile } from '../ui';
+import { Card, ListCard, ListRow, Notice, Row, SectionHeader, Text } from '../ui';
 import { EventHeading } from './EventHeading';
 
 const COUNT_TONES = { plates: 'primary', vegPlates: 'success', nonVegPlates: 'danger' };
@@ -15,25 +17,17 @@ export function KitchenSheet({ events }) {
   const quantities = calculateKitchenQuantities(events);
   return (
     <>
-      {events.map((event) => {
-        const { id, preferences, kitchenNotes } = event.order;
-        return (
-          <Fragment key={id}>
-            <EventHeading
-              event={event}
-              summary={events.length > 1 && formatPlateSplit(t, event.order)}
-            />
-            {preferences || kitchenNotes ? (
-              <Notice tone="warning" title={preferences} message={kitchenNotes} />
-            ) : null}
-          </Fragment>
-        );
-      })}
-      <Columns gap="sm" minWidth={84}>
+      {events.map((event) => (
+        <MealCard key={event.order.id} event={event} showsPlates={events.length > 1} />
+      ))}
+      <Row wrap align="stretch">
         {listPlateCounts(t, quantities).map(({ key, label, value }) => (
-          <StatTile key={key} tone={COUNT_TONES[key]} label={label} value={value} />
+          <CountTile key={key} tone={COUNT_TONES[key]} label={label} value={value} />
         ))}
-      </Columns>
+      </Row>
+      {quantities.courses.length === 0 && (
+        <Text color="secondaryText">{t('catering.noDishes')}</Text>
+      )}
       {quantities.courses.map(({ category, dishes }) => (
         <Fragment key={category}>
           <SectionHeader title={formatCourse(t, category)} />
@@ -52,3 +46,41 @@ export function KitchenSheet({ events }) {
     </>
   );
 }
+
+function MealCard({ event, showsPlates }) {
+  const { t } = useTranslation();
+  const { preferences, kitchenNotes } = event.order;
+  return (
+    <Card style={styles.meal}>
+      <EventHeading event={event} summary={showsPlates && formatPlateSplit(t, event.order)} />
+      {preferences || kitchenNotes ? (
+        <View style={styles.notes}>
+          <Notice tone="warning" title={preferences} message={kitchenNotes} />
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+/** The tiles are equally wide until a label or count needs more, and wrap when they do not fit. */
+function CountTile({ tone, label, value }) {
+  return (
+    <Card accessible tone={tone} style={styles.tile}>
+      <View style={styles.count}>
+        <Text variant="display" color={tone}>
+          {value}
+        </Text>
+        <Text variant="captionStrong" color={tone}>
+          {label}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  meal: { gap: 0, paddingVertical: spacing.xs },
+  notes: { paddingBottom: spacing.md },
+  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+  count: { minWidth: 68, alignItems: 'center', gap: 2 },
+});

@@ -2,14 +2,14 @@
 // reads a price or a contact detail.
 import { formatBookingTitle } from '../domain/bookings';
 import { formatDateRange, formatTimeRange } from '../domain/dateFormat';
+import { preventWrap } from '../domain/lineBreaks';
 import { groupDigits } from '../domain/money';
+import { formatRoomNumber } from '../domain/rooms';
 
 /**
  * @typedef {import('../../store/sheets').SheetEvent} SheetEvent
  * @typedef {{ heading: string, rows: { label: string, value?: string }[] }} SheetSection
  */
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /** Names a function, as in "Kulkarni wedding". */
 export function formatEventTitle(t, { booking, customer }) {
@@ -21,7 +21,7 @@ export function formatEventVenueAndTime(t, { venue, slots, span }) {
   return [
     venue?.name,
     slots.map(({ label }) => label).join(', '),
-    span && formatTimeRange(t, span.start, span.end).replace(/ /g, NO_BREAK_SPACE),
+    span && preventWrap(formatTimeRange(t, span.start, span.end)),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -59,7 +59,7 @@ function buildStayRow(t, { room, assignment }) {
   const { guestName, guestType, checkIn, checkOut } = assignment;
   const typeLabel = guestType !== 'guest' && t(`rooms.guestTypes.${guestType}`);
   return {
-    label: [room.number, guestName, typeLabel].filter(Boolean).join(' · '),
+    label: [formatRoomNumber(t, room), guestName, typeLabel].filter(Boolean).join(' · '),
     value: formatDateRange(t, checkIn, checkOut),
   };
 }

@@ -46,7 +46,7 @@ test.each([
   'DJ console',
   '101 · Sunita Kulkarni',
   '300 guests',
-  '5\u00a0pm\u00a0–\u00a011\u00a0pm',
+  '5\u00a0pm\u00a0–\u2060\u00a011\u00a0pm',
 ])('the event sheet shows %s', (expected) => {
   expect(buildEventSheetDocument(locale, selectFunction(wedding)).html).toContain(expected);
 });

@@ -13,6 +13,7 @@ import {
   Screen,
   SegmentedControl,
   Stack,
+  useIsNarrow,
 } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import {
@@ -20,7 +21,7 @@ import {
   buildKitchenSheetDocument,
 } from '../../lib/documents/sheetDocuments';
 import { canEditCatering } from '../../lib/domain/catering';
-import { formatLongDate } from '../../lib/domain/dateFormat';
+import { formatLongDate, formatWeekdayDate } from '../../lib/domain/dateFormat';
 import { addDays } from '../../lib/domain/dates';
 import { usePermissions, useRecords, useToday } from '../../store/hooks';
 import { selectSheetEvents } from '../../store/sheets';
@@ -29,19 +30,29 @@ import { selectSheetEvents } from '../../store/sheets';
 export function SheetScreen({ navigation, route }) {
   const { t, i18n } = useTranslation();
   const { can } = usePermissions();
-  const { venue, venueIds, venues } = useVenueSelection();
+  const selection = useVenueSelection();
+  const isNarrow = useIsNarrow();
   const { sharePdf, printPdf, isBusy } = useSharing();
   const records = useRecords();
   const today = useToday();
   const [isKitchen, setIsKitchen] = useState(route.name === 'KitchenSheet');
-  const { bookingId, date = today } = route.params ?? {};
+  const { bookingId, date = today, venueId } = route.params ?? {};
+  // The day of a booking that is outside the chosen venue shows the booking's venue.
+  const venue = records.get('venue', venueId) ?? selection.venue;
+  const venueIds = venueId ? [venueId] : selection.venueIds;
   const booking = records.get('booking', bookingId);
   const allEvents = selectSheetEvents(records, { bookingId, date, venueIds });
   const events = isKitchen ? allEvents.filter(({ order }) => order) : allEvents;
   const Sheet = isKitchen ? KitchenSheet : EventSheet;
   const buildDocument = isKitchen ? buildKitchenSheetDocument : buildEventSheetDocument;
   const buildPdf = () => buildDocument({ t, language: i18n.language }, events);
-  const showDay = (nextDate) => navigation.setParams({ bookingId: undefined, date: nextDate });
+  const showDay = (nextDate) => navigation.setParams({ date: nextDate });
+  const showBookingDay = () =>
+    navigation.setParams({
+      bookingId: undefined,
+      date: booking.date,
+      venueId: venueIds.includes(booking.venueId) ? undefined : booking.venueId,
+    });
 
   function renderEmptyState() {
     if (bookingId && !booking) return <NotFoundState />;
@@ -70,7 +81,7 @@ export function SheetScreen({ navigation, route }) {
     <Screen
       refreshable
       title={isKitchen ? t('sheets.kitchenTitle') : t('sheets.eventTitle')}
-      subtitle={!bookingId && venues.length > 1 && venue?.name}
+      subtitle={!bookingId && selection.venues.length > 1 && venue?.name}
       actions={
         events.length > 0 && (
           <>
@@ -101,7 +112,7 @@ export function SheetScreen({ navigation, route }) {
           />
           {!bookingId && (
             <PeriodStepper
-              label={formatLongDate(t, date)}
+              label={isNarrow ? formatWeekdayDate(t, date, today) : formatLongDate(t, date)}
               date={date}
               onStep={(direction) => showDay(addDays(date, direction))}
               onPickDate={showDay}
@@ -116,7 +127,7 @@ export function SheetScreen({ navigation, route }) {
           variant="text"
           icon="calendar-today"
           label={t('sheets.wholeDay')}
-          onPress={() => showDay(booking.date)}
+          onPress={showBookingDay}
         />
       )}
     </Screen>
