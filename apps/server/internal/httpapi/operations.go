@@ -8,7 +8,6 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/labstack/echo/v4"
-	"golang.org/x/sync/semaphore"
 
 	"toran/server/api"
 )
@@ -41,20 +40,20 @@ func (h *handlers) buildOperationMiddlewares() (map[string][]echo.MiddlewareFunc
 	// The chain authenticates by itself. With a security scheme the validator would buffer every body.
 	document.Security = nil
 	limitRate := buildRateLimiter(h.Settings.AuthRateLimitPerMinute)
-	inFlightBytes := semaphore.NewWeighted(maxInFlightBodyBytes)
+	inFlight := newInFlightBodies()
 	middlewares := map[string][]echo.MiddlewareFunc{}
 	for path, pathItem := range document.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			route := &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: operation}
-			middlewares[operation.OperationID] = h.buildRouteMiddlewares(route, limitRate, inFlightBytes)
+			middlewares[operation.OperationID] = h.buildRouteMiddlewares(route, limitRate, inFlight)
 		}
 	}
 	return middlewares, nil
 }
 
-// buildRouteMiddlewares authenticates before it reads the body, so that strangers cannot fill the memory.
+// buildRouteMiddlewares authenticates before it reads the body, so that anonymous clients cannot fill the memory.
 func (h *handlers) buildRouteMiddlewares(
-	route *routers.Route, limitRate echo.MiddlewareFunc, inFlightBytes *semaphore.Weighted,
+	route *routers.Route, limitRate echo.MiddlewareFunc, inFlight *inFlightBodies,
 ) []echo.MiddlewareFunc {
 	var chain []echo.MiddlewareFunc
 	operationID := route.Operation.OperationID
@@ -76,5 +75,5 @@ func (h *handlers) buildRouteMiddlewares(
 	if !hasLargeBody {
 		maxBodyBytes = defaultMaxBodyBytes
 	}
-	return append(chain, limitBody(maxBodyBytes, inFlightBytes), validateRequest(route, hasLargeBody))
+	return append(chain, limitBody(maxBodyBytes, inFlight), validateRequest(route, hasLargeBody))
 }
