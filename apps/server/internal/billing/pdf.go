@@ -56,17 +56,20 @@ func (p PDFs) Store(ctx context.Context, actor access.Actor, id uuid.UUID, conte
 	// The file is created under the account's lock, so that it cannot outlive a concurrent deletion
 	// of the account.
 	return p.Engine.Write(ctx, actor, func(tx *sync.Tx) error {
+		hadPdf, err := markHasPdf(tx, target.Entity, id)
+		if err != nil {
+			return err
+		}
+		if !hadPdf {
+			// After a restore of the database, a leftover file shows a number that the record no longer has.
+			if err := p.Files.Delete(ctx, actor.AccountID, id); err != nil {
+				return fmt.Errorf("delete leftover PDF: %w", err)
+			}
+		}
 		if err := p.Files.Create(ctx, actor.AccountID, id, content); err != nil {
 			return fmt.Errorf("store PDF: %w", err)
 		}
-		switch target.Entity {
-		case "payment":
-			return setHasPdf(tx, id, func(payment *model.Payment) *bool { return &payment.HasPdf })
-		case "invoice":
-			return setHasPdf(tx, id, func(invoice *model.Invoice) *bool { return &invoice.HasPdf })
-		default:
-			return setHasPdf(tx, id, func(note *model.CreditNote) *bool { return &note.HasPdf })
-		}
+		return nil
 	})
 }
 
@@ -108,15 +111,30 @@ func (p PDFs) findDocument(ctx context.Context, actor access.Actor, id uuid.UUID
 	return matches[0], actor.RequireVenue(matches[0].VenueID)
 }
 
-func setHasPdf[Record any, Pointer interface {
+// markHasPdf sets hasPdf on the record id of entity, and returns its previous value.
+func markHasPdf(tx *sync.Tx, entity string, id uuid.UUID) (hadPdf bool, err error) {
+	switch entity {
+	case "payment":
+		return setFlag(tx, id, func(payment *model.Payment) *bool { return &payment.HasPdf })
+	case "invoice":
+		return setFlag(tx, id, func(invoice *model.Invoice) *bool { return &invoice.HasPdf })
+	default:
+		return setFlag(tx, id, func(note *model.CreditNote) *bool { return &note.HasPdf })
+	}
+}
+
+func setFlag[Record any, Pointer interface {
 	*Record
 	model.Record
-}](tx *sync.Tx, id uuid.UUID, getField func(Pointer) *bool) error {
+}](tx *sync.Tx, id uuid.UUID, getField func(Pointer) *bool) (wasSet bool, err error) {
 	record, err := sync.Get[Record](tx, id)
-	if err != nil || *getField(record) {
-		return err
+	if err != nil {
+		return false, err
+	}
+	if *getField(record) {
+		return true, nil
 	}
 	*getField(record) = true
 	sync.Save(tx, Pointer(record))
-	return nil
+	return false, nil
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
@@ -34,6 +35,16 @@ func TestFirstUploadedPDFIsServedToOtherMembers(t *testing.T) {
 
 	assert.Equal(t, pdfContent, string(actual.Body))
 	assert.Equal(t, "application/pdf", actual.Header.Get("Content-Type"))
+}
+
+func TestUploadReplacesFileThatRestoredDatabaseDoesNotKnow(t *testing.T) {
+	f := newFixture(t)
+	id := f.savePayment(fields{}).ID
+	require.NoError(t, f.Server.Files.Create(t.Context(), f.Owner.AccountID(), id, []byte("%PDF-1.7 earlier receipt number")))
+
+	uploadPDF(f.Owner, id, pdfContent).RequireSuccess()
+
+	assert.Equal(t, pdfContent, string(downloadPDF(f.Owner, id).Body))
 }
 
 func TestUploadSetsHasPdf(t *testing.T) {

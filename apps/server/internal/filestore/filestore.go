@@ -18,6 +18,8 @@ type Store interface {
 	Create(ctx context.Context, accountID, documentID uuid.UUID, content []byte) error
 	// Read returns an error that matches fs.ErrNotExist if the document has no file.
 	Read(ctx context.Context, accountID, documentID uuid.UUID) ([]byte, error)
+	// Delete removes the document's file, if it has one.
+	Delete(ctx context.Context, accountID, documentID uuid.UUID) error
 	// DeleteAccount removes all of an account's files.
 	DeleteAccount(ctx context.Context, accountID uuid.UUID) error
 }
@@ -53,6 +55,11 @@ func (d Disk) Create(_ context.Context, accountID, documentID uuid.UUID, content
 // Read implements Store.
 func (d Disk) Read(_ context.Context, accountID, documentID uuid.UUID) ([]byte, error) {
 	return os.ReadFile(d.getPath(accountID, documentID))
+}
+
+// Delete implements Store.
+func (d Disk) Delete(_ context.Context, accountID, documentID uuid.UUID) error {
+	return os.RemoveAll(d.getPath(accountID, documentID))
 }
 
 // DeleteAccount implements Store.
