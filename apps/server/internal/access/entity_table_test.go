@@ -95,7 +95,7 @@ var entityTable = map[string]entityRow{
 	},
 	"quotation": {
 		buildCreate: func(g *target) change { return synctest.BuildQuotation(g.hall.Owner.Save(g.BuildEnquiry())) },
-		edit:        fields{"terms": "None"}, creators: sellers, updaters: sellers, deleters: sellers,
+		edit:        fields{"terms": "None"}, creators: sellers, updaters: sellers, deleters: managers,
 	},
 	"roomAssignment": {
 		buildCreate: func(g *target) change {
@@ -206,5 +206,15 @@ func TestSettingsWriteDoesNotReachAnotherVenue(t *testing.T) {
 
 	for _, pushed := range []change{other.Record.Update(fields{"capacity": 9}), other.Record.Delete(), other.Morning.Delete()} {
 		assert.Equal(t, "403 forbidden", scene.devices[manager].Push(pushed).GetOutcome(), "%s %s", pushed.Operation, pushed.Entity)
+	}
+}
+
+func TestCatalogWriteAloneDeletesNothing(t *testing.T) {
+	account := synctest.NewAccount(t)
+	account.Owner.Save(account.GetRolePermission(staff).Update(fields{"flags": []string{"catalog.write"}}))
+	member := account.AddMember(staff)
+
+	for _, created := range []change{account.BuildRoom("101"), account.BuildMenuItem(), account.BuildPackage()} {
+		assert.Equal(t, "403 forbidden", member.Push(member.Save(created).Delete()).GetOutcome(), created.Entity)
 	}
 }

@@ -1,4 +1,3 @@
-// Package catalog holds the rules of packages.
 package catalog
 
 import (
@@ -18,7 +17,7 @@ var PackageEntity = sync.Define(sync.Rules[model.Package]{
 	References:  []sync.Reference{sync.BelongsTo[model.Venue]("venueId")},
 	Immutable:   []string{"venueId"},
 	Apply: func(tx *sync.Tx, change sync.Change[model.Package]) error {
-		return tx.Actor.RequireVenue(change.Record.VenueID)
+		return AuthorizeChange(tx, change, change.Record.VenueID)
 	},
 	BeforeRestore: func(_ *sync.Tx, record *model.Package) error {
 		record.Archived = true

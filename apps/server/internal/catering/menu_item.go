@@ -4,6 +4,7 @@ package catering
 import (
 	"toran/server/api"
 	"toran/server/internal/apperror"
+	"toran/server/internal/catalog"
 	"toran/server/internal/model"
 	"toran/server/internal/sync"
 	"toran/server/internal/venue"
@@ -17,7 +18,7 @@ var MenuItemEntity = sync.Define(sync.Rules[model.MenuItem]{
 	References:  []sync.Reference{sync.BelongsTo[model.Venue]("venueId")},
 	Immutable:   []string{"venueId"},
 	Apply: func(tx *sync.Tx, change sync.Change[model.MenuItem]) error {
-		return tx.Actor.RequireVenue(change.Record.VenueID)
+		return catalog.AuthorizeChange(tx, change, change.Record.VenueID)
 	},
 	AfterDelete: requireNoOrder,
 	BeforeRestore: func(_ *sync.Tx, item *model.MenuItem) error {

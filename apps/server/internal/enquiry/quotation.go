@@ -38,6 +38,9 @@ func applyQuotation(tx *sync.Tx, change sync.Change[model.Quotation]) error {
 	if err := tx.Actor.RequireVenue(source.VenueID); err != nil {
 		return err
 	}
+	if change.IsDelete() {
+		return tx.Actor.Require(api.PermissionBookingDelete)
+	}
 	for _, slotID := range quotation.SlotIDs {
 		slot, err := sync.Find[model.Slot](tx, slotID)
 		if err != nil {

@@ -7,6 +7,7 @@ import (
 
 	"toran/server/api"
 	"toran/server/internal/apperror"
+	"toran/server/internal/catalog"
 	"toran/server/internal/model"
 	"toran/server/internal/sync"
 	"toran/server/internal/venue"
@@ -20,7 +21,7 @@ var Entity = sync.Define(sync.Rules[model.Room]{
 	References:  []sync.Reference{sync.BelongsTo[model.Venue]("venueId")},
 	Immutable:   []string{"venueId"},
 	Apply: func(tx *sync.Tx, change sync.Change[model.Room]) error {
-		return tx.Actor.RequireVenue(change.Record.VenueID)
+		return catalog.AuthorizeChange(tx, change, change.Record.VenueID)
 	},
 	Validate: requireUniqueNumber,
 	BeforeRestore: func(_ *sync.Tx, record *model.Room) error {
