@@ -140,6 +140,29 @@ func TestInvoiceContinuesFromRaisedSequence(t *testing.T) {
 	assert.Equal(t, "HALL/26-27/0042", f.issueInvoice(f.booking).Number)
 }
 
+func TestSequenceRaisedOfflineInMarchLeavesNewFinancialYearWithoutGap(t *testing.T) {
+	for name, testCase := range map[string]struct {
+		invoiceCount int
+		expected     string
+	}{
+		"before the year's first invoice": {0, "HALL/27-28/0001"},
+		"after it":                        {1, "HALL/27-28/0002"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			f.setTime("2027-04-02T04:30:00Z")
+			for range testCase.invoiceCount {
+				f.issueInvoice(f.addBooking(1))
+			}
+			raise := synctest.NewMutation(f.Server.Clock.Now().AddDate(0, 0, -3), f.Record.Update(fields{"nextInvoiceSeq": 420}))
+
+			require.Nil(t, f.Owner.PushMutations(raise).Error)
+
+			assert.Equal(t, testCase.expected, f.issueInvoice(f.booking).Number)
+		})
+	}
+}
+
 func TestInvoiceNumberAboveSixteenCharactersIsRefusedUntilPrefixIsShortened(t *testing.T) {
 	f := newFixture(t)
 	f.Owner.Save(f.Record.Update(fields{"invoicePrefix": "LOTUS", "nextInvoiceSeq": 9999}))

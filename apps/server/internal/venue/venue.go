@@ -58,7 +58,7 @@ func listBillingDetails(record *model.Venue) []*string {
 }
 
 func initializeVenue(tx *sync.Tx, record *model.Venue) (err error) {
-	record.InvoiceFinancialYear = clock.GetFinancialYear(tx.Now)
+	record.InvoiceFinancialYear = clock.GetFinancialYear(tx.ChangedAt)
 	if record.InvoicePrefix == "" {
 		if record.InvoicePrefix, err = findFreePrefix(tx, record.ID, derivePrefix(record.Name)); err != nil {
 			return err
@@ -78,8 +78,15 @@ func initializeVenue(tx *sync.Tx, record *model.Venue) (err error) {
 	return nil
 }
 
+// raiseInvoiceSequence applies nextInvoiceSeq to the financial year in which it was entered, so that a
+// mutation that is pushed after 1 April leaves no gap in the new series.
 func raiseInvoiceSequence(tx *sync.Tx, previous, record *model.Venue) error {
-	record.InvoiceFinancialYear = clock.GetFinancialYear(tx.Now)
+	year := clock.GetFinancialYear(tx.ChangedAt)
+	if year < previous.InvoiceFinancialYear {
+		record.NextInvoiceSeq = previous.NextInvoiceSeq
+		return nil
+	}
+	record.InvoiceFinancialYear = year
 	if previous.InvoiceFinancialYear == record.InvoiceFinancialYear && record.NextInvoiceSeq < previous.NextInvoiceSeq {
 		return apperror.NewInvalidField("nextInvoiceSeq",
 			"nextInvoiceSeq (%d) must not be below its current value (%d)", record.NextInvoiceSeq, previous.NextInvoiceSeq)
