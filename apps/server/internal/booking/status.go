@@ -42,7 +42,7 @@ func applyTransition(previous, record *model.Booking, today model.Date) error {
 	if !isAllowed {
 		return apperror.New(api.ErrorCodeInvalidTransition, "status cannot change from %s to %s", current, requested).WithField("status")
 	}
-	if previous.Status == api.BookingStatusCompleted {
+	if previous.Status == api.BookingStatusCompleted || requested == api.BookingStatusCompleted {
 		// Neither a late confirmation nor a postponement may leave the stored status at odds with the date.
 		record.Status = api.BookingStatusConfirmed
 		record.Status = record.GetStatus(today)

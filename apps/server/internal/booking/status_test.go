@@ -116,3 +116,12 @@ func TestPostponedCompletedBookingIsConfirmedAgain(t *testing.T) {
 
 	assert.Equal(t, "confirmed", hall.Owner.Find(past)["status"])
 }
+
+func TestBookingThatIsPostponedAsCompletedIsConfirmed(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	past := hall.Owner.Save(hall.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"}))
+
+	hall.Owner.Save(past.Update(fields{"date": synctest.EventDate, "status": "completed"}))
+
+	assert.Equal(t, "confirmed", hall.Owner.Find(past)["status"])
+}
