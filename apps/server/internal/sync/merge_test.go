@@ -67,6 +67,25 @@ func TestFieldGroupWinsAsAWhole(t *testing.T) {
 	assert.Subset(t, edited.Owner.Find(edited.wedding), fields{"date": "2026-12-20", "slotIds": []any{edited.Evening.ID.String()}})
 }
 
+func TestPartOfAFieldGroupIsValidatedWithTheStoredRest(t *testing.T) {
+	hall := synctest.NewAccount(t)
+	wedding, suite := hall.BuildBooking(), hall.BuildRoom("101")
+	stay, order := synctest.BuildAssignment(wedding, suite), synctest.BuildCateringOrder(wedding)
+	hall.Owner.Save(wedding, suite, stay, order, hall.BuildBooking().With(fields{"date": "2026-12-13"}))
+
+	for name, test := range map[string]struct {
+		change   synctest.Change
+		expected string
+	}{
+		"date":    {wedding.Update(fields{"date": "2026-12-13"}), "409 slot_conflict slotIds"},
+		"venueId": {wedding.Update(fields{"venueId": hall.AddVenue().Record.ID}), "422 invalid_field slotIds"},
+		"checkIn": {stay.Update(fields{"checkIn": "2026-12-20"}), "422 invalid_field checkOut"},
+		"plates":  {order.Update(fields{"plates": 100}), "422 invalid_field vegPlates"},
+	} {
+		t.Run(name, func(t *testing.T) { assert.Equal(t, test.expected, hall.Owner.Push(test.change).GetOutcome()) })
+	}
+}
+
 func TestLaterEditBeatsAClockThatIsAYearAhead(t *testing.T) {
 	edited := newEditedBooking(t)
 	edited.updateAt(t, 365*24*time.Hour, fields{"guests": 320})
