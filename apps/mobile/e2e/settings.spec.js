@@ -1,5 +1,5 @@
 import { buildMenuItem } from '../test/factories';
-import { buildHall } from '../test/hall';
+import { buildHall, buildRawUpdate } from '../test/hall';
 import { ApiClient, createPhone, expect, test } from './support/fixtures';
 
 test('a language chosen on Sign in applies at once and after a restart', async ({ app }) => {
@@ -30,6 +30,27 @@ test("a venue added offline reaches the server with another venue's menu", async
 
   await expect.poll(() => owner.listRecords('menuItem')).toHaveLength(2);
   expect(await owner.listRecords('slot')).toHaveLength(4);
+});
+
+test('a member who cannot see prices renames a slot and leaves its rate', async ({ app }) => {
+  const { records, venue, evening } = buildHall();
+  const owner = await ApiClient.createAccount(records);
+  const rolePermissions = await owner.listRecords('rolePermission');
+  const staffPermission = rolePermissions.find(({ role }) => role === 'staff');
+  await owner.push([
+    buildRawUpdate('rolePermission', staffPermission, { flags: ['settings.write'] }),
+  ]);
+  await app.signIn(await owner.addMember('staff'), 'VenueSlots', { venueId: venue.id });
+
+  await app.press(/Evening/);
+  await app.fill('Slot name', 'Night');
+  await app.press('Save');
+
+  await expect
+    .poll(() => owner.listRecords('slot'))
+    .toContainEqual(
+      expect.objectContaining({ label: 'Night', baseRatePaise: evening.baseRatePaise }),
+    );
 });
 
 test('a lost phone is signed out from another one', async ({ app, otherApp }) => {

@@ -1,5 +1,8 @@
 import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 
+import { getParentBookingId } from '../lib/domain/bookings';
 import { sortSlots } from '../lib/domain/slots';
 import { buildCreate } from '../lib/sync/changes';
 
@@ -18,6 +21,8 @@ const COPIED_FIELDS = {
   menuItem: ['name', 'category', 'veg', 'pricePerPlatePaise'],
   package: ['name', 'components'],
 };
+
+const isLive = ({ status }) => status !== 'cancelled';
 
 const listActiveRecords = (records, entity, venueId) =>
   records.listBy(entity, 'venueId', venueId).filter(({ archived }) => !archived);
@@ -51,17 +56,49 @@ export function buildNewVenueChanges(records, { slots, sourceVenueId, ...venueFi
 }
 
 /**
- * Counts the bookings from `today` on that still take their slots.
+ * Counts the bookings and the blocks from `today` on that still take their slots.
  * @param {Records} records
  * @param {{ venueId: string } | { slotId: string }} scope
  * @param {string} today
- * @returns {number}
+ * @returns {{ bookingCount: number, blockCount: number }}
  */
 export function countUpcomingBookings(records, { venueId, slotId }, today) {
   const bookings = slotId
     ? records.listBy('booking', 'slotIds', slotId)
     : records.listBy('booking', 'venueId', venueId);
-  return bookings.filter(({ date, status }) => date >= today && status !== 'cancelled').length;
+  const upcomingBookings = bookings.filter((booking) => booking.date >= today && isLive(booking));
+  const blockCount = upcomingBookings.filter(({ isBlock }) => isBlock).length;
+  return { bookingCount: upcomingBookings.length - blockCount, blockCount };
+}
+
+/**
+ * Lists the weddings without an invoice whose venues would not share a GSTIN if the venue with
+ * `venueId` had `gstin`.
+ * @param {Records} records
+ * @param {string} venueId
+ * @param {string | null} gstin
+ * @returns {object[]} Their parent bookings, earliest first.
+ */
+export function selectGstinMismatches(records, venueId, gstin) {
+  function hasOtherGstin(otherVenueId) {
+    const otherVenue = records.get('venue', otherVenueId);
+    return otherVenue && otherVenueId !== venueId && (otherVenue.gstin ?? null) !== gstin;
+  }
+
+  function isMismatch(parent) {
+    const children = records.listBy('booking', 'parentBookingId', parent.id).filter(isLive);
+    // The parent's venue issues the invoice, even when its own function is cancelled.
+    const venueIds = [parent, ...children].map((booking) => booking.venueId);
+    return (
+      venueIds.includes(venueId) &&
+      venueIds.some(hasOtherGstin) &&
+      !records.listBy('invoice', 'bookingId', parent.id).some(({ status }) => status === 'issued')
+    );
+  }
+
+  const parentIds = uniq(records.listBy('booking', 'venueId', venueId).map(getParentBookingId));
+  const parents = parentIds.map((parentId) => records.get('booking', parentId)).filter(Boolean);
+  return sortBy(parents.filter(isMismatch), 'date');
 }
 
 /** Lists a venue's slots that can be booked, by start time. */

@@ -34,13 +34,19 @@ export function VenueBasicsFields({ control }) {
 export function VenueGstFields({ form }) {
   const { t } = useTranslation();
   const { control } = form;
-  const [gstin, chargesGst] = useWatch({ control, name: ['gstin', 'chargesGst'] });
-  const hasGstin = getGstinStateCode(gstin ?? '') !== null;
+  const [gstin, stateCode, chargesGst] = useWatch({
+    control,
+    name: ['gstin', 'stateCode', 'chargesGst'],
+  });
+  const gstinStateCode = getGstinStateCode(gstin ?? '');
+  const hasGstin = gstinStateCode !== null;
+  // A GSTIN that an accountant filled in leaves the state as it was, and it must stay correctable.
+  const isStateFromGstin = hasGstin && stateCode === gstinStateCode;
 
   function handleGstinChange(typedGstin) {
-    const stateCode = getGstinStateCode(typedGstin);
-    if (!stateCode) return;
-    form.setValue('stateCode', stateCode, { shouldDirty: true, shouldValidate: true });
+    const typedStateCode = getGstinStateCode(typedGstin);
+    if (!typedStateCode) return;
+    form.setValue('stateCode', typedStateCode, { shouldDirty: true, shouldValidate: true });
     form.setValue('chargesGst', true, { shouldDirty: true });
   }
 
@@ -50,8 +56,8 @@ export function VenueGstFields({ form }) {
       <StateField
         control={control}
         name="stateCode"
-        disabled={hasGstin}
-        hint={hasGstin ? t('venues.stateFromGstin') : undefined}
+        disabled={isStateFromGstin}
+        hint={isStateFromGstin ? t('venues.stateFromGstin') : undefined}
       />
       {!(hasGstin && chargesGst) && (
         <SwitchField

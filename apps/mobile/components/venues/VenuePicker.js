@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
     marginVertical: -10,
     paddingVertical: 10,
   },
-  subtitle: { flexShrink: 1, marginVertical: -12 },
+  subtitle: { flexShrink: 1, marginVertical: -12, marginRight: spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ export function VenueSettingsCard({ venue }) {
       <ListRow
         icon="clock-outline"
         title={t('venues.slots')}
-        subtitle={slots.map(({ label }) => label).join(' · ')}
+        subtitle={slots.map(({ label }) => label).join(' · ') || t('venues.noSlotsTitle')}
         onPress={linkTo('VenueSlots')}
       />
       <ListRow

@@ -42,6 +42,7 @@ export const slotRatesShape = {
 export function checkSlotOverlap(context, { slot, otherSlots, path }) {
   const overlappingSlot = findOverlappingSlot(slot, otherSlots);
   if (!overlappingSlot) return;
-  const message = i18n.t('venues.slotOverlap', { label: overlappingSlot.label });
+  const { label } = overlappingSlot;
+  const message = label ? i18n.t('venues.slotOverlap', { label }) : i18n.t('errors.slot_overlap');
   context.addIssue({ code: 'custom', path, message });
 }

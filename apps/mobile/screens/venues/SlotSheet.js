@@ -17,12 +17,13 @@ import {
   slotTimesShape,
 } from '../../components/venues/venueSchemas';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
-import { useActions, useRecords, useToday } from '../../store/hooks';
+import { useActions, usePermissions, useRecords, useToday } from '../../store/hooks';
 import { countUpcomingBookings, selectActiveSlots, SLOT_FIELDS } from '../../store/venues';
+import { useHoursConfirmation } from './useHoursConfirmation';
 
-function buildSlotSchema(otherSlots) {
+function buildSlotSchema({ otherSlots, hasRates }) {
   return z
-    .object({ ...slotTimesShape, ...slotRatesShape })
+    .object({ ...slotTimesShape, ...(hasRates && slotRatesShape) })
     .superRefine((slot, context) =>
       checkSlotOverlap(context, { slot, otherSlots, path: ['start'] }),
     );
@@ -33,18 +34,23 @@ export function SlotSheet({ venueId, slot, onClose }) {
   const { t } = useTranslation();
   const { createId, saveMutation } = useActions();
   const otherSlots = selectActiveSlots(useRecords(), venueId).filter(({ id }) => id !== slot.id);
+  // The server hides a saved slot's rates from a member who may not see prices.
+  const hasRates = usePermissions().canSeePrices || !slot.id;
   const form = useAppForm({
-    schema: buildSlotSchema(otherSlots),
+    schema: buildSlotSchema({ otherSlots, hasRates }),
     defaultValues: pick(slot, SLOT_FIELDS),
   });
   const { control } = form;
+  const confirmHours = useHoursConfirmation(slot);
 
   async function handleSave(values) {
+    if (!(await confirmHours(values))) return false;
     await saveMutation([
       slot.id
         ? buildUpdate('slot', slot, { ...values, archived: false })
         : buildCreate('slot', createId(), { ...values, venueId }),
     ]);
+    return true;
   }
 
   return (
@@ -62,26 +68,44 @@ export function SlotSheet({ venueId, slot, onClose }) {
         autoCapitalize="words"
       />
       <SlotTimeFields control={control} onValueChange={() => form.clearErrors('start')} />
+      {hasRates && <RateFields control={control} />}
+      {slot.id && !slot.archived ? <ArchiveSlotButton slot={slot} onArchived={onClose} /> : null}
+    </FormSheet>
+  );
+}
+
+function RateFields({ control }) {
+  const { t } = useTranslation();
+  return (
+    <>
       <AmountField control={control} name="baseRatePaise" label={t('venues.baseRate')} />
       <Columns minWidth={150}>
         <AmountField control={control} name="muhuratRatePaise" label={t('venues.muhuratRate')} />
         <AmountField control={control} name="weekendRatePaise" label={t('venues.weekendRate')} />
       </Columns>
       <Text variant="caption">{t('venues.ratesHint')}</Text>
-      {slot.id && !slot.archived ? <ArchiveSlotButton slot={slot} onArchived={onClose} /> : null}
-    </FormSheet>
+    </>
   );
 }
 
 function ArchiveSlotButton({ slot, onArchived }) {
   const { t } = useTranslation();
   const { saveMutation } = useActions();
-  const count = countUpcomingBookings(useRecords(), { slotId: slot.id }, useToday());
+  const { bookingCount, blockCount } = countUpcomingBookings(
+    useRecords(),
+    { slotId: slot.id },
+    useToday(),
+  );
   const archive = useAsyncAction(async () => {
     await saveMutation([buildUpdate('slot', slot, { archived: true })]);
     onArchived();
   });
-  if (count > 0) return <Text variant="caption">{t('venues.hasUpcomingBookings', { count })}</Text>;
+  if (bookingCount > 0) {
+    return (
+      <Text variant="caption">{t('venues.hasUpcomingBookings', { count: bookingCount })}</Text>
+    );
+  }
+  if (blockCount > 0) return <Text variant="caption">{t('venues.hasUpcomingBlocks')}</Text>;
   return (
     <Button
       variant="dangerText"

@@ -21,9 +21,9 @@ export function VenueSettingsScreen({ venue }) {
 
   const restore = useAsyncAction(() => saveArchived(false));
   const archive = useAsyncAction(async () => {
-    const count = countUpcomingBookings(records, { venueId: venue.id }, today);
-    if (count > 0) {
-      snackbar.show(t('venues.hasUpcomingBookings', { count }));
+    const { bookingCount } = countUpcomingBookings(records, { venueId: venue.id }, today);
+    if (bookingCount > 0) {
+      snackbar.show(t('venues.hasUpcomingBookings', { count: bookingCount }));
       return;
     }
     const isConfirmed = await confirm({

@@ -15,7 +15,6 @@ export function VenuesScreen({ navigation }) {
     const details = [
       t(`venues.types.${venue.type}`),
       t('venues.guestCapacity', { capacity: groupDigits(venue.capacity) }),
-      t(`states.${venue.stateCode}`),
     ];
     return (
       <ListRow

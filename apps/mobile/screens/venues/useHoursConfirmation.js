@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../components/ui';
+import { formatTimeRange } from '../../lib/domain/dateFormat';
+import { useRecords, useToday } from '../../store/hooks';
+import { countUpcomingBookings } from '../../store/venues';
+
+/**
+ * Returns a function that asks before new hours move the upcoming bookings of `slot`.
+ * @param {{ id?: string, label: string, start: string, end: string }} slot
+ * @returns {(hours: { start: string, end: string }) => Promise<boolean>} Resolves to whether
+ *   `hours` may be saved.
+ */
+export function useHoursConfirmation(slot) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const records = useRecords();
+  const today = useToday();
+
+  return async function confirmHours({ start, end }) {
+    if (!slot.id || (start === slot.start && end === slot.end)) return true;
+    const { bookingCount } = countUpcomingBookings(records, { slotId: slot.id }, today);
+    if (bookingCount === 0) return true;
+    return confirm({
+      title: t('venues.hoursChange.title', { label: slot.label }),
+      message: t('venues.hoursChange.message', {
+        count: bookingCount,
+        hours: formatTimeRange(t, start, end),
+        previousHours: formatTimeRange(t, slot.start, slot.end),
+      }),
+      confirmLabel: t('venues.hoursChange.action'),
+    });
+  };
+}
