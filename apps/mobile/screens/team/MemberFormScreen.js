@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   EmailField,
   PhoneField,
+  RemovalButton,
   TextField,
   useAppForm,
   useDiscardGuard,
@@ -20,13 +21,13 @@ import {
 import { useServices } from '../../lib/services/ServicesContext';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
 import { useActions, usePermittedVenues, useRecords } from '../../store/hooks';
-import { AccessButton } from './AccessButton';
+import { findDuplicateMember } from '../../store/team';
 import { buildMemberSchema } from './memberSchema';
 import { formatMemberContact, formatMemberName } from './memberText';
 import { RoleFields } from './RoleFields';
 import { useInvitationSharing } from './useInvitationSharing';
 
-/** Invites a person, or changes the member with `memberId`. */
+/** Invites a person, or changes the member with `memberId`. Saving a revoked member restores them. */
 export function MemberFormScreen({ route, navigation }) {
   const { t } = useTranslation();
   const records = useRecords();
@@ -75,12 +76,18 @@ function MemberForm({ member, onDone }) {
   }
 
   async function update(values) {
-    await saveMutation([buildUpdate('member', member, values)]);
+    if (!member.active && findDuplicateMember(records, { ...member, ...values })) {
+      snackbar.show(t('team.duplicate'));
+      return false;
+    }
+    await saveMutation([buildUpdate('member', member, { ...values, active: true })]);
     snackbar.show(t('common.saved'));
     onDone();
+    return true;
   }
 
   const { submit, isSubmitting } = useSubmit(form, member ? update : invite);
+  const updateLabel = member?.active ? t('common.save') : t('team.restore');
   const ContactField = channel === 'phone' ? PhoneField : EmailField;
 
   return (
@@ -89,7 +96,7 @@ function MemberForm({ member, onDone }) {
       title={member ? formatMemberName(member) : t('team.invite')}
       footer={
         <Button
-          label={member ? t('common.save') : t('team.addToTeam')}
+          label={member ? updateLabel : t('team.addToTeam')}
           loading={isSubmitting}
           onPress={submit}
         />
@@ -112,7 +119,15 @@ function MemberForm({ member, onDone }) {
         </>
       )}
       {member?.role !== 'owner' && <RoleFields control={control} />}
-      {member && member.role !== 'owner' && <AccessButton member={member} onDone={onDone} />}
+      {member?.active && member.role !== 'owner' && (
+        <RemovalButton
+          form={form}
+          label={t('team.revoke')}
+          title={t('team.revokeTitle', { name: formatMemberName(member) })}
+          message={member.userId ? t('team.revokeMessage') : undefined}
+          buildChanges={() => [buildUpdate('member', member, { active: false })]}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SyncStatePill } from '../../components/sync/SyncStatePill';
 import { IconButton, ListRow } from '../../components/ui';
 import { useRecords } from '../../store/hooks';
+import { listPermittedVenues } from '../../store/member';
 import { getMemberStatus } from '../../store/team';
 import { formatMemberName } from './memberText';
 import { useInvitationSharing } from './useInvitationSharing';
@@ -17,17 +18,18 @@ const ROLE_ICONS = {
 };
 const STATUS_TONES = { active: 'primary', invited: 'warning', revoked: 'neutral' };
 
-function describeVenues(t, records, { role, venueIds }) {
-  if (role === 'owner') return t('venues.all');
-  if (venueIds.length === 1) return records.get('venue', venueIds[0])?.name;
-  return t('team.venueCount', { count: venueIds.length });
+function describeVenues(t, venues, member) {
+  if (member.role === 'owner') return t('venues.all');
+  const ownVenues = listPermittedVenues(venues, member);
+  if (ownVenues.length === 1) return ownVenues[0].name;
+  return t('team.venueCount', { count: ownVenues.length });
 }
 
 /** A member with their role and venues. An open invitation can be shared from here. */
 export function MemberRow({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const records = useRecords();
+  const venues = useRecords().list('venue');
   const shareInvitation = useInvitationSharing();
   const status = getMemberStatus(member);
   const name = formatMemberName(member);
@@ -36,7 +38,7 @@ export function MemberRow({ member }) {
       icon={ROLE_ICONS[member.role]}
       tone={STATUS_TONES[status]}
       title={name}
-      subtitle={[t(`team.roles.${member.role}`), describeVenues(t, records, member)].join(' · ')}
+      subtitle={[t(`team.roles.${member.role}`), describeVenues(t, venues, member)].join(' · ')}
       trailing={member.syncState && <SyncStatePill record={member} />}
       onPress={() => navigation.navigate('MemberForm', { memberId: member.id })}
       action={

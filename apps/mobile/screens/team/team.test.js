@@ -76,6 +76,31 @@ test('revokes a member after a confirmation', async () => {
   expect(findRecord(store, 'member', 'id', meera.id).active).toBe(false);
 });
 
+test('restores a revoked member with the role that was just chosen', async () => {
+  const { store } = await renderApp({
+    route: 'MemberForm',
+    params: { memberId: meera.id },
+    records: { ...records, member: [{ ...meera, active: false }] },
+  });
+
+  await press('Staff', 'radio');
+  await press('Give access again');
+
+  expect(findRecord(store, 'member', 'id', meera.id)).toMatchObject({
+    active: true,
+    role: 'staff',
+  });
+});
+
+test("leaves an archived venue out of a member's row", async () => {
+  const lawn = buildVenue({ name: 'Rose Lawn', invoicePrefix: 'LAWN', archived: true });
+  const member = { ...meera, venueIds: [venue.id, lawn.id] };
+
+  await renderApp({ route: 'Team', records: { venue: [venue, lawn], member: [member] } });
+
+  expect(screen.getByText(`Manager · ${venue.name}`)).toBeOnTheScreen();
+});
+
 test('saves a permission that was switched on for a role', async () => {
   const { store } = await renderApp({ route: 'RolePermissions', records });
 
