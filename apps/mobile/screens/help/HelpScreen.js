@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAsyncAction } from '../../components/form';
+import { useSupportChat } from '../../components/account/useSupportChat';
 import {
   Button,
   Icon,
@@ -13,39 +13,40 @@ import {
   Text,
   useIsNarrow,
 } from '../../components/ui';
-import { useServices } from '../../lib/services/ServicesContext';
-import { useClientConfig } from '../../store/useServerData';
+import { usePermissions } from '../../store/hooks';
 import { spacing } from '../../theme';
 
-const TOPIC_ICONS = {
-  checkDate: 'calendar-search',
-  holdSlot: 'timer-sand',
-  enquiry: 'phone-in-talk-outline',
-  payment: 'cash',
-  invoice: 'file-document-outline',
-  rooms: 'bed-outline',
-  catering: 'silverware-fork-knife',
-  moveOrCancel: 'calendar-edit',
-  offline: 'cloud-off-outline',
-  team: 'account-group-outline',
-};
+const TOPICS = [
+  { topic: 'checkDate', icon: 'calendar-search' },
+  { topic: 'holdSlot', icon: 'timer-sand', permission: 'booking.write' },
+  { topic: 'enquiry', icon: 'phone-in-talk-outline', permission: 'enquiry.write' },
+  { topic: 'payment', icon: 'cash', permission: 'payment.write' },
+  { topic: 'invoice', icon: 'file-document-outline', permission: 'invoice.issue' },
+  { topic: 'rooms', icon: 'bed-outline', permission: 'booking.write' },
+  { topic: 'catering', icon: 'silverware-fork-knife' },
+  { topic: 'moveOrCancel', icon: 'calendar-edit', permission: 'booking.confirm' },
+  { topic: 'offline', icon: 'cloud-off-outline' },
+  { topic: 'team', icon: 'account-group-outline', isOwnerOnly: true },
+];
 
-/** Short answers for the commonest jobs, one open at a time, and the support chat link. */
+/** Short answers for the jobs of the member's role, one open at a time, and the support chat. */
 export function HelpScreen() {
   const { t } = useTranslation();
-  const { linking } = useServices();
+  const { can, isOwner } = usePermissions();
   const isNarrow = useIsNarrow();
   const [openTopic, setOpenTopic] = useState(null);
-  const supportUrl = useClientConfig()?.supportUrl;
-  const openSupport = useAsyncAction(() => linking.openUrl(supportUrl));
-  const supportButton = supportUrl && (
-    <Button icon="chat-question-outline" label={t('settings.support')} onPress={openSupport.run} />
+  const topics = TOPICS.filter(({ permission, isOwnerOnly }) =>
+    isOwnerOnly ? isOwner : !permission || can(permission),
+  );
+  const openSupportChat = useSupportChat();
+  const supportButton = openSupportChat && (
+    <Button icon="chat-question-outline" label={t('settings.support')} onPress={openSupportChat} />
   );
 
   return (
     <Screen title={t('more.links.Help')} footer={supportButton}>
       <ListCard>
-        {Object.entries(TOPIC_ICONS).map(([topic, icon]) => {
+        {topics.map(({ topic, icon }) => {
           const isOpen = topic === openTopic;
           return (
             <Stack key={topic} gap="xs" style={isOpen && styles.openTopic}>

@@ -18,3 +18,10 @@ test('closes an answer when another opens', async () => {
 
   expect(screen.queryByText(/^Keep working/)).toBeNull();
 });
+
+test('leaves out the jobs that the role cannot do', async () => {
+  await renderApp({ route: 'Help', role: 'frontdesk' });
+
+  expect(screen.getByText('How do I note an enquiry?')).toBeOnTheScreen();
+  expect(screen.queryByText('How do I take an advance?')).toBeNull();
+});

@@ -63,7 +63,9 @@ function DeviceRow({ device, onRevoked }) {
     <ListRow
       icon="cellphone"
       title={name}
-      subtitle={t('settings.lastUsed', { time: formatTimestamp(t, device.lastUsedAt) })}
+      subtitle={
+        !device.isCurrent && t('settings.lastUsed', { time: formatTimestamp(t, device.lastUsedAt) })
+      }
       trailing={device.isCurrent && <Pill tone="success" label={t('settings.thisDevice')} />}
       action={
         !device.isCurrent && (

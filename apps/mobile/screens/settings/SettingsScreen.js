@@ -2,24 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../../components/account/useSignOut';
-import { useAsyncAction } from '../../components/form';
+import { useSupportChat } from '../../components/account/useSupportChat';
 import { LanguagePicker } from '../../components/language/LanguagePicker';
 import { Button, ListCard, ListRow, Screen, SectionHeader } from '../../components/ui';
 import { useVenueSelection, VenuePicker } from '../../components/venues';
 import { VenueSettingsCard } from '../../components/venues/VenueSettingsCard';
-import { useServices } from '../../lib/services/ServicesContext';
 import { LANGUAGES } from '../../locales';
 import { usePermissions } from '../../store/hooks';
-import { useClientConfig } from '../../store/useServerData';
 
 /** The chosen venue's settings, for those who may change them, and everyone's own. */
 export function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation();
-  const { linking } = useServices();
   const { venue } = useVenueSelection({ allowAll: false });
   const canEditVenue = usePermissions().can('settings.write') && venue !== undefined;
-  const supportUrl = useClientConfig()?.supportUrl;
-  const openSupport = useAsyncAction(() => linking.openUrl(supportUrl));
+  const openSupportChat = useSupportChat();
   const signOut = useSignOut();
   const [isLanguagePickerOpen, setIsLanguagePickerOpen] = useState(false);
 
@@ -44,13 +40,13 @@ export function SettingsScreen({ navigation }) {
           title={t('settings.auspiciousDates')}
           onPress={() => navigation.navigate('AuspiciousDates')}
         />
-        {supportUrl ? (
+        {openSupportChat && (
           <ListRow
             icon="chat-question-outline"
             title={t('settings.support')}
-            onPress={openSupport.run}
+            onPress={openSupportChat}
           />
-        ) : null}
+        )}
         <ListRow
           icon="cellphone-lock"
           title={t('settings.devices')}
