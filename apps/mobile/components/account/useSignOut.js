@@ -5,8 +5,11 @@ import { selectWaitingCount } from '../../store/queue';
 import { useAsyncAction } from '../form';
 import { useConfirm } from '../ui';
 
-/** @returns {() => Promise<void>} Signs out after a question that counts the unsent changes. */
-export function useSignOut() {
+/**
+ * @param {string} [message] What the question says when every change has been sent.
+ * @returns {() => Promise<void>} Signs out after a question that counts the unsent changes.
+ */
+export function useSignOut(message) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { signOut } = useActions();
@@ -15,7 +18,7 @@ export function useSignOut() {
   return useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: t('auth.signOutTitle'),
-      message: waitingCount > 0 ? t('auth.signOutWaiting', { count: waitingCount }) : undefined,
+      message: waitingCount > 0 ? t('auth.signOutWaiting', { count: waitingCount }) : message,
       confirmLabel: t('auth.signOut'),
       destructive: true,
     });

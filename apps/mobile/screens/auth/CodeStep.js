@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { InputField } from '../../components/form';
-import { Button } from '../../components/ui';
+import { Button, Text } from '../../components/ui';
 import { getErrorKey } from '../../lib/api/errors';
 import { formatPhone } from '../../lib/domain/phone';
 import { useActions } from '../../store/hooks';
@@ -33,12 +33,12 @@ export function CodeStep({ phone, onRestart }) {
 
   return (
     <>
+      <Text color="secondaryText">{t('auth.codeSent', { phone: formatPhone(phone) })}</Text>
       <InputField
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
         label={t('auth.code')}
-        hint={t('auth.codeSent', { phone: formatPhone(phone) })}
         error={isCodeError ? getErrorKey(verification.error) : undefined}
         value={code}
         onChangeText={handleChange}

@@ -34,7 +34,7 @@ export function ResendActions({ recipient, restartLabel, onRestart, onResent }) 
   return (
     <>
       <AuthError error={resend.error} />
-      <Row wrap justify="space-between">
+      <Row wrap gap="lg" justify="space-evenly">
         <Button compact variant="text" label={restartLabel} onPress={onRestart} />
         <Button
           compact

@@ -35,6 +35,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('still names the number after a wrong code', async () => {
+  await renderApp({ isSignedIn: false });
+  await requestCode();
+
+  await fill('6-digit code', '000000');
+
+  expect(screen.getByText(/^Sent to \+91 90000/)).toBeOnTheScreen();
+});
+
 test('says how long to wait after a rate limit', async () => {
   const { server } = await renderApp({ isSignedIn: false });
   server.setRoute('POST /auth/otp/request', () => ({

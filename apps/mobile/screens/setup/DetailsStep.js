@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../components/form';
 import { VenueBasicsFields, VenueGstFields } from '../../components/venues/VenueFields';
-import { usePermittedVenues, useRecords } from '../../store/hooks';
+import { usePermissions, usePermittedVenues, useRecords } from '../../store/hooks';
 import { selectSlotCopies } from '../../store/venues';
 import { buildStandardSlots } from './wizardSchemas';
 
@@ -11,6 +11,9 @@ export function DetailsStep({ form }) {
   const { t } = useTranslation();
   const records = useRecords();
   const venues = usePermittedVenues();
+  const { can, canSeePrices } = usePermissions();
+  // A copy creates menu items and packages, with their prices.
+  const canCopy = venues.length > 0 && can('catalog.write') && canSeePrices;
 
   function handleSourceChange(sourceVenueId) {
     const copies = sourceVenueId ? selectSlotCopies(records, sourceVenueId) : [];
@@ -21,7 +24,7 @@ export function DetailsStep({ form }) {
     <>
       <VenueBasicsFields control={form.control} />
       <VenueGstFields form={form} />
-      {venues.length > 0 && (
+      {canCopy && (
         <SelectField
           control={form.control}
           name="sourceVenueId"

@@ -15,7 +15,7 @@ export function SetupScreen() {
   const { snackbar } = useServices();
   const { api, createAccount, createId, switchAccount } = useActions();
   const records = useRecords();
-  const signOut = useSignOut();
+  const signOut = useSignOut(t('common.discard.message'));
   // A retry after a lost reply must name the same account.
   const [accountId] = useState(createId);
 

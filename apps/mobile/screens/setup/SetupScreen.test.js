@@ -62,6 +62,16 @@ test('names the slot that a changed time overlaps', async () => {
   expect(screen.getByText('Overlaps with Morning')).toBeOnTheScreen();
 });
 
+test('clears an overlap error when the other slot is removed', async () => {
+  await signInAsNewUser();
+  await completeDetailsStep();
+  await pickDateTime('Ends', '08:00');
+
+  await press('Remove Morning');
+
+  expect(screen.queryByText('Overlaps with Morning')).toBeNull();
+});
+
 test('keeps the entered details after going back a step', async () => {
   await signInAsNewUser();
   await completeDetailsStep();

@@ -1,6 +1,6 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '../../components/form';
 import { Button, Card, IconButton, IconTile, Row, Stack } from '../../components/ui';
@@ -13,6 +13,13 @@ const NEW_SLOT = { label: '', start: '15:00', end: '18:00', baseRatePaise: null 
 export function SlotsStep({ form }) {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'slots' });
+
+  function removeSlot(slotIndex) {
+    remove(slotIndex);
+    // Another slot's error may name the removed one.
+    form.clearErrors('slots');
+  }
+
   return (
     <>
       {fields.map((field, slotIndex) => (
@@ -20,7 +27,7 @@ export function SlotsStep({ form }) {
           key={field.id}
           form={form}
           prefix={`slots.${slotIndex}.`}
-          onRemove={fields.length > 1 ? () => remove(slotIndex) : undefined}
+          onRemove={fields.length > 1 ? () => removeSlot(slotIndex) : undefined}
         />
       ))}
       <Button
@@ -51,11 +58,11 @@ function SlotCard({ form, prefix, onRemove }) {
           />
         </Stack>
         {onRemove && (
-          <View style={{ marginHorizontal: -10 }}>
+          <View style={styles.removal}>
             <IconButton
               icon="trash-can-outline"
               color="secondaryText"
-              label={t('common.removeItem', { name: label })}
+              label={t('common.removeItem', { name: label || t('sync.subjects.slot') })}
               onPress={onRemove}
             />
           </View>
@@ -69,3 +76,7 @@ function SlotCard({ form, prefix, onRemove }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  removal: { marginHorizontal: -10 },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
-import { Button, Row, Screen, Stack, Text, useBackButton } from '../../components/ui';
+import { Button, Row, Screen, Stack, Text, useBackButton, useIsNarrow } from '../../components/ui';
 import { useTheme } from '../../theme';
 import { DetailsStep } from './DetailsStep';
 import { RatesStep } from './RatesStep';
@@ -20,6 +20,7 @@ const STEPS = [
 /** The three steps that describe a venue. `children` follow the fields of the first step. */
 export function VenueWizard({ title, stateCode = null, onExit, onFinish, children }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const scrollRef = useRef(null);
   const [stepIndex, setStepIndex] = useState(0);
   const form = useAppForm({
@@ -66,7 +67,7 @@ export function VenueWizard({ title, stateCode = null, onExit, onFinish, childre
         <Text variant="captionStrong" color="secondaryText">
           {t('setup.step', { step: stepIndex + 1, total: STEPS.length })}
         </Text>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant={isNarrow ? 'title' : 'headline'}>
           {t(`setup.${stepName}.title`, { name: form.getValues('name').trim() })}
         </Text>
         <Text color="secondaryText">{t(`setup.${stepName}.message`)}</Text>
