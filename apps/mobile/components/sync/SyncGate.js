@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { getErrorKey } from '../../lib/api/errors';
 import { useActions, useAppStore } from '../../store/hooks';
 import { spacing, useTheme } from '../../theme';
-import { useAsyncAction } from '../form';
+import { useSignOut } from '../account/useSignOut';
 import { Button, EmptyState, ErrorState, Skeleton } from '../ui';
 import { SyncProgress } from './SyncProgress';
 
@@ -67,8 +67,8 @@ function WaitingState() {
 
 function SignOutButton() {
   const { t } = useTranslation();
-  const { run: signOut } = useAsyncAction(useActions().signOut);
-  return <Button variant="text" label={t('sync.signOut')} onPress={signOut} />;
+  const signOut = useSignOut();
+  return <Button variant="text" label={t('auth.signOut')} onPress={signOut} />;
 }
 
 const styles = StyleSheet.create({

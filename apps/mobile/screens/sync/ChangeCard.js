@@ -18,10 +18,15 @@ const ICONS = {
   cateringOrder: 'silverware-fork-knife',
   enquiry: 'phone-in-talk-outline',
   customer: 'account-outline',
+  venue: 'office-building-outline',
+  slot: 'clock-outline',
+  member: 'account-group-outline',
+  rolePermission: 'shield-key-outline',
 };
 
-function formatName(t, { record, booking, customer }) {
+function formatName(t, entity, { record, booking, customer }) {
   if (booking?.eventType) return formatBookingTitle(t, booking, customer);
+  if (entity === 'rolePermission') return t(`team.roles.${record.role}`);
   return customer?.name || record.name || record.label || record.number;
 }
 
@@ -31,7 +36,7 @@ export function ChangeCard({ syncChange }) {
   const { change, state, rejection, savedAt, paymentPaise } = syncChange;
   const subject = selectChangeSubject(useRecords(), change);
   const kind = t(`sync.subjects.${change.entity}`);
-  const name = formatName(t, subject);
+  const name = formatName(t, change.entity, subject);
   const date = change.entity === 'booking' && subject.record.date;
 
   return (

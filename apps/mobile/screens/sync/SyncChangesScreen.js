@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../components/form';
 import { Button, EmptyState, List, Screen } from '../../components/ui';
+import { useServices } from '../../lib/services/ServicesContext';
 import { useActions, useAppStore } from '../../store/hooks';
 import { listSyncChanges } from '../../store/syncChanges';
 import { ChangeCard } from './ChangeCard';
@@ -14,19 +15,24 @@ export function SyncChangesScreen() {
   const queue = useAppStore((state) => state.queue);
   const hasUnreadableChanges = useAppStore(({ sync }) => sync.unreadableCount > 0);
   const changes = useMemo(() => listSyncChanges(queue), [queue]);
-  const { run: syncNow, isRunning } = useAsyncAction(useActions().syncNow);
+  const { snackbar } = useServices();
+  const { syncNow } = useActions();
+  const manualSync = useAsyncAction(async () => {
+    await syncNow();
+    snackbar.show(t('sync.finished'));
+  });
 
   return (
     <Screen
-      title={t('sync.title')}
+      title={t('more.links.SyncChanges')}
       scroll={false}
       footer={
         <Button
           variant="secondary"
           icon="sync"
           label={t('sync.syncNow')}
-          loading={isRunning}
-          onPress={syncNow}
+          loading={manualSync.isRunning}
+          onPress={manualSync.run}
         />
       }
     >

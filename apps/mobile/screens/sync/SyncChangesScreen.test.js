@@ -49,6 +49,14 @@ it('shows no banner and no change once the queue is sent', async () => {
   expect(screen.queryByText(/Offline/)).toBeNull();
 });
 
+it('reports the end of a sync that the user started', async () => {
+  const { services } = await renderApp({ route: 'SyncChanges' });
+
+  await press('Sync now');
+
+  expect(services.snackbar.show).toHaveBeenCalledWith('Sync finished');
+});
+
 it('says why a change was refused', async () => {
   await saveAndReconnect([[buildRawUpdate('booking', rival, { guests: 0 })]]);
 
