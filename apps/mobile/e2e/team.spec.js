@@ -40,6 +40,19 @@ test("a granted permission shows its tab on the member's phone", async ({ app, o
   await expect(otherApp.getControl('Payments', 'tab')).toBeVisible();
 });
 
+test('an invitation that arrives later shows on the next visit to More', async ({ app }) => {
+  const phone = createPhone();
+  const createAccount = () => ApiClient.createAccount(buildHall().records);
+  const [firstOwner, secondOwner] = await Promise.all([createAccount(), createAccount()]);
+  await app.signIn(await firstOwner.addMember('staff', { phone }), 'More');
+  await app.press('Home', 'tab');
+  await secondOwner.addMember('staff', { phone });
+
+  await app.press('More', 'tab');
+
+  await expect(app.getControl('Switch account')).toBeVisible();
+});
+
 test('a member of two accounts switches between them', async ({ app }) => {
   const phone = createPhone();
   const inviteTo = (venue) =>

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../components/form';
@@ -14,7 +15,14 @@ export function AccountCard() {
   const account = useAccount();
   const member = useMember();
   const storedMemberships = useAppStore((state) => state.session?.memberships);
-  const memberships = useServerData(fetchMemberships).data ?? storedMemberships ?? [];
+  const { data: loadedMemberships, reload } = useServerData(fetchMemberships);
+  const memberships = loadedMemberships ?? storedMemberships ?? [];
+  // The tab stays mounted, and an invitation may arrive at any time.
+  useFocusEffect(
+    useCallback(() => {
+      reload();
+    }, [reload]),
+  );
   const { switchAccount } = useActions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const accountSwitch = useAsyncAction(async (accountId) => {
