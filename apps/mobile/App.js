@@ -12,7 +12,7 @@ import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LanguageProvider } from './components/language/LanguageProvider';
-import { ConfirmProvider, RefreshContext } from './components/ui';
+import { BaseLayer, ConfirmProvider, RefreshContext } from './components/ui';
 import { ServicesContext } from './lib/services/ServicesContext';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { NavigationProvider } from './navigation/NavigationProvider';
@@ -43,7 +43,9 @@ export function App({ store, initialNavigationState, children }) {
           <DataProviders store={store}>
             <NavigationProvider theme={theme} initialState={initialNavigationState}>
               <InterfaceProviders theme={theme}>
-                <RootNavigator />
+                <BaseLayer>
+                  <RootNavigator />
+                </BaseLayer>
                 {children}
               </InterfaceProviders>
             </NavigationProvider>

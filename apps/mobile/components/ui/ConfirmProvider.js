@@ -6,6 +6,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { radii, spacing } from '../../theme';
 import { Button } from './Button';
 import { Stack } from './Layout';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 /**
@@ -45,30 +46,39 @@ export function ConfirmProvider({ children }) {
   );
 }
 
+// The backdrop does not dismiss it, because the end of a double tap would.
 function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive, onAnswer }) {
   const { t } = useTranslation();
   return (
     <Portal>
-      <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {message ? <Text color="secondaryText">{message}</Text> : null}
-          <Stack gap="xs" style={styles.actions}>
-            <Button
-              variant={destructive ? 'danger' : 'primary'}
-              label={confirmLabel ?? t('common.confirm')}
-              onPress={() => onAnswer(true)}
-            />
-            <Button
-              variant="text"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onAnswer(false)}
-            />
-          </Stack>
-        </ScrollView>
-      </Dialog>
+      <ModalLayer title={title} onClose={() => onAnswer(false)}>
+        <Dialog
+          visible
+          dismissable={false}
+          dismissableBackButton
+          onDismiss={() => onAnswer(false)}
+          style={styles.dialog}
+        >
+          <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {message ? <Text color="secondaryText">{message}</Text> : null}
+            <Stack gap="xs" style={styles.actions}>
+              <Button
+                variant={destructive ? 'danger' : 'primary'}
+                label={confirmLabel ?? t('common.confirm')}
+                onPress={() => onAnswer(true)}
+              />
+              <Button
+                variant="text"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => onAnswer(false)}
+              />
+            </Stack>
+          </ScrollView>
+        </Dialog>
+      </ModalLayer>
     </Portal>
   );
 }

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { radii, sizes, spacing, textStyles, useTheme } from '../../theme';
 import { Icon } from './Icon';
+import { FocusedInputContext } from './screenContexts';
 import { Text } from './Text';
 
 /** The outlined box of a text input or picker. */
@@ -22,15 +23,18 @@ export function InputFrame({ isFocused, hasError, style, ...viewProps }) {
 /** A text input that belongs to no form. `label` is what a screen reader says. */
 export function Input({ label, icon, prefix, suffix, trailing, hasError, style, ...inputProps }) {
   const { colors } = useTheme();
+  const setFocusedInput = useContext(FocusedInputContext);
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
     setIsFocused(false);
+    setFocusedInput(null);
     inputProps.onBlur?.();
   }
 
-  function handleFocus() {
+  function handleFocus(event) {
     setIsFocused(true);
+    setFocusedInput(event?.target);
     inputProps.onFocus?.();
   }
 

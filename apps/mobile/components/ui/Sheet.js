@@ -1,5 +1,6 @@
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { SheetPanel } from './SheetPanel';
@@ -12,7 +13,16 @@ export function Sheet({ visible = true, ...panelProps }) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const isFocused = useIsFocused();
-  if (!visible || !isFocused) return null;
+  const isOpen = visible && isFocused;
+
+  // Keys must not reach an input behind the sheet. This runs before the portal mounts its inputs.
+  useLayoutEffect(() => {
+    if (!isOpen) return undefined;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
+  if (!isOpen) return null;
 
   // A portal renders outside its screen, so the screen's navigation is passed through.
   return (

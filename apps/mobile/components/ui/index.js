@@ -14,6 +14,7 @@ export { Input, InputFrame } from './Input';
 export { Columns, Divider, Row, Stack } from './Layout';
 export { List } from './List';
 export { ListRow } from './ListRow';
+export { BaseLayer } from './ModalLayer';
 export { Notice } from './Notice';
 export { OptionPicker } from './OptionPicker';
 export { OverflowMenu } from './OverflowMenu';

@@ -5,3 +5,6 @@ export const BottomPaddingContext = createContext(0);
 
 /** The async function that a pull to refresh calls by default. */
 export const RefreshContext = createContext(null);
+
+/** Receives an `Input`'s native view when it gains focus, and null when it loses it. */
+export const FocusedInputContext = createContext(() => {});
