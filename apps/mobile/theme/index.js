@@ -1,6 +1,5 @@
 export { useTheme } from 'react-native-paper';
 
 export { radii, sizes, spacing } from './metrics';
-export { brandColors } from './palettes';
 export { darkTheme, lightTheme } from './themes';
 export { fontFamilies, textStyles } from './typography';

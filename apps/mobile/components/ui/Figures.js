@@ -50,11 +50,11 @@ export function ActionTile({ icon, label, onPress }) {
 /** A label and its value on one line, as in a bill's totals. */
 export function KeyValueRow({ label, value, strong, color }) {
   return (
-    <Row accessible wrap justify="space-between" gap="xs">
+    <Row accessible wrap gap="xs">
       <Text variant={strong ? 'bodyStrong' : 'body'} color={strong ? color : 'secondaryText'}>
         {label}
       </Text>
-      <Text variant="bodyStrong" color={color}>
+      <Text variant="bodyStrong" color={color} align="right" style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -67,6 +67,7 @@ export function ProgressBar({ progress, label, tone = 'success' }) {
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -84,5 +85,6 @@ export function ProgressBar({ progress, label, tone = 'success' }) {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md, gap: 2 },
   centered: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  value: { marginLeft: 'auto' },
   bar: { height: 6, borderRadius: 3, overflow: 'hidden' },
 });

@@ -19,7 +19,7 @@ export function ScreenHeader({ title, subtitle, leading, onBack, picker, actions
   const isNarrow = useIsNarrow();
   const hasLeadingButton = leading !== 'none';
   return (
-    <View style={[styles.header, !hasLeadingButton && styles.inset]}>
+    <View style={[styles.header, !hasLeadingButton && styles.leftInset]}>
       {hasLeadingButton && (
         <IconButton
           icon={LEADING_ICONS[leading]}
@@ -27,7 +27,7 @@ export function ScreenHeader({ title, subtitle, leading, onBack, picker, actions
           onPress={onBack ?? navigation.goBack}
         />
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, !actions && styles.rightInset]}>
         {title ? (
           <Text
             role="heading"
@@ -49,7 +49,8 @@ export function ScreenHeader({ title, subtitle, leading, onBack, picker, actions
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  inset: { paddingLeft: spacing.md },
+  leftInset: { paddingLeft: spacing.md },
+  rightInset: { paddingRight: spacing.md },
   titles: {
     flexGrow: 1,
     flexShrink: 1,

@@ -4,10 +4,10 @@ import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** A section's title, with an optional link at the end. */
+/** A section's title, with an optional link at the end, or below it when both do not fit. */
 export function SectionHeader({ title, actionLabel, actionIcon, onAction }) {
   return (
-    <Row style={styles.header}>
+    <Row wrap style={styles.header}>
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
@@ -26,7 +26,7 @@ export function SectionHeader({ title, actionLabel, actionIcon, onAction }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 48, marginTop: -4, marginBottom: -8 },
-  title: { flex: 1, paddingVertical: 8 },
-  action: { maxWidth: '55%' },
+  header: { minHeight: 48, rowGap: 0, alignContent: 'center', marginTop: -4, marginBottom: -8 },
+  title: { flexGrow: 1, paddingVertical: 8 },
+  action: { maxWidth: '100%' },
 });

@@ -29,6 +29,6 @@ export function Text({ variant = 'body', color, align, style, ...textProps }) {
 }
 
 const styles = StyleSheet.create({
-  // Lets a long word break instead of widening its row.
-  text: { minWidth: 0 },
+  // Text in a row wraps instead of overflowing it. Yoga, unlike CSS, shrinks nothing by default.
+  text: { flexShrink: 1, minWidth: 0 },
 });
