@@ -138,3 +138,13 @@ test('closes the keyboard so that a failure can be read', async () => {
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
+
+test('closes the keyboard so that the notice of an invalid form can be read', async () => {
+  await renderForm();
+  await fill('Mobile number', '123');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await press('Save');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '../../lib/services/ServicesContext';
 import { useAsyncAction } from './useAsyncAction';
@@ -43,11 +44,14 @@ export function useSubmit(form, save) {
     }
   }
 
+  // On iOS the keyboard covers the snackbar. The form then focuses its first invalid input, if any.
+  function handleInvalid() {
+    Keyboard.dismiss();
+    snackbar.show(t('common.validation.summary'));
+  }
+
   const { run, isRunning } = useAsyncAction((...parameters) =>
-    form.handleSubmit(
-      (values) => saveOnce(values, parameters),
-      () => snackbar.show(t('common.validation.summary')),
-    )(),
+    form.handleSubmit((values) => saveOnce(values, parameters), handleInvalid)(),
   );
   return { submit: run, isSubmitting: isRunning };
 }

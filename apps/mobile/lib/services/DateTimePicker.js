@@ -17,6 +17,12 @@ const CONVERTERS = {
   },
 };
 
+// iOS displays the nearest allowed date without reporting it, so Done would return the other one.
+function clampValue(value, minimum, maximum) {
+  if (minimum && value < minimum) return minimum;
+  return maximum && value > maximum ? maximum : value;
+}
+
 /**
  * The system's picker, open while it is mounted. Values are `YYYY-MM-DD` for the mode `date`, and
  * `HH:MM` for `time`.
@@ -36,7 +42,7 @@ export function DateTimePicker({
     <Picker
       mode={mode}
       title={title}
-      value={toNative(value)}
+      value={toNative(clampValue(value, minimumDate, maximumDate))}
       minimumDate={minimumDate ? toNative(minimumDate) : undefined}
       maximumDate={maximumDate ? toNative(maximumDate) : undefined}
       onConfirm={(date) => onConfirm(fromNative(date))}
@@ -46,9 +52,12 @@ export function DateTimePicker({
 }
 
 function AndroidPicker({ title, onConfirm, ...pickerProps }) {
+  const { t } = useTranslation();
   // The library reopens its dialog, losing the selection, whenever a callback's identity changes.
   const [initialProps] = useState({
     ...pickerProps,
+    positiveButton: { label: t('common.done') },
+    negativeButton: { label: t('common.cancel') },
     onValueChange: (_event, date) => onConfirm(date),
   });
   return <NativeDateTimePicker {...initialProps} />;

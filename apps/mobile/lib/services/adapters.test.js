@@ -2,7 +2,7 @@ import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Snackbar } from 'react-native-snackbar';
 
@@ -75,6 +75,17 @@ test.each([
   },
 );
 
+test.each([
+  [{ minimumDate: '2026-12-10' }, 10],
+  [{ maximumDate: '2026-12-02' }, 2],
+])('the date picker starts inside the range %j', (range, expectedDay) => {
+  render(<DateTimePicker mode="date" title="When" value="2026-12-05" {...range} />, {
+    wrapper: PaperProvider,
+  });
+
+  expect(NativeDateTimePicker.mock.lastCall[0].value.getDate()).toBe(expectedDay);
+});
+
 test('a cancelled document picker resolves with null', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
@@ -88,4 +99,13 @@ test("the snackbar's button calls its action", () => {
   Snackbar.show.mock.lastCall[0].action.onPress();
 
   expect(onAction).toHaveBeenCalledTimes(1);
+});
+
+test('the snackbar is announced by the app only on iOS', () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  snackbar.show('Saved');
+
+  const expectedCalls = Platform.select({ ios: [['Saved']], android: [] });
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(expectedCalls);
 });

@@ -39,6 +39,16 @@ test('gives a rendered PDF its name, over an earlier one', async () => {
   expect(await readByteList(uri)).toEqual([2]);
 });
 
+test("renders a PDF at 100% whatever the phone's font size", async () => {
+  printToFileAsync.mockResolvedValue({
+    uri: await files.writeBytes('random.pdf', Uint8Array.of(2)),
+  });
+
+  await printing.createPdf({ html: '<p>Paid</p>', fileName: 'Receipt.pdf' });
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test('treats a closed print dialog as no failure', async () => {
   printAsync.mockRejectedValue(
     Object.assign(new Error('closed'), { code: 'ERR_PRINT_INCOMPLETE' }),

@@ -3,8 +3,14 @@ import { printAsync, printToFileAsync } from 'expo-print';
 
 import { getCacheFile } from './files';
 
-// In points. iOS takes its margins from here, and Android from the page's CSS.
-const A4_PAGE = { width: 595, height: 842, margins: { top: 34, right: 34, bottom: 40, left: 34 } };
+const A4_PAGE = {
+  width: 595,
+  height: 842,
+  // In points. iOS takes its margins from here, and Android from the page's CSS.
+  margins: { top: 34, right: 34, bottom: 40, left: 34 },
+  // Android would otherwise scale a document's text by the phone's font size.
+  textZoom: 100,
+};
 // iOS rejects with this code when the user closes the print dialog.
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
@@ -17,10 +23,10 @@ export const printing = {
     return namedFile.uri;
   },
 
-  /** Opens the print dialog for `{ html }`, or for the PDF at `{ uri }`. */
-  async print(source) {
+  /** Opens the print dialog for `html`. */
+  async print({ html }) {
     try {
-      await printAsync({ ...source, ...A4_PAGE });
+      await printAsync({ html, ...A4_PAGE });
     } catch (error) {
       if (error.code !== PRINT_CANCELLED_CODE) throw error;
     }

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
 import { lightTheme } from '../../theme';
@@ -13,6 +14,8 @@ export const snackbar = {
    */
   show(text, action) {
     const { colors } = lightTheme;
+    // Only Android's snackbar announces itself to a screen reader.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
     Snackbar.show({
       text,
       duration: DURATION_MS,
