@@ -20,7 +20,9 @@ const NATIVE_CHECKS = [
   ['android/gradle.properties', /AsyncStorage_db_size_in_MB=256/],
   ['android/app/src/main/AndroidManifest.xml', /<package android:name="com\.whatsapp\.w4b"/],
   ['android/app/src/main/AndroidManifest.xml', /android:usesCleartextTraffic="false"/],
+  ['android/app/src/main/res/values/styles.xml', /<item name="colorAccent">/],
   ['ios/Toran/Info.plist', /<string>whatsapp<\/string>/],
+  ['ios/Toran/Info.plist', /^(?![^]*UsageDescription)/],
   ['ios/Toran/Toran.entitlements', /^(?![^]*aps-environment)/],
 ];
 
