@@ -13,6 +13,8 @@ import { useReminders } from './useReminders';
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
+// A link without a query would otherwise leave `route.params` undefined.
+const NO_PARAMS = {};
 
 const renderInErrorBoundary = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
 
@@ -29,6 +31,7 @@ export function MainNavigator() {
             <Stack.Screen
               key={route.name}
               name={route.name}
+              initialParams={NO_PARAMS}
               component={canOpenRoute(route, permissions) ? route.component : NotPermittedScreen}
             />
           ))}

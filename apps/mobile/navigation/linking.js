@@ -1,8 +1,16 @@
 import kebabCase from 'lodash/kebabCase';
+import { z } from 'zod';
 
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
-const PARAMETER_PARSERS = { slotIds: (text) => text.split(',') };
+const isDate = (text) => z.iso.date().safeParse(text).success;
+
+// A malformed value is dropped, so that the screen opens with its default.
+const PARAMETER_PARSERS = {
+  date: (text) => (isDate(text) ? text : undefined),
+  monthKey: (text) => (isDate(`${text}-01`) ? text : undefined),
+  slotIds: (text) => text.split(','),
+};
 
 function buildPaths(routes) {
   return Object.fromEntries(

@@ -41,15 +41,31 @@ test('opens the record of a link', async () => {
   expect(await screen.findByText(booking.note)).toBeOnTheScreen();
 });
 
+test.each(['date=x', 'date=2026-13-40', 'monthKey=x'])('ignores %s in a link', async (query) => {
+  await renderApp({ records, launchUrl: `toran://calendar?${query}` });
+
+  expect(await screen.findByRole('button', { name: /, Today$/ })).toBeOnTheScreen();
+});
+
 test('opens Home from a sign-in link when already signed in', async () => {
   await renderApp({ records, launchUrl: 'toran://sign-in?token=used' });
 
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
 
+test('shows the not-found state for a link without its record', async () => {
+  await renderApp({ records, launchUrl: 'toran://invoice' });
+
+  expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+});
+
 test('goes back to Home from a screen that throws', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await renderApp({ records, launchUrl: 'toran://booking-detail' });
+  function DateTimePicker() {
+    throw new Error('picker failed');
+  }
+  await renderApp({ records, launchUrl: 'toran://booking-form', services: { DateTimePicker } });
+  await press(/^Date, /);
   await screen.findByText('Everything that you saved is safe.');
 
   await press('Back');
