@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Divider, Stack } from './Layout';
 import { BottomPaddingContext } from './screenContexts';
 import { SectionHeader } from './SectionHeader';
 import { useRefreshControl } from './useRefreshControl';
+import { VirtualList } from './VirtualList';
 
 const getId = (item) => item.id;
 const getNoSectionTitle = () => '';
@@ -49,11 +49,10 @@ export function List({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={data}
       renderItem={renderRow}
       keyExtractor={getId}
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

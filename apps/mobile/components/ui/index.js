@@ -33,3 +33,4 @@ export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { useBackButton } from './useBackButton';
 export { useIsNarrow } from './useIsNarrow';
+export { VirtualList } from './VirtualList';
