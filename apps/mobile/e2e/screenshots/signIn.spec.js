@@ -23,8 +23,18 @@ test('sign in by e-mail', async ({ app, capture }) => {
   await capture('sign-in-link-sent');
 });
 
+test('expired link and language picker', async ({ app, capture }) => {
+  await app.open('SignIn', { token: 'used' });
+  await expect(app.getControl('Start again')).toBeVisible();
+  await capture('sign-in-link-expired');
+  await app.press('More');
+  await capture('language-picker');
+});
+
 test('setup', async ({ app, capture }) => {
   await app.signIn(await ApiClient.signIn());
+  await app.press('Next: time slots');
+  await capture('setup-errors');
   await app.fill('Venue name', 'Lotus Hall');
   await app.fill('Guest capacity', '500');
   await capture('setup-details');

@@ -3,7 +3,7 @@ import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from '..
 import { ApiClient, expect, test } from '../support/fixtures';
 import { interceptPulls, storeMutations, waitForStoredRecords } from '../support/syncFaults';
 
-test('changes to send', async ({ app, capture }) => {
+test('sync status', async ({ app, capture }) => {
   const hall = buildHall();
   const rival = hall.buildBooking();
   const customer = buildCustomer({ name: 'Farida Shaikh' });
