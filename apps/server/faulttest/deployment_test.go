@@ -15,8 +15,10 @@ import (
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
+	"toran/server/internal/clock"
 	"toran/server/internal/mail"
 	"toran/server/internal/mail/mailtest"
+	"toran/server/internal/sync/synctest"
 	"toran/server/internal/tlstest"
 )
 
@@ -89,12 +91,12 @@ func (d *deployment) connect(instanceIndex int, session api.Session) *apitest.Cl
 }
 
 // createOwner signs in by e-mail link on the first instance and creates an account.
-func (d *deployment) createOwner() *apitest.Client {
+func (d *deployment) createOwner() *synctest.Device {
 	anonymous := d.connect(0, api.Session{})
 	anonymous.Post("/auth/link/request", api.LinkRequest{Email: "owner@example.com"}).RequireSuccess()
 	token := regexp.MustCompile(`token=(\w+)`).FindStringSubmatch((<-d.smtp.Messages).Body)[1]
 	signedIn := anonymous.Post("/auth/link/verify", api.LinkVerification{Token: token}).RequireSuccess()
 	created := d.connect(0, apitest.Decode[api.Session](signedIn)).
 		Post("/accounts", api.AccountCreation{ID: uuid.New(), Name: "Shubham Banquets"}).RequireSuccess()
-	return d.connect(0, apitest.Decode[api.Session](created))
+	return synctest.NewDevice(d.t, clock.System{}, d.connect(0, apitest.Decode[api.Session](created)))
 }

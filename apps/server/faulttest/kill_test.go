@@ -16,10 +16,10 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
-	"toran/server/api"
 	"toran/server/internal/apitest"
 	"toran/server/internal/clock"
 	"toran/server/internal/live"
+	"toran/server/internal/sync/synctest"
 	"toran/server/internal/testdb"
 )
 
@@ -32,7 +32,7 @@ const (
 // workload writes a booking with its payment again and again, and retries on the other instance like a phone.
 type workload struct {
 	clients           [2]*apitest.Client
-	hall              apitest.Hall
+	venue             *synctest.Venue
 	startedCount      atomic.Int64
 	acknowledgedCount atomic.Int64
 	failureCount      atomic.Int64
@@ -40,16 +40,15 @@ type workload struct {
 	writers           errgroup.Group
 }
 
-// buildPaidBooking returns a push of a booking, dayCount days from now, and its advance.
-func buildPaidBooking(hall apitest.Hall, dayCount int) api.PushRequest {
-	changes := hall.BuildBooking(clock.FormatDate(time.Now().AddDate(0, 0, dayCount)), nil)
-	return apitest.BuildPush(append(changes, apitest.BuildCreate("payment", apitest.Fields{
-		"bookingId": changes[0].ID, "amountPaise": paymentPaise, "mode": "upi", "paidOn": clock.FormatDate(time.Now()),
-	}))...)
+// buildPaidBooking returns the mutation of a booking, dayCount days after synctest.EventDate, and its advance.
+func buildPaidBooking(venue *synctest.Venue, dayCount int) synctest.Mutation {
+	booking := venue.BuildBooking().With(synctest.Fields{"date": synctest.AddDays(dayCount)})
+	advance := synctest.BuildPayment(booking).With(synctest.Fields{"amountPaise": paymentPaise, "paidOn": clock.FormatDate(time.Now())})
+	return synctest.NewMutation(time.Now(), booking, synctest.BuildLineItem(booking), advance)
 }
 
-func startWorkload(d *deployment, owner *apitest.Client) *workload {
-	w := &workload{clients: [2]*apitest.Client{owner, d.connect(1, owner.Session)}, hall: owner.CreateHall("HALL")}
+func startWorkload(d *deployment, owner *synctest.Device) *workload {
+	w := &workload{clients: [2]*apitest.Client{owner.Client, d.connect(1, owner.Session)}, venue: synctest.SaveVenue(owner)}
 	for writerIndex := range writerCount {
 		w.writers.Go(func() error {
 			for !w.isStopped.Load() {
@@ -65,7 +64,7 @@ func startWorkload(d *deployment, owner *apitest.Client) *workload {
 }
 
 func (w *workload) writeUntilAcknowledged(instanceIndex int) error {
-	body, err := json.Marshal(buildPaidBooking(w.hall, int(w.startedCount.Add(1))))
+	body, err := json.Marshal(synctest.BuildPush(buildPaidBooking(w.venue, int(w.startedCount.Add(1)))))
 	if err != nil {
 		return err
 	}
@@ -102,15 +101,15 @@ func TestNoAcknowledgedWriteIsLostWhenEachProcessIsKilledInTurn(t *testing.T) {
 	w := startWorkload(d, d.createOwner())
 	waitForIncrease(t, &w.acknowledgedCount, writesPerPhase, "writes before any fault")
 
-	for _, victim := range []*process{d.instances[0], d.postgres.process, d.redis, d.instances[1]} {
-		name := victim.command.Path
-		victim.kill()
-		if victim == d.postgres.process {
+	for _, killedProcess := range []*process{d.instances[0], d.postgres.process, d.redis, d.instances[1]} {
+		name := killedProcess.command.Path
+		killedProcess.kill()
+		if killedProcess == d.postgres.process {
 			waitForIncrease(t, &w.failureCount, writerCount, "failures without PostgreSQL")
 		} else {
 			waitForIncrease(t, &w.acknowledgedCount, writesPerPhase, "writes without "+name)
 		}
-		victim.start()
+		killedProcess.start()
 		waitForIncrease(t, &w.acknowledgedCount, writesPerPhase, "writes after the restart of "+name)
 	}
 	require.NoError(t, w.stop())
@@ -129,7 +128,7 @@ func TestNoAcknowledgedWriteIsLostWhenEachProcessIsKilledInTurn(t *testing.T) {
 func TestLiveUpdatesBetweenInstancesResumeAfterRedisRestarts(t *testing.T) {
 	d := startDeployment(t)
 	owner := d.createOwner()
-	hall := owner.CreateHall("HALL")
+	venue := synctest.SaveVenue(owner)
 	d.redis.kill()
 	d.redis.start()
 	redisClient := redis.NewClient(&redis.Options{Addr: d.redisAddress})
@@ -140,7 +139,7 @@ func TestLiveUpdatesBetweenInstancesResumeAfterRedisRestarts(t *testing.T) {
 	events := d.connect(1, owner.Session).OpenSocket()
 	events.ReadEvent()
 
-	version := owner.Apply(hall.BuildBooking("2030-12-12", nil)...)
+	version := owner.Push(venue.BuildBooking()).AccountVersion
 
 	assert.Equal(t, &version, events.ReadEvent().AccountVersion)
 }
@@ -152,6 +151,6 @@ func TestInstanceStartsAndStopsCleanlyWhileRedisIsDown(t *testing.T) {
 
 	d.instances[0].start()
 
-	d.createOwner().CreateHall("HALL")
+	synctest.SaveVenue(d.createOwner())
 	assert.Zero(t, d.instances[0].stop(syscall.SIGTERM))
 }

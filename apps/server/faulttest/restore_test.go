@@ -17,6 +17,7 @@ import (
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
+	"toran/server/internal/sync/synctest"
 )
 
 // backUpWithDump dumps the database and returns the function that restores it.
@@ -65,12 +66,12 @@ func (d *deployment) restore(restoreDatabase func()) {
 	}
 }
 
-func issueInvoice(owner *apitest.Client, push api.PushRequest) string {
-	request := api.InvoiceRequest{ID: uuid.New(), BookingID: uuid.MustParse(push.Mutations[0].Changes[0].ID)}
+func issueInvoice(owner *synctest.Device, mutation synctest.Mutation) string {
+	request := api.InvoiceRequest{ID: uuid.New(), BookingID: mutation.Changes[0].ID}
 	return apitest.Decode[api.Invoice](owner.Post("/invoices", request).RequireSuccess()).Number
 }
 
-func pullPage(owner *apitest.Client, cursor string) api.PullPage {
+func pullPage(owner *synctest.Device, cursor string) api.PullPage {
 	return apitest.Decode[api.PullPage](owner.Get("/sync?since=" + url.QueryEscape(cursor)).RequireSuccess())
 }
 
@@ -88,18 +89,18 @@ func TestRestoreToAPointInTime(t *testing.T) {
 // checkRestore writes before and after backUp, restores, and replays both writes as a phone does.
 func checkRestore(t *testing.T, d *deployment, backUp func(*testing.T, *postgresServer) (restoreDatabase func())) {
 	owner := d.createOwner()
-	hall := owner.CreateHall("HALL")
-	savedPush, lostPush := buildPaidBooking(hall, 1), buildPaidBooking(hall, 2)
-	owner.Post("/sync/push", savedPush).RequireSuccess()
+	venue := synctest.SaveVenue(owner)
+	savedMutation, lostMutation := buildPaidBooking(venue, 1), buildPaidBooking(venue, 2)
+	require.Nil(t, owner.PushMutations(savedMutation).Error)
 	restoreDatabase := backUp(t, d.postgres)
-	owner.Post("/sync/push", lostPush).RequireSuccess()
-	require.Regexp(t, `/0001$`, issueInvoice(owner, savedPush))
+	require.Nil(t, owner.PushMutations(lostMutation).Error)
+	require.Regexp(t, `/0001$`, issueInvoice(owner, savedMutation))
 	pageBeforeRestore := pullPage(owner, "")
 
 	d.restore(restoreDatabase)
 	pageAfterRestore := pullPage(owner, pageBeforeRestore.Cursor)
-	owner.Post("/sync/push", savedPush).RequireSuccess()
-	owner.Post("/sync/push", lostPush).RequireSuccess()
+	require.Nil(t, owner.PushMutations(savedMutation).Error)
+	require.Nil(t, owner.PushMutations(lostMutation).Error)
 	recordsAfterReplay := pullPage(owner, "").Records
 
 	t.Run("resets the phone to the backup under a new epoch", func(t *testing.T) {
@@ -117,6 +118,6 @@ func checkRestore(t *testing.T, d *deployment, backUp func(*testing.T, *postgres
 			receiptSeqs = append(receiptSeqs, path.Base(*payment.ReceiptNo))
 		}
 		assert.ElementsMatch(t, []string{"0001", "0007"}, receiptSeqs)
-		assert.Regexp(t, `/0006$`, issueInvoice(owner, lostPush))
+		assert.Regexp(t, `/0006$`, issueInvoice(owner, lostMutation))
 	})
 }

@@ -9,17 +9,17 @@ import (
 
 	"toran/server/internal/apitest"
 	"toran/server/internal/server"
+	"toran/server/internal/sync/synctest"
 	"toran/server/internal/testdb"
 )
 
 func TestRaiseCountersWithAVenueIDLeavesOtherVenuesAlone(t *testing.T) {
 	databaseURL := testdb.Create(t)
 	s := apitest.NewServer(t, func(options *server.Options) { options.DB = testdb.Connect(t, databaseURL) })
-	owner := s.CreateOwner("9811111111")
-	hall := owner.CreateHall("HALL")
-	owner.CreateHall("LAWN")
+	account := synctest.AddAccount(t, s)
+	account.AddVenue()
 
-	err := runCommand(t.Context(), []string{"raise-counters", "20", hall.VenueID}, map[string]string{"DATABASE_URL": databaseURL})
+	err := runCommand(t.Context(), []string{"raise-counters", "20", account.Record.ID.String()}, map[string]string{"DATABASE_URL": databaseURL})
 
 	require.NoError(t, err)
 	var actual []int

@@ -173,7 +173,7 @@ func TestPaymentForChildRestoresDeletedWedding(t *testing.T) {
 	assert.EqualValues(t, -50_000_00, f.getBalance().BalancePaise)
 }
 
-func TestBookingWithPaymentCannotBeDeleted(t *testing.T) {
+func TestBookingWithVoidedPaymentCannotBeDeleted(t *testing.T) {
 	f := newFixture(t)
 	f.savePayment(voidFields)
 

@@ -83,13 +83,13 @@ func listInputRoutes(t *testing.T, samples map[string]any) (routes []inputRoute)
 }
 
 // createFullAccount returns the owner of a small account, and one of its records for each entity.
-func createFullAccount(t *testing.T) (*apitest.Client, map[string]apitest.Fields) {
+func createFullAccount(t *testing.T) (*apitest.Client, map[string]fields) {
 	hall := synctest.NewAccount(t)
-	hall.Owner.Save(hall.Record.Update(apitest.Fields{"gstin": venueGstin}))
+	hall.Owner.Save(hall.Record.Update(fields{"gstin": venueGstin}))
 	hall.SaveEveryEntity(hall.Venue)
 	hall.AddMember(api.RoleStaff)
 	page := apitest.Decode[synctest.Page](hall.Owner.Get("/sync").RequireSuccess())
-	records := map[string]apitest.Fields{}
+	records := map[string]fields{}
 	for entity, entityRecords := range page.Records {
 		records[entity] = entityRecords[len(entityRecords)-1]
 	}
@@ -97,8 +97,8 @@ func createFullAccount(t *testing.T) (*apitest.Client, map[string]apitest.Fields
 	return hall.Owner.Client, records
 }
 
-func withValue[Value any](fields map[string]Value, name string, value Value) map[string]Value {
-	clone := maps.Clone(fields)
+func withValue[Value any](values map[string]Value, name string, value Value) map[string]Value {
+	clone := maps.Clone(values)
 	clone[name] = value
 	return clone
 }
@@ -165,11 +165,11 @@ func TestNoPushedFieldAnswersAMalformedValueWithAServerError(t *testing.T) {
 		maps.DeleteFunc(wellFormedFields, func(name string, _ any) bool { return fieldSchemas[name] == nil })
 		for name, field := range fieldSchemas {
 			for _, value := range listFieldValues(field.Value) {
-				for _, change := range []api.Change{
-					apitest.BuildCreate(entity, withValue[any](wellFormedFields, name, json.RawMessage(value))),
-					apitest.BuildUpdate(entity, record["id"].(string), apitest.Fields{name: json.RawMessage(value)}),
+				for _, change := range []synctest.Change{
+					synctest.Create(entity, withValue[any](wellFormedFields, name, json.RawMessage(value))),
+					synctest.Change{Entity: entity, ID: uuid.MustParse(record["id"].(string))}.Update(fields{name: json.RawMessage(value)}),
 				} {
-					assertNoServerError(t, owner.Post("/sync/push", apitest.BuildPush(change)), entity+"."+name, value)
+					assertNoServerError(t, owner.Post("/sync/push", buildPush(change)), entity+"."+name, value)
 				}
 			}
 		}
@@ -179,18 +179,18 @@ func TestNoPushedFieldAnswersAMalformedValueWithAServerError(t *testing.T) {
 
 func TestNoMutationEnvelopeAnswersAMalformedValueWithAServerError(t *testing.T) {
 	owner := apitest.NewServer(t).CreateOwner(accountOwnerPhone)
-	change := apitest.Fields{
-		"entity": "account", "id": owner.AccountID(), "operation": "update", "fields": apitest.Fields{"name": "Name"},
+	change := fields{
+		"entity": "account", "id": owner.AccountID(), "operation": "update", "fields": fields{"name": "Name"},
 	}
 
 	for _, value := range malformedValues {
 		for _, name := range []string{"id", "updatedAt", "changes", "entity", "operation", "fields"} {
-			mutation := apitest.Fields{"id": uuid.New(), "updatedAt": apitest.StartTime, "changes": []any{change}}
-			for _, malformed := range []apitest.Fields{
+			mutation := fields{"id": uuid.New(), "updatedAt": apitest.StartTime, "changes": []any{change}}
+			for _, malformed := range []fields{
 				withValue[any](mutation, name, json.RawMessage(value)),
 				withValue[any](mutation, "changes", []any{withValue[any](change, name, json.RawMessage(value))}),
 			} {
-				assertNoServerError(t, owner.Post("/sync/push", apitest.Fields{"mutations": []any{malformed}}), name, value)
+				assertNoServerError(t, owner.Post("/sync/push", fields{"mutations": []any{malformed}}), name, value)
 			}
 		}
 	}

@@ -10,13 +10,8 @@ import (
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
+	"toran/server/internal/sync/synctest"
 )
-
-const accountOwnerPhone = "9811111111"
-
-func revokeMembership(owner, member *apitest.Client) {
-	owner.Apply(apitest.BuildUpdate("member", member.MemberID().String(), apitest.Fields{"active": false}))
-}
 
 func getSyncedAccountID(client *apitest.Client) uuid.UUID {
 	return (*apitest.Decode[api.PullPage](client.Get("/sync").RequireSuccess()).Records.Account)[0].ID
@@ -57,7 +52,7 @@ func TestUserWithoutAnAccountCannotSync(t *testing.T) {
 func TestInvitationBindsToTheUserWhoProvesThePhoneNumber(t *testing.T) {
 	s := apitest.NewServer(t)
 	owner := s.CreateOwner(accountOwnerPhone)
-	owner.Invite(userPhone, api.RoleManager)
+	inviteUser(owner, api.RoleManager)
 
 	session := apitest.Decode[api.Session](verifyCode(s, requestCode(s)))
 
@@ -68,7 +63,7 @@ func TestInvitationBindsToTheUserWhoProvesThePhoneNumber(t *testing.T) {
 func TestInvitationBindsToTheUserWhoProvesTheEmailAddressInAnyLetterCase(t *testing.T) {
 	s := apitest.NewServer(t)
 	owner := s.CreateOwner(accountOwnerPhone)
-	owner.Apply(apitest.BuildCreate("member", apitest.Fields{"email": "Asha@Example.com", "role": "staff"}))
+	saveChange(owner, synctest.Create("member", fields{"email": "Asha@Example.com", "role": "staff"}))
 
 	session := apitest.Decode[api.Session](verifyLink(s, requestLink(s, "asha@example.COM")))
 
@@ -78,7 +73,7 @@ func TestInvitationBindsToTheUserWhoProvesTheEmailAddressInAnyLetterCase(t *test
 func TestMembershipsIncludeAnInvitationReceivedSinceSignIn(t *testing.T) {
 	s := apitest.NewServer(t)
 	user, owner := s.SignIn(userPhone), s.CreateOwner(accountOwnerPhone)
-	owner.Invite(userPhone, api.RoleStaff)
+	inviteUser(owner, api.RoleStaff)
 
 	memberships := apitest.Decode[[]api.Membership](user.Get("/auth/memberships"))
 
@@ -89,7 +84,7 @@ func TestMembershipsIncludeAnInvitationReceivedSinceSignIn(t *testing.T) {
 func TestEachTokenStaysWithItsAccountAfterASwitch(t *testing.T) {
 	s := apitest.NewServer(t)
 	user, owner := s.CreateOwner(userPhone), s.CreateOwner(accountOwnerPhone)
-	owner.Invite(userPhone, api.RoleStaff)
+	inviteUser(owner, api.RoleStaff)
 
 	response := user.Post("/auth/switch-account", api.AccountSwitch{AccountID: owner.AccountID()}).RequireSuccess()
 
@@ -109,7 +104,7 @@ func TestSwitchToAnAccountWithoutAMembershipIsForbidden(t *testing.T) {
 func TestRevokedMemberIsUnauthenticatedOnTheNextSync(t *testing.T) {
 	s := apitest.NewServer(t)
 	owner := s.CreateOwner(accountOwnerPhone)
-	owner.Invite(userPhone, api.RoleManager)
+	inviteUser(owner, api.RoleManager)
 	member := s.SignIn(userPhone)
 
 	revokeMembership(owner, member)

@@ -17,8 +17,6 @@ import (
 	"toran/server/internal/sms"
 )
 
-const userPhone = "9876543210"
-
 func getLastMessage(s *apitest.Server) string {
 	messages := s.Outbox.ListMessages()
 	return messages[len(messages)-1].Body

@@ -9,6 +9,7 @@ import (
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
+	"toran/server/internal/sync/synctest"
 	"toran/server/internal/testdb"
 )
 
@@ -28,12 +29,11 @@ func readReminderKinds(events *apitest.Socket, count int) (kinds []api.ReminderK
 func TestEachOfTheServersJobsTakesEffectThroughTheQueue(t *testing.T) {
 	runOnEachRedis(t, func(t *testing.T, options *redis.Options) {
 		const yesterday, today = "2026-11-02", "2026-11-03"
-		s := apitest.NewServer(t)
-		owner := s.CreateOwner("9811111111")
+		account := synctest.NewAccount(t)
+		s, owner := account.Server, account.Owner
 		owner.Put("/push-token", api.PushRegistration{Token: "installation"}).RequireSuccess()
-		hall := owner.CreateHall("HALL")
-		owner.CreateBooking(hall, yesterday, nil)
-		owner.CreateBooking(hall, today, apitest.Fields{"status": "tentative", "holdUntil": today})
+		account.SaveBooking(synctest.Fields{"date": yesterday})
+		account.SaveBooking(synctest.Fields{"date": today, "status": "tentative", "holdUntil": today})
 		s.Anonymous().Post("/auth/link/request", api.LinkRequest{Email: "asha@example.com"}).RequireSuccess()
 		s.Clock.Advance(24 * time.Hour)
 		events := owner.OpenSocket()

@@ -5,21 +5,25 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
 	"toran/server/internal/jobs"
+	"toran/server/internal/sync/synctest"
 	"toran/server/internal/testdb"
 )
 
 const (
-	ownerPhone = "9811111111"
-	today      = "2026-11-02"
+	userPhone = "9811111111"
+	today     = "2026-11-02"
 	// markerVersion is above any real version, so that a socket always announces it.
 	markerVersion = 1_000_000
 )
+
+type fields = synctest.Fields
 
 func TestMain(m *testing.M) { testdb.Main(m) }
 
@@ -31,21 +35,21 @@ func runJobTwice(t *testing.T, s *apitest.Server, name string) {
 	require.NoError(t, job.Run(t.Context()))
 }
 
-// collectDispatch runs a job twice and returns the ids of the records whose reminders reach client.
-func collectDispatch(t *testing.T, s *apitest.Server, client *apitest.Client, jobName string) (recordIDs []string) {
-	events := client.OpenSocket()
+// collectDispatch runs a job twice and returns the ids of the records whose reminders reach device.
+func collectDispatch(t *testing.T, s *apitest.Server, device *synctest.Device, jobName string) (recordIDs []uuid.UUID) {
+	events := device.OpenSocket()
 	events.ReadEvent()
 	runJobTwice(t, s, jobName)
-	s.Events.PublishVersion(client.AccountID(), markerVersion)
+	s.Events.PublishVersion(device.AccountID(), markerVersion)
 	for event := events.ReadEvent(); event.Type == api.SyncEventTypeReminder; event = events.ReadEvent() {
-		recordIDs = append(recordIDs, event.Reminder.RecordID.String())
+		recordIDs = append(recordIDs, event.Reminder.RecordID)
 	}
 	return recordIDs
 }
 
-func registerPushToken(client *apitest.Client) *apitest.Client {
-	client.Put("/push-token", api.PushRegistration{Token: "installation"}).RequireSuccess()
-	return client
+func registerPushToken(device *synctest.Device) *synctest.Device {
+	device.Put("/push-token", api.PushRegistration{Token: "installation"}).RequireSuccess()
+	return device
 }
 
 func countRows(t *testing.T, s *apitest.Server, table string) (rowCount int64) {
@@ -54,61 +58,52 @@ func countRows(t *testing.T, s *apitest.Server, table string) (rowCount int64) {
 }
 
 func TestReminderDispatchSendsTodaysRemindersOnce(t *testing.T) {
-	s := apitest.NewServer(t)
-	owner := registerPushToken(s.CreateOwner(ownerPhone))
-	hall := owner.CreateHall("HALL")
-	dueTodayID := owner.CreateBooking(hall, today, nil)
-	owner.CreateBooking(hall, "2026-11-03", nil)
+	account := synctest.NewAccount(t)
+	dueToday := account.SaveBooking(fields{"date": today})
+	account.SaveBooking(fields{"date": "2026-11-03"})
 
-	assert.Equal(t, []string{dueTodayID}, collectDispatch(t, s, owner, "reminder_dispatch"))
+	assert.Equal(t, []uuid.UUID{dueToday.ID}, collectDispatch(t, account.Server, registerPushToken(account.Owner), "reminder_dispatch"))
 }
 
 func TestReminderDispatchSkipsASessionWithoutAPushToken(t *testing.T) {
-	s := apitest.NewServer(t)
-	owner := s.CreateOwner(ownerPhone)
-	owner.CreateBooking(owner.CreateHall("HALL"), today, nil)
+	account := synctest.NewAccount(t)
+	account.SaveBooking(fields{"date": today})
 
-	assert.Empty(t, collectDispatch(t, s, owner, "reminder_dispatch"))
+	assert.Empty(t, collectDispatch(t, account.Server, account.Owner, "reminder_dispatch"))
 }
 
 func TestReminderDispatchKeepsABalanceFromTheFrontDesk(t *testing.T) {
-	s := apitest.NewServer(t)
-	owner := s.CreateOwner(ownerPhone)
-	hall := owner.CreateHall("HALL")
-	owner.CreateBooking(hall, today, nil)
-	owner.Invite("9822222222", api.RoleFrontdesk, hall.VenueID)
+	account := synctest.NewAccount(t)
+	account.SaveBooking(fields{"date": today})
 
-	assert.Empty(t, collectDispatch(t, s, registerPushToken(s.SignIn("9822222222")), "reminder_dispatch"))
+	assert.Empty(t, collectDispatch(t, account.Server, registerPushToken(account.AddMember(api.RoleFrontdesk)), "reminder_dispatch"))
 }
 
 func TestHoldExpiryWarnsOnceOnTheHoldsLastDay(t *testing.T) {
-	s := apitest.NewServer(t)
-	owner := registerPushToken(s.CreateOwner(ownerPhone))
-	holdID := owner.CreateBooking(owner.CreateHall("HALL"), "2026-12-12", apitest.Fields{"status": "tentative", "holdUntil": today})
+	account := synctest.NewAccount(t)
+	hold := account.SaveBooking(fields{"status": "tentative", "holdUntil": today})
 
-	assert.Equal(t, []string{holdID}, collectDispatch(t, s, owner, "hold_expiry"))
+	assert.Equal(t, []uuid.UUID{hold.ID}, collectDispatch(t, account.Server, registerPushToken(account.Owner), "hold_expiry"))
 }
 
 func TestCompletionStoresTheStatusInOneVersion(t *testing.T) {
-	s := apitest.NewServer(t)
-	owner := s.CreateOwner(ownerPhone)
-	owner.CreateBooking(owner.CreateHall("HALL"), today, nil)
-	before := apitest.Decode[api.PullPage](owner.Get("/sync"))
-	s.Clock.Advance(24 * time.Hour)
+	account := synctest.NewAccount(t)
+	booking := account.SaveBooking(fields{"date": today})
+	previousVersion := account.Owner.PullPage().AccountVersion
+	account.Server.Clock.Advance(24 * time.Hour)
 
-	runJobTwice(t, s, "completion")
+	runJobTwice(t, account.Server, "completion")
 
-	after := apitest.Decode[api.PullPage](owner.Get("/sync"))
-	assert.Equal(t, new(api.BookingStatusCompleted), (*after.Records.Booking)[0].Status)
-	assert.Equal(t, before.AccountVersion+1, after.AccountVersion)
+	assert.Equal(t, "completed", account.Owner.Find(booking)["status"])
+	assert.Equal(t, previousVersion+1, account.Owner.PullPage().AccountVersion)
 }
 
 func TestCleanupDeletesOnlyWhatHasExpired(t *testing.T) {
 	s := apitest.NewServer(t)
-	s.SignIn(ownerPhone)
-	s.Anonymous().Post("/auth/otp/request", api.OtpRequest{Phone: ownerPhone}).RequireSuccess()
+	s.SignIn(userPhone)
+	s.Anonymous().Post("/auth/otp/request", api.OtpRequest{Phone: userPhone}).RequireSuccess()
 	s.Clock.Advance(90 * 24 * time.Hour)
-	s.SignIn(ownerPhone)
+	s.SignIn(userPhone)
 	s.Anonymous().Post("/auth/link/request", api.LinkRequest{Email: "asha@example.com"}).RequireSuccess()
 
 	runJobTwice(t, s, "cleanup")

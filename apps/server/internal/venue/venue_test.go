@@ -113,7 +113,7 @@ func TestInvoiceSequenceStartsAgainInANewFinancialYear(t *testing.T) {
 	hall := synctest.NewAccount(t)
 	hall.Owner.Save(hall.Record.Update(fields{"nextInvoiceSeq": 42}))
 	hall.Server.Clock.Set(time.Date(2027, time.April, 1, 0, 0, 0, 0, clock.India))
-	owner := synctest.NewDevice(t, hall.Server, hall.Server.SignIn(hall.OwnerPhone))
+	owner := synctest.NewDevice(t, hall.Server.Clock, hall.Server.SignIn(hall.OwnerPhone))
 
 	owner.Save(hall.Record.Update(fields{"nextInvoiceSeq": 5}))
 

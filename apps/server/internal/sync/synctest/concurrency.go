@@ -3,7 +3,6 @@ package synctest
 import (
 	"encoding/json"
 	"net/http"
-	"time"
 
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
@@ -15,7 +14,7 @@ func (d *Device) PushConcurrently(changes []Change) map[int]int {
 	statuses, start := make([]int, len(changes)), make(chan struct{})
 	var requests errgroup.Group
 	for index, change := range changes {
-		body, err := json.Marshal(Fields{"mutations": []Mutation{NewMutation(d.clock.Now(), change)}})
+		body, err := json.Marshal(BuildPush(NewMutation(d.clock.Now(), change)))
 		require.NoError(d.t, err)
 		requests.Go(func() error {
 			<-start
@@ -31,9 +30,4 @@ func (d *Device) PushConcurrently(changes []Change) map[int]int {
 		countsByStatus[status]++
 	}
 	return countsByStatus
-}
-
-// AddDays returns the date dayCount days after EventDate.
-func AddDays(dayCount int) string {
-	return time.Date(2026, time.December, 12+dayCount, 0, 0, 0, 0, time.UTC).Format(time.DateOnly)
 }

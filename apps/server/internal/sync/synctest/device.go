@@ -64,6 +64,11 @@ func NewMutation(updatedAt time.Time, changes ...Change) Mutation {
 	return Mutation{uuid.New(), updatedAt, changes}
 }
 
+// BuildPush returns the body of a push of mutations.
+func BuildPush(mutations ...Mutation) Fields {
+	return Fields{"mutations": mutations}
+}
+
 // Result is the reply to a push.
 type Result struct {
 	api.PushResult
@@ -94,20 +99,20 @@ type Device struct {
 	records map[string]map[string]Fields
 }
 
-// NewDevice returns a device that has pulled nothing.
-func NewDevice(t testing.TB, server *apitest.Server, client *apitest.Client) *Device {
-	return &Device{Client: client, t: t, clock: server.Clock, records: map[string]map[string]Fields{}}
+// NewDevice returns a device that has pulled nothing, and stamps its mutations with timeSource.
+func NewDevice(t testing.TB, timeSource clock.Clock, client *apitest.Client) *Device {
+	return &Device{Client: client, t: t, clock: timeSource, records: map[string]map[string]Fields{}}
 }
 
 // Reinstall returns a device with the same session and no records.
 func (d *Device) Reinstall() *Device {
-	return &Device{Client: d.Client, t: d.t, clock: d.clock, records: map[string]map[string]Fields{}}
+	return NewDevice(d.t, d.clock, d.Client)
 }
 
 // PushMutations sends mutations in one request.
 func (d *Device) PushMutations(mutations ...Mutation) Result {
 	d.t.Helper()
-	response := d.Post("/sync/push", Fields{"mutations": mutations})
+	response := d.Post("/sync/push", BuildPush(mutations...))
 	result := apitest.Decode[Result](response)
 	result.Status = response.Status
 	return result
