@@ -32,12 +32,3 @@ func Load(ctx context.Context, db *gorm.DB, accountID, userID uuid.UUID) (Actor,
 	}
 	return actors[0], nil
 }
-
-// List returns the actor of each active member of accountID.
-func List(ctx context.Context, db *gorm.DB, accountID uuid.UUID) ([]Actor, error) {
-	var actors []Actor
-	if err := db.WithContext(ctx).Raw(ActorQuery+" AND m.account_id = ?", accountID).Scan(&actors).Error; err != nil {
-		return nil, fmt.Errorf("list actors: %w", err)
-	}
-	return actors, nil
-}

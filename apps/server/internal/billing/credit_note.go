@@ -38,7 +38,7 @@ func createCreditNote(tx *sync.Tx, request api.CreditNoteRequest) (*model.Credit
 		return nil, apperror.New(api.ErrorCodeAmountExceeded, "amountPaise (%d) must not exceed the uncredited %d of invoice %s",
 			request.AmountPaise, remainingPaise, invoice.Number).WithField("amountPaise")
 	}
-	if err := checkReason(request.Reason); err != nil {
+	if err := validateReason(request.Reason); err != nil {
 		return nil, err
 	}
 	issuer, err := sync.Get[model.Venue](tx, invoice.VenueID)

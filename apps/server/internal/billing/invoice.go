@@ -40,7 +40,7 @@ func VoidInvoice(ctx context.Context, engine *sync.Engine, actor access.Actor, i
 			return nil, apperror.New(api.ErrorCodeInvoiceCredited, "invoice %s has credit note %s", invoice.Number, notes[0].Number).
 				WithConflictingID(notes[0].ID.String())
 		}
-		if err := checkReason(reason); err != nil {
+		if err := validateReason(reason); err != nil {
 			return nil, err
 		}
 		invoice.Status, invoice.VoidedAt, invoice.VoidReason = api.InvoiceStatusVoid, new(tx.Now), reason
@@ -150,7 +150,7 @@ func loadInvoice(tx *sync.Tx, id uuid.UUID) (*model.Invoice, []*model.CreditNote
 	return invoice, notes, err
 }
 
-func checkReason(reason string) error {
+func validateReason(reason string) error {
 	if strings.TrimSpace(reason) == "" {
 		return apperror.NewInvalidField("reason", "reason must not be blank")
 	}

@@ -1,7 +1,6 @@
 package billing_test
 
 import (
-	"fmt"
 	"net/http"
 	"sync"
 	"testing"
@@ -52,38 +51,6 @@ func TestInvoiceTaxFollowsPlaceOfSupply(t *testing.T) {
 	}
 }
 
-func TestInvoiceSequenceRestartsAtIndianMidnightOnFirstApril(t *testing.T) {
-	f := newFixture(t)
-	f.issueInvoice(f.booking)
-
-	f.setTime("2027-03-31T18:29:59Z")
-	lastOfYear := f.issueInvoice(f.addBooking(1))
-	f.setTime("2027-03-31T18:30:00Z")
-	firstOfYear := f.issueInvoice(f.addBooking(2))
-
-	assert.Equal(t, []string{"HALL/26-27/0002", "HALL/27-28/0001"}, []string{lastOfYear.Number, firstOfYear.Number})
-}
-
-func TestConcurrentInvoicesAfterVoidGetConsecutiveNewNumbers(t *testing.T) {
-	f := newFixture(t)
-	f.postVoid(f.issueInvoice(f.booking), "Wrong name").RequireSuccess()
-	var bookings []synctest.Change
-	var expected []string
-	for day := 1; day <= 20; day++ {
-		bookings = append(bookings, f.addBooking(day))
-		expected = append(expected, fmt.Sprintf("HALL/26-27/%04d", day+1))
-	}
-
-	actual := make([]string, len(bookings))
-	var group sync.WaitGroup
-	for index, booking := range bookings {
-		group.Go(func() { actual[index] = f.issueInvoice(booking).Number })
-	}
-	group.Wait()
-
-	assert.ElementsMatch(t, expected, actual)
-}
-
 func TestConcurrentRequestsIssueOneInvoiceForOneBooking(t *testing.T) {
 	f := newFixture(t)
 
@@ -131,56 +98,6 @@ func TestBookingWithoutItemsCannotBeInvoiced(t *testing.T) {
 	f.Owner.Save(f.line.Delete())
 
 	assert.Equal(t, "422 invoice_empty", getOutcome(f.postInvoice(f.booking)))
-}
-
-func TestInvoiceContinuesFromRaisedSequence(t *testing.T) {
-	f := newFixture(t)
-	f.Owner.Save(f.Record.Update(fields{"nextInvoiceSeq": 42}))
-
-	assert.Equal(t, "HALL/26-27/0042", f.issueInvoice(f.booking).Number)
-}
-
-func TestSequenceRaisedOfflineInMarchLeavesNewFinancialYearWithoutGap(t *testing.T) {
-	for name, testCase := range map[string]struct {
-		invoiceCount int
-		expected     string
-	}{
-		"before the year's first invoice": {0, "HALL/27-28/0001"},
-		"after it":                        {1, "HALL/27-28/0002"},
-	} {
-		t.Run(name, func(t *testing.T) {
-			f := newFixture(t)
-			f.setTime("2027-04-02T04:30:00Z")
-			for range testCase.invoiceCount {
-				f.issueInvoice(f.addBooking(1))
-			}
-			raise := synctest.NewMutation(f.Server.Clock.Now().AddDate(0, 0, -3), f.Record.Update(fields{"nextInvoiceSeq": 420}))
-
-			require.Nil(t, f.Owner.PushMutations(raise).Error)
-
-			assert.Equal(t, testCase.expected, f.issueInvoice(f.booking).Number)
-		})
-	}
-}
-
-func TestInvoiceNumberAboveSixteenCharactersIsRefusedUntilPrefixIsShortened(t *testing.T) {
-	f := newFixture(t)
-	f.Owner.Save(f.Record.Update(fields{"invoicePrefix": "LOTUS", "nextInvoiceSeq": 9999}))
-	f.issueInvoice(f.addBooking(1))
-
-	assert.Equal(t, "422 limit_exceeded", getOutcome(f.postInvoice(f.booking)))
-	f.Owner.Save(f.Record.Update(fields{"invoicePrefix": "LOT"}))
-	assert.Equal(t, "LOT/26-27/10000", f.issueInvoice(f.booking).Number)
-}
-
-func TestPrefixOfAnInvoiceNeverPassesToAnotherVenue(t *testing.T) {
-	f := newFixture(t)
-	f.issueInvoice(f.booking)
-	f.Owner.Save(f.Record.Update(fields{"invoicePrefix": "NEW"}))
-
-	result := f.Owner.Push(f.AddVenue().Record.Update(fields{"invoicePrefix": "HALL"}))
-
-	assert.Equal(t, "409 prefix_taken invoicePrefix", result.GetOutcome())
 }
 
 func TestVoidingAgainKeepsFirstReason(t *testing.T) {

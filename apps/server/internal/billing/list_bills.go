@@ -2,7 +2,6 @@ package billing
 
 import (
 	"context"
-	"database/sql"
 	"errors"
 	"fmt"
 
@@ -10,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"toran/server/api"
+	"toran/server/internal/database"
 	"toran/server/internal/model"
 )
 
@@ -21,9 +21,6 @@ const upcomingRootsQuery = `
 		OR EXISTS (
 			SELECT FROM jsonb_array_elements(instalments) instalment
 			WHERE CAST(instalment ->> 'dueOn' AS date) >= CAST(@from AS date)))`
-
-// SnapshotOptions starts a transaction whose reads all see one state of the database.
-var SnapshotOptions = &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
 
 type billRecords struct {
 	venues      []*model.Venue
@@ -41,7 +38,7 @@ func ListBills(ctx context.Context, db *gorm.DB, accountID uuid.UUID, fromDate m
 	var records billRecords
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		return records.load(tx, accountID, fromDate)
-	}, SnapshotOptions)
+	}, database.SnapshotOptions)
 	if err != nil {
 		return nil, fmt.Errorf("list bills: %w", err)
 	}
@@ -78,7 +75,7 @@ func (r *billRecords) load(tx *gorm.DB, accountID uuid.UUID, fromDate model.Date
 }
 
 func (r *billRecords) assembleBills() []*Bill {
-	venues, customers, bookings := IndexByID(r.venues), IndexByID(r.customers), IndexByID(r.bookings)
+	venues, customers, bookings := model.IndexByID(r.venues), model.IndexByID(r.customers), model.IndexByID(r.bookings)
 	var bills []*Bill
 	billsByRootID := map[uuid.UUID]*Bill{}
 	for _, function := range r.bookings {
@@ -112,13 +109,4 @@ func (r *billRecords) assembleBills() []*Bill {
 		bill.Payments = append(bill.Payments, payment)
 	}
 	return bills
-}
-
-// IndexByID returns records keyed by their ids.
-func IndexByID[Record model.Record](records []Record) map[uuid.UUID]Record {
-	index := make(map[uuid.UUID]Record, len(records))
-	for _, record := range records {
-		index[record.GetSynced().ID] = record
-	}
-	return index
 }

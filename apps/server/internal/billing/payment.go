@@ -30,7 +30,7 @@ func recordPayment(tx *sync.Tx, payment *model.Payment) error {
 	if err != nil {
 		return err
 	}
-	if err := checkVoidFields(payment); err != nil {
+	if err := validateVoidFields(payment); err != nil {
 		return err
 	}
 	paidOn, err := clock.ParseDate(string(payment.PaidOn))
@@ -122,10 +122,10 @@ func voidPayment(tx *sync.Tx, previous, payment *model.Payment) error {
 	if previous.VoidedAt != nil {
 		payment.VoidedAt, payment.VoidReason = previous.VoidedAt, previous.VoidReason
 	}
-	return checkVoidFields(payment)
+	return validateVoidFields(payment)
 }
 
-func checkVoidFields(payment *model.Payment) error {
+func validateVoidFields(payment *model.Payment) error {
 	if (payment.VoidedAt == nil) != (strings.TrimSpace(payment.VoidReason) == "") {
 		return apperror.NewInvalidField("voidReason", "voidedAt and voidReason must be set together")
 	}

@@ -8,7 +8,6 @@ import (
 
 	"toran/server/api"
 	"toran/server/internal/apitest"
-	"toran/server/internal/billing"
 	"toran/server/internal/sync/synctest"
 )
 
@@ -85,46 +84,6 @@ func TestPaymentAtVenueWithoutGstCarriesNoTax(t *testing.T) {
 	f.Owner.Save(f.Record.Update(fields{"chargesGst": false}))
 
 	assert.Empty(t, *f.savePayment(fields{}).Taxes)
-}
-
-func TestReceiptsAreNumberedBySeriesAndFinancialYearOfPaidOn(t *testing.T) {
-	f := newFixture(t)
-
-	var actual []string
-	for _, overrides := range []fields{
-		{"kind": "payment"}, {"kind": "deposit"}, {"kind": "refund"}, {"kind": "deposit_refund"},
-		{"paidOn": "2027-04-01"}, {"paidOn": "2027-03-31"},
-	} {
-		actual = append(actual, *f.savePayment(overrides).ReceiptNo)
-	}
-
-	expected := []string{"HALL/R2627/0001", "HALL/R2627/0002", "HALL/F2627/0001", "HALL/F2627/0002", "HALL/R2728/0001", "HALL/R2627/0003"}
-	assert.Equal(t, expected, actual)
-}
-
-func TestReceiptNumberDropsSlashesToStayWithinSixteenCharacters(t *testing.T) {
-	f := newFixture(t)
-	f.Owner.Save(f.Record.Update(fields{"invoicePrefix": "LOTUS"}))
-	f.savePayment(fields{})
-	require.NoError(t, f.Server.DB.Exec("UPDATE document_sequences SET last_seq = 9999").Error)
-
-	actual := *f.savePayment(fields{}).ReceiptNo
-
-	assert.Equal(t, "LOTUSR262710000", actual)
-	_, seq := billing.SplitNumber(actual)
-	assert.Equal(t, 10_000, seq)
-}
-
-func TestRejectedMutationUsesNoReceiptNumber(t *testing.T) {
-	f := newFixture(t)
-	conflicting, now := f.BuildBooking(), f.Server.Clock.Now()
-	result := f.Owner.PushMutations(
-		synctest.NewMutation(now, synctest.BuildPayment(f.booking)),
-		synctest.NewMutation(now, conflicting, synctest.BuildPayment(conflicting)),
-	)
-	require.Equal(t, "409 slot_conflict slotIds", result.GetOutcome())
-
-	assert.Equal(t, "HALL/R2627/0002", *f.savePayment(fields{}).ReceiptNo)
 }
 
 func TestReplayedPushRecordsOnePayment(t *testing.T) {

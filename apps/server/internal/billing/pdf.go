@@ -8,7 +8,6 @@ import (
 	"io/fs"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"toran/server/api"
 	"toran/server/internal/access"
@@ -23,7 +22,6 @@ var pdfSignature = []byte("%PDF-")
 // PDFs stores the PDF that a phone rendered for an invoice, payment or credit note, so that every
 // phone shares the same file.
 type PDFs struct {
-	DB     *gorm.DB
 	Engine *sync.Engine
 	Files  filestore.Store
 }
@@ -90,7 +88,7 @@ func (p PDFs) findDocument(ctx context.Context, actor access.Actor, id uuid.UUID
 		return document{}, err
 	}
 	var matches []document
-	err := p.DB.WithContext(ctx).Raw(`
+	err := p.Engine.DB().WithContext(ctx).Raw(`
 		SELECT d.entity, b.venue_id
 		FROM (
 			SELECT 'invoice' AS entity, account_id, id, booking_id FROM invoices

@@ -26,7 +26,7 @@ func validateSlots(tx *sync.Tx, previous, record *model.Booking) error {
 	if previous != nil && hasSameSlots(previous, record) {
 		return nil
 	}
-	hall, err := sync.Get[model.Venue](tx, record.VenueID)
+	venue, err := sync.Get[model.Venue](tx, record.VenueID)
 	if err != nil {
 		return err
 	}
@@ -39,7 +39,7 @@ func validateSlots(tx *sync.Tx, previous, record *model.Booking) error {
 			return apperror.NewInvalidField("slotIds", "slot %s must be a slot of venue %s, listed once", slotID, record.VenueID)
 		}
 		wasTaken := previous != nil && previous.Date == record.Date && slices.Contains(previous.SlotIDs, slotID)
-		if (slot.Archived || hall.Archived) && !wasTaken && !record.IsCancelled() {
+		if (slot.Archived || venue.Archived) && !wasTaken && !record.IsCancelled() {
 			return apperror.New(api.ErrorCodeSlotArchived, "slot %s or its venue is archived", slotID).WithField("slotIds")
 		}
 	}

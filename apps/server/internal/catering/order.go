@@ -51,8 +51,8 @@ func applyOrder(tx *sync.Tx, change sync.Change[model.CateringOrder]) error {
 		return err
 	}
 	for _, item := range order.Items {
-		isSameDish := func(other api.CateringItem) bool { return other.MenuItemID == item.MenuItemID }
-		if !slices.ContainsFunc(previous.Items, isSameDish) {
+		isSameMenuItem := func(other api.CateringItem) bool { return other.MenuItemID == item.MenuItemID }
+		if !slices.ContainsFunc(previous.Items, isSameMenuItem) {
 			if err := resolveMenuItem(tx, item.MenuItemID); err != nil {
 				return err
 			}

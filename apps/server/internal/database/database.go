@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"time"
 
@@ -23,6 +24,9 @@ const (
 	connectTimeout        = 5 * time.Second
 	connectionMaxLifetime = 30 * time.Minute
 )
+
+// SnapshotOptions starts a transaction whose reads all see one state of the database.
+var SnapshotOptions = &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
 
 // Open connects to databaseURL with a pool of at most maxConnections.
 func Open(databaseURL string, maxConnections int) (*gorm.DB, error) {

@@ -46,8 +46,10 @@ func applyQuotation(tx *sync.Tx, change sync.Change[model.Quotation]) error {
 		if err != nil {
 			return err
 		}
-		if slot != nil && !slices.Contains(previous.SlotIDs, slotID) && !tx.Actor.CanAccessVenue(slot.VenueID) {
-			return tx.Actor.RequireVenue(slot.VenueID)
+		if slot != nil && !slices.Contains(previous.SlotIDs, slotID) {
+			if err := tx.Actor.RequireVenue(slot.VenueID); err != nil {
+				return err
+			}
 		}
 	}
 	return catalog.AuthorizePackage(tx, previous.PackageID, quotation.PackageID)

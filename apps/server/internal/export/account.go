@@ -10,6 +10,7 @@ import (
 
 	"toran/server/internal/access"
 	"toran/server/internal/billing"
+	"toran/server/internal/database"
 	"toran/server/internal/model"
 	"toran/server/internal/spreadsheet"
 )
@@ -58,7 +59,7 @@ func BuildAccountWorkbook(ctx context.Context, db *gorm.DB, actor access.Actor) 
 			sheets = append(sheets, loaded...)
 		}
 		return nil
-	}, billing.SnapshotOptions)
+	}, database.SnapshotOptions)
 	if err != nil {
 		return nil, fmt.Errorf("load account data: %w", err)
 	}

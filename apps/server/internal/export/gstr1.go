@@ -2,11 +2,8 @@
 package export
 
 import (
-	"cmp"
 	"context"
 	"fmt"
-	"maps"
-	"slices"
 	"strings"
 	"time"
 	"unicode"
@@ -18,6 +15,7 @@ import (
 	"toran/server/internal/apperror"
 	"toran/server/internal/billing"
 	"toran/server/internal/clock"
+	"toran/server/internal/database"
 	"toran/server/internal/model"
 	"toran/server/internal/spreadsheet"
 	"toran/server/internal/tax"
@@ -53,7 +51,7 @@ func BuildGstr1(ctx context.Context, db *gorm.DB, actor access.Actor, gstin, mon
 		return nil, apperror.NewInvalidField("month", "month (%q) must be YYYY-MM", month)
 	}
 	documents := &taxMonth{gstin: gstin, start: start, end: start.AddDate(0, 1, 0)}
-	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return documents.load(tx, actor) }, billing.SnapshotOptions)
+	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return documents.load(tx, actor) }, database.SnapshotOptions)
 	if err != nil {
 		return nil, fmt.Errorf("load documents: %w", err)
 	}
@@ -156,50 +154,6 @@ func buildDocumentRow(invoice *model.Invoice, rate tax.RateAmounts) returnRow {
 
 func (r *gstr1) addToSummary(key summaryKey, amounts tax.Amounts) {
 	r.summaries[key] = r.summaries[key].Add(amounts)
-}
-
-// addSummaryRows offers every column of a summary, and each sheet's layout takes those that it has.
-func (r *gstr1) addSummaryRows() {
-	keys := slices.SortedFunc(maps.Keys(r.summaries), func(left, right summaryKey) int {
-		return cmp.Or(cmp.Compare(left.code, right.code), cmp.Compare(left.ratePct, right.ratePct))
-	})
-	for _, key := range keys {
-		amounts := r.summaries[key]
-		if amounts == (tax.Amounts{}) {
-			continue
-		}
-		taxable := spreadsheet.Paise(amounts.TaxablePaise)
-		r.rows[key.sheetName] = append(r.rows[key.sheetName], returnRow{
-			columnHsn: key.code, columnPlaceOfSupply: formatPlaceOfSupply(key.code), columnRate: key.ratePct,
-			columnTaxableValue: taxable, columnAdvanceReceived: taxable, columnAdvanceAdjusted: taxable,
-			columnTotalValue: spreadsheet.Paise(amounts.InclusivePaise()), columnIgst: spreadsheet.Paise(amounts.Igst),
-			columnCgst: spreadsheet.Paise(amounts.Cgst), columnSgst: spreadsheet.Paise(amounts.Sgst),
-		})
-	}
-}
-
-func (r *gstr1) buildSheets(month *taxMonth) []spreadsheet.Sheet {
-	var sheets []spreadsheet.Sheet
-	for _, layout := range gstr1Layouts {
-		sheet := spreadsheet.Sheet{Name: layout.sheetName, Preamble: month.buildPreamble("GSTR-1: " + layout.sheetName)}
-		for _, heading := range layout.columns {
-			sheet.Headings = append(sheet.Headings, string(heading))
-		}
-		for _, row := range r.rows[layout.sheetName] {
-			cells := make([]any, len(layout.columns))
-			for index, heading := range layout.columns {
-				cells[index] = cmp.Or(row[heading], constantCells[heading])
-			}
-			sheet.Rows = append(sheet.Rows, cells)
-		}
-		sheets = append(sheets, sheet)
-	}
-	return sheets
-}
-
-// buildPreamble returns three rows, because the government's tool expects the header on row 4.
-func (m *taxMonth) buildPreamble(title string) [][]any {
-	return [][]any{{title}, {fmt.Sprintf("GSTIN %s, %s", m.gstin, m.start.Format("January 2006"))}, {}}
 }
 
 func formatReturnDate(instant time.Time) string {

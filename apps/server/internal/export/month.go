@@ -11,7 +11,6 @@ import (
 	"toran/server/api"
 	"toran/server/internal/access"
 	"toran/server/internal/apperror"
-	"toran/server/internal/billing"
 	"toran/server/internal/clock"
 	"toran/server/internal/model"
 )
@@ -34,13 +33,13 @@ type taxMonth struct {
 
 	venues           map[uuid.UUID]*model.Venue
 	creditedInvoices map[uuid.UUID]*model.Invoice
-	// earlierPayments are the standing payments before start, of the bookings that have an invoice
+	// earlierPayments are the unvoided payments before start, of the bookings that have an invoice
 	// or a payment in the month.
 	earlierPayments []*model.Payment
-	bookings        map[uuid.UUID]bookingFacts
+	bookings        map[uuid.UUID]bookingSummary
 }
 
-type bookingFacts struct {
+type bookingSummary struct {
 	ID           uuid.UUID
 	CustomerName string
 	// InvoicedAt is the time of the issued invoice, or nil.
@@ -53,7 +52,7 @@ func (m *taxMonth) load(tx *gorm.DB, actor access.Actor) error {
 	if err := account.Find(&venues).Error; err != nil {
 		return err
 	}
-	m.venues = billing.IndexByID(venues)
+	m.venues = model.IndexByID(venues)
 	var venueIDs []uuid.UUID
 	for _, venue := range venues {
 		if venue.Gstin != nil && *venue.Gstin == m.gstin {
@@ -107,7 +106,7 @@ func (m *taxMonth) loadCreditedInvoices(account *gorm.DB) error {
 	}
 	var invoices []*model.Invoice
 	err := account.Where("id IN ?", invoiceIDs).Find(&invoices).Error
-	m.creditedInvoices = billing.IndexByID(invoices)
+	m.creditedInvoices = model.IndexByID(invoices)
 	return err
 }
 
@@ -120,7 +119,7 @@ func (m *taxMonth) loadBookings(tx, payments *gorm.DB, accountID uuid.UUID) erro
 		bookingIDs = append(bookingIDs, payment.BookingID)
 	}
 
-	var bookings []bookingFacts
+	var bookings []bookingSummary
 	err := errors.Join(
 		payments.Where("booking_id = ANY (CAST(? AS uuid[])) AND voided_at IS NULL AND paid_on < ?", bookingIDs, clock.FormatDate(m.start)).
 			Find(&m.earlierPayments).Error,
@@ -131,9 +130,9 @@ func (m *taxMonth) loadBookings(tx, payments *gorm.DB, accountID uuid.UUID) erro
 			LEFT JOIN invoices i ON i.account_id = b.account_id AND i.booking_id = b.id AND i.status = 'issued'
 			WHERE b.account_id = ? AND b.id = ANY (CAST(? AS uuid[]))`, accountID, bookingIDs).Scan(&bookings).Error,
 	)
-	m.bookings = map[uuid.UUID]bookingFacts{}
-	for _, facts := range bookings {
-		m.bookings[facts.ID] = facts
+	m.bookings = map[uuid.UUID]bookingSummary{}
+	for _, summary := range bookings {
+		m.bookings[summary.ID] = summary
 	}
 	return err
 }

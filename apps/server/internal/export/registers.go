@@ -49,7 +49,7 @@ func buildSalesRegister(month *taxMonth) spreadsheet.Sheet {
 	}
 }
 
-// buildReceiptsRegister lists the standing payments. Money returned is negative, and an applied
+// buildReceiptsRegister lists the unvoided payments. Money returned is negative, and an applied
 // deposit has its own column because no money moves.
 func buildReceiptsRegister(month *taxMonth) spreadsheet.Sheet {
 	var rows [][]any

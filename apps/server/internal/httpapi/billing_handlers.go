@@ -65,7 +65,7 @@ func (h *handlers) DownloadDocument(c echo.Context, id api.ID) error {
 }
 
 func (h *handlers) getPDFs() billing.PDFs {
-	return billing.PDFs{DB: h.DB, Engine: h.Engine, Files: h.Files}
+	return billing.PDFs{Engine: h.Engine, Files: h.Files}
 }
 
 // sendAttachment replies with a download. fileName must not hold a user's text.

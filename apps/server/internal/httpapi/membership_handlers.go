@@ -27,7 +27,7 @@ func (h *handlers) DeleteAccount(c echo.Context) error {
 	if err := account.Delete(ctx, h.Engine, actor, body.Name); err != nil {
 		return err
 	}
-	// Nobody can ask again once the rows are gone, so a disconnect must not leave the files behind.
+	// The request cannot be retried once the rows are deleted, so a disconnect must not cancel this.
 	if err := h.Files.DeleteAccount(context.WithoutCancel(ctx), actor.AccountID); err != nil {
 		return err
 	}

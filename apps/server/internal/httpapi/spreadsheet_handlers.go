@@ -43,7 +43,7 @@ func (h *handlers) ImportBookings(c echo.Context, params api.ImportBookingsParam
 	}
 	request := importer.Request{Content: content, VenueID: params.VenueID, Fields: getOrDefault(params.Columns, nil)}
 	limit := getOrDefault(params.Limit, spreadsheet.MaxDataRowCount)
-	result, err := importer.Import(c.Request().Context(), h.DB, h.Engine, getActor(c), request, limit)
+	result, err := importer.Import(c.Request().Context(), h.Engine, getActor(c), request, limit)
 	if err != nil {
 		return err
 	}

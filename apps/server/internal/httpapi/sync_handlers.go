@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"cmp"
 	"net/http"
 
 	"github.com/labstack/echo/v4"
@@ -35,7 +34,7 @@ func getPushStatus(result api.PushResult) int {
 }
 
 func (h *handlers) PullChanges(c echo.Context, params api.PullChangesParams) error {
-	page, err := h.Engine.Pull(c.Request().Context(), getActor(c), *cmp.Or(params.Since, new("")))
+	page, err := h.Engine.Pull(c.Request().Context(), getActor(c), getOrDefault(params.Since, ""))
 	if err != nil {
 		return err
 	}

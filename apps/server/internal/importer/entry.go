@@ -1,7 +1,6 @@
 package importer
 
 import (
-	"errors"
 	"fmt"
 	"slices"
 	"strings"
@@ -12,8 +11,7 @@ import (
 )
 
 const (
-	defaultEventType      = "Event"
-	maxProblemValueLength = 200
+	defaultEventType = "Event"
 	// balanceTolerancePaise allows for a balance that was rounded to the rupee.
 	balanceTolerancePaise = 100
 )
@@ -208,22 +206,4 @@ func (r *rowReader) recordProblem(field api.ImportField, text string, err error)
 	if err != nil && r.problem == nil {
 		r.problem = newProblem(field, text, err)
 	}
-}
-
-// newProblem describes a cell's error. ImportFieldIgnore stands for the whole row.
-func newProblem(field api.ImportField, text string, err error) *api.ImportProblem {
-	problem := &api.ImportProblem{Code: api.ImportProblemCodeInvalidValue}
-	if cause, ok := errors.AsType[*valueError](err); ok {
-		problem.Code = cause.code
-	}
-	subject := "row"
-	if field != api.ImportFieldIgnore {
-		problem.Field, subject = &field, string(field)
-	}
-	if text != "" {
-		problem.Value = new(fmt.Sprintf("%.*s", maxProblemValueLength, text))
-		subject = fmt.Sprintf("%s (%q)", subject, *problem.Value)
-	}
-	problem.Message = subject + " " + err.Error()
-	return problem
 }

@@ -71,8 +71,8 @@ func describeRow(row *plannedRow, hasSheetName bool) api.ImportRow {
 
 // Import stores the first limit ready rows. Imported rows count as duplicates afterwards, so the
 // caller continues, or recovers from any failure, by sending the same request again.
-func Import(ctx context.Context, db *gorm.DB, engine *sync.Engine, actor access.Actor, request Request, limit int) (api.ImportResult, error) {
-	p, err := buildPlan(ctx, db, actor, request)
+func Import(ctx context.Context, engine *sync.Engine, actor access.Actor, request Request, limit int) (api.ImportResult, error) {
+	p, err := buildPlan(ctx, engine.DB(), actor, request)
 	if err != nil {
 		return api.ImportResult{}, err
 	}

@@ -1,7 +1,6 @@
 package importer
 
 import (
-	"fmt"
 	"math/big"
 	"regexp"
 	"slices"
@@ -49,24 +48,6 @@ var (
 	// zeroDigits holds the digit zero of each Indian script.
 	zeroDigits = []rune("०০੦૦୦௦౦೦൦")
 )
-
-// valueError is the reason why a cell cannot be read.
-type valueError struct {
-	code   api.ImportProblemCode
-	reason string
-}
-
-func (e *valueError) Error() string { return e.reason }
-
-var errMissingValue = &valueError{code: api.ImportProblemCodeMissingValue, reason: "is required"}
-
-func newInvalidValue(format string, args ...any) error {
-	return &valueError{code: api.ImportProblemCodeInvalidValue, reason: fmt.Sprintf(format, args...)}
-}
-
-func newAmbiguousValue(reason string) error {
-	return &valueError{code: api.ImportProblemCodeAmbiguousValue, reason: reason}
-}
 
 func isBlank(text string) bool {
 	return slices.Contains(blankValues, strings.ToLower(text))

@@ -35,6 +35,15 @@ func (s *Synced) GetSynced() *Synced { return s }
 // IsDeleted reports whether the record is a tombstone.
 func (s *Synced) IsDeleted() bool { return s.DeletedAt.Valid }
 
+// IndexByID returns records keyed by their ids.
+func IndexByID[T Record](records []T) map[uuid.UUID]T {
+	index := make(map[uuid.UUID]T, len(records))
+	for _, record := range records {
+		index[record.GetSynced().ID] = record
+	}
+	return index
+}
+
 // DeriveID returns the UUIDv5 id of the record named name that exists once for sourceID.
 func DeriveID(sourceID uuid.UUID, name string) uuid.UUID {
 	return uuid.NewSHA1(sourceID, []byte(name))

@@ -39,8 +39,8 @@ const holdQuery = `
 
 var allKinds = []api.ReminderKind{api.ReminderKindFollowUpDue, api.ReminderKindHoldExpiring, api.ReminderKindBalanceDue}
 
-// audiences holds the permissions, any one of which lets a member see and act on a kind of reminder.
-var audiences = map[api.ReminderKind][]api.Permission{
+// permissionsByKind holds the permissions, any one of which lets a member see and act on a kind of reminder.
+var permissionsByKind = map[api.ReminderKind][]api.Permission{
 	api.ReminderKindFollowUpDue:  {api.PermissionEnquiryWrite},
 	api.ReminderKindHoldExpiring: {api.PermissionBookingWrite, api.PermissionBookingConfirm},
 	api.ReminderKindBalanceDue:   {api.PermissionPaymentRead},
@@ -69,7 +69,7 @@ func (s *Service) ListNext(ctx context.Context, actor access.Actor) ([]api.Remin
 func (s *Service) listFromToday(ctx context.Context, actor access.Actor, kinds []api.ReminderKind) ([]api.Reminder, error) {
 	reminders := []api.Reminder{}
 	for _, kind := range kinds {
-		if !actor.Can(audiences[kind]...) {
+		if !actor.Can(permissionsByKind[kind]...) {
 			continue
 		}
 		records, err := s.listDueRecords(ctx, actor.AccountID, kind)

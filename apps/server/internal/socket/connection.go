@@ -15,7 +15,7 @@ import (
 	"toran/server/internal/live"
 )
 
-// errTransport marks the routine ways in which a phone disappears.
+// errTransport marks a routine loss of the connection.
 var errTransport = errors.New("socket transport")
 
 type connection struct {
@@ -29,12 +29,12 @@ type connection struct {
 func (c *connection) run(ctx context.Context) error {
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
-	greetings := make(chan []byte, 1)
+	firstMessages := make(chan []byte, 1)
 	go func() {
 		defer cancel()
-		c.readMessages(greetings)
+		c.readMessages(firstMessages)
 	}()
-	if err := c.awaitToken(ctx, greetings); err != nil {
+	if err := c.awaitToken(ctx, firstMessages); err != nil {
 		return err
 	}
 
@@ -59,8 +59,8 @@ func (c *connection) run(ctx context.Context) error {
 }
 
 // readMessages passes on the first message and returns when the socket closes.
-// A vanished phone is found by TCP, when a heartbeat goes unacknowledged.
-func (c *connection) readMessages(greetings chan<- []byte) {
+// TCP detects a dead peer when a heartbeat goes unacknowledged.
+func (c *connection) readMessages(firstMessages chan<- []byte) {
 	c.socket.SetReadLimit(maxMessageBytes)
 	for isFirst := true; ; isFirst = false {
 		_, message, err := c.socket.ReadMessage()
@@ -68,26 +68,26 @@ func (c *connection) readMessages(greetings chan<- []byte) {
 			return
 		}
 		if isFirst {
-			greetings <- message
+			firstMessages <- message
 		}
 	}
 }
 
-func (c *connection) awaitToken(ctx context.Context, greetings <-chan []byte) (err error) {
+func (c *connection) awaitToken(ctx context.Context, firstMessages <-chan []byte) (err error) {
 	select {
 	case <-ctx.Done():
 		return ctx.Err()
-	case <-time.After(greetingTimeout):
+	case <-time.After(tokenTimeout):
 		// Not unauthenticated: a slow network must not sign the user out.
-		return fmt.Errorf("%w: no token within %s", errTransport, greetingTimeout)
-	case message := <-greetings:
-		var greeting struct {
+		return fmt.Errorf("%w: no token within %s", errTransport, tokenTimeout)
+	case message := <-firstMessages:
+		var credentials struct {
 			Token string `json:"token"`
 		}
-		if json.Unmarshal(message, &greeting) != nil {
+		if json.Unmarshal(message, &credentials) != nil {
 			return apperror.New(api.ErrorCodeUnauthenticated, `the first message must be {"token": "…"}`)
 		}
-		c.claims, err = c.Auth.ParseToken(greeting.Token)
+		c.claims, err = c.Auth.ParseToken(credentials.Token)
 		return err
 	}
 }

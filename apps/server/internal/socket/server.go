@@ -24,7 +24,7 @@ const (
 	// DefaultHeartbeatInterval is below the idle timeout of common proxies and mobile networks.
 	DefaultHeartbeatInterval = 25 * time.Second
 
-	greetingTimeout = 10 * time.Second
+	tokenTimeout    = 10 * time.Second
 	writeTimeout    = 10 * time.Second
 	maxMessageBytes = 2048
 )

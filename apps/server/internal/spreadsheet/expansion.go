@@ -23,7 +23,7 @@ func checkExpansion(archive *zip.Reader) error {
 	remainingBytes := uint64(MaxExpandedBytes)
 	for _, entry := range archive.File {
 		if entry.UncompressedSize64 > remainingBytes {
-			return errExpandsTooFar
+			return errExpansionLimit
 		}
 		remainingBytes -= entry.UncompressedSize64
 	}
@@ -39,7 +39,7 @@ func checkExpansion(archive *zip.Reader) error {
 		textByteCount += cellCount * use.byteCounts[index]
 	}
 	if textByteCount > MaxExpandedBytes {
-		return errExpandsTooFar
+		return errExpansionLimit
 	}
 	return nil
 }

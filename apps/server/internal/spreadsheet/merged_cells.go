@@ -74,7 +74,7 @@ func decodeEntry(archive *zip.Reader, name string, target any) error {
 }
 
 // fillMergedCells copies the value of each merged range into its other rows, in its first column.
-func (t *Table) fillMergedCells(ranges []mergedRange, remaining *budget) error {
+func (t *Table) fillMergedCells(ranges []mergedRange, remaining *quota) error {
 	for _, merged := range ranges {
 		firstCell, lastCell, _ := strings.Cut(merged.Reference, ":")
 		columnNumber, firstRowNumber, firstErr := excelize.CellNameToCoordinates(firstCell)
@@ -89,7 +89,7 @@ func (t *Table) fillMergedCells(ranges []mergedRange, remaining *budget) error {
 	return nil
 }
 
-func (t *Table) fillColumn(columnIndex, firstRowNumber, lastRowNumber int, remaining *budget) error {
+func (t *Table) fillColumn(columnIndex, firstRowNumber, lastRowNumber int, remaining *quota) error {
 	firstIndex, isFound := slices.BinarySearchFunc(t.Rows, firstRowNumber, func(row Row, number int) int {
 		return cmp.Compare(row.Number, number)
 	})
@@ -100,7 +100,7 @@ func (t *Table) fillColumn(columnIndex, firstRowNumber, lastRowNumber int, remai
 	for index := firstIndex + 1; index < len(t.Rows) && t.Rows[index].Number <= lastRowNumber; index++ {
 		row := &t.Rows[index]
 		if remaining.byteCount -= len(value) + columnIndex + mergedCellBytes; remaining.byteCount < 0 {
-			return errExpandsTooFar
+			return errExpansionLimit
 		}
 		row.Cells = append(row.Cells, make([]string, max(columnIndex+1-len(row.Cells), 0))...)
 		row.Cells[columnIndex] = value

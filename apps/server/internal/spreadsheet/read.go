@@ -30,16 +30,16 @@ var (
 // ErrTooManyRows reports a file with more than MaxDataRowCount rows.
 var ErrTooManyRows = apperror.New(api.ErrorCodeFileTooLarge, "the file must not exceed %d rows", MaxDataRowCount)
 
-var errExpandsTooFar = apperror.New(api.ErrorCodeFileTooLarge, "the file must not expand beyond %d bytes", MaxExpandedBytes)
+var errExpansionLimit = apperror.New(api.ErrorCodeFileTooLarge, "the file must not expand beyond %d bytes", MaxExpandedBytes)
 
-// budget is what the rest of a file may still hold. A blank cell counts as one byte, because a
+// quota is what the rest of a file may still hold. A blank cell counts as one byte, because a
 // small workbook can skip thousands of columns in every row.
-type budget struct {
+type quota struct {
 	rowCount, byteCount int
 }
 
-func newBudget() *budget {
-	return &budget{rowCount: maxRowCount, byteCount: MaxExpandedBytes}
+func newQuota() *quota {
+	return &quota{rowCount: maxRowCount, byteCount: MaxExpandedBytes}
 }
 
 // Table is one worksheet, or a whole text file, without its blank rows.
@@ -86,7 +86,7 @@ func Read(content []byte) ([]Table, error) {
 }
 
 // appendRow adds row unless it is blank.
-func (t *Table) appendRow(row Row, remaining *budget) error {
+func (t *Table) appendRow(row Row, remaining *quota) error {
 	cellCount := 0
 	for index, cell := range row.Cells {
 		remaining.byteCount -= len(cell) + 1
@@ -97,7 +97,7 @@ func (t *Table) appendRow(row Row, remaining *budget) error {
 	}
 	switch {
 	case remaining.byteCount < 0:
-		return errExpandsTooFar
+		return errExpansionLimit
 	case cellCount == 0:
 		return nil
 	case cellCount > MaxColumnCount:

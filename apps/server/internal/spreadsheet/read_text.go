@@ -77,7 +77,7 @@ func selectDelimiter(text string) rune {
 
 func readRecords(reader *csv.Reader) (Table, error) {
 	var table Table
-	remaining, quotedLineBreakCount := newBudget(), 0
+	remaining, quotedLineBreakCount := newQuota(), 0
 	for {
 		record, err := reader.Read()
 		if errors.Is(err, io.EOF) {

@@ -45,7 +45,7 @@ func readWorksheets(content []byte) (tables []Table, err error) {
 	if err != nil {
 		return nil, err
 	}
-	remaining := newBudget()
+	remaining := newQuota()
 	for _, sheetName := range workbook.GetSheetList() {
 		isVisible, err := workbook.GetSheetVisible(sheetName)
 		if err != nil {
@@ -66,7 +66,7 @@ func readWorksheets(content []byte) (tables []Table, err error) {
 	return tables, nil
 }
 
-func readWorksheetRows(workbook *excelize.File, table *Table, remaining *budget) (err error) {
+func readWorksheetRows(workbook *excelize.File, table *Table, remaining *quota) (err error) {
 	rows, err := workbook.Rows(table.SheetName)
 	if err != nil {
 		return err

@@ -72,7 +72,7 @@ func (e *Engine) write(ctx context.Context, actor access.Actor, lockSQL string, 
 	return err
 }
 
-// DeleteAccount deletes every row of actor's account, and wakes its devices so that they sign out.
+// DeleteAccount deletes every row of actor's account, and notifies its devices so that they sign out.
 func (e *Engine) DeleteAccount(ctx context.Context, actor access.Actor) error {
 	err := e.db.WithContext(ctx).Exec("DELETE FROM account_versions WHERE account_id = ?", actor.AccountID).Error
 	if err != nil {

@@ -2,7 +2,6 @@ package sync
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 	"slices"
 	"time"
@@ -12,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"toran/server/internal/access"
+	"toran/server/internal/database"
 )
 
 // pageRowCount is the row count at which a page ends. It ends later if that would split a version.
@@ -64,7 +64,7 @@ func (e *Engine) Pull(ctx context.Context, actor access.Actor, since string) ([]
 			reader = newPageReader(currentActor, since)
 		}
 		return e.readPage(db, reader)
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	}, database.SnapshotOptions)
 	if err != nil {
 		return nil, fmt.Errorf("read page: %w", err)
 	}
