@@ -28,7 +28,7 @@ export function PickerField({
 
   return (
     <Field {...fieldProps}>
-      <InputFrame hasError={Boolean(error)} style={styles.frame}>
+      <InputFrame hasError={Boolean(error)} isReadOnly={disabled} style={styles.frame}>
         <Touchable
           aria-label={`${label}, ${shownText}`}
           disabled={disabled}

@@ -47,7 +47,7 @@ export function EmptyState({
           icon={actionIcon}
           label={actionLabel}
           onPress={onAction}
-          style={styles.action}
+          style={[styles.action, compact && styles.compactAction]}
         />
       ) : null}
       {children}
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { maxWidth: '100%', paddingHorizontal: spacing.sm },
+  compactAction: { marginTop: spacing.sm },
   action: { maxWidth: '100%' },
 });

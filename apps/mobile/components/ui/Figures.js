@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -83,7 +83,7 @@ export function ProgressBar({ progress, label, tone = 'success' }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: spacing.md, gap: 2 },
+  tile: { flexGrow: 1, minWidth: sizes.touchTarget, padding: spacing.md, gap: 2 },
   centered: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
   value: { marginLeft: 'auto' },
   bar: { height: 6, borderRadius: 3, overflow: 'hidden' },

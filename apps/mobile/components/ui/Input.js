@@ -7,17 +7,15 @@ import { FocusedInputContext } from './screenContexts';
 import { Text } from './Text';
 
 /** The outlined box of a text input or picker. */
-export function InputFrame({ isFocused, hasError, style, ...viewProps }) {
+export function InputFrame({ isFocused, hasError, isReadOnly, style, ...viewProps }) {
   const { colors } = useTheme();
   const restingColor = isFocused ? colors.primary : colors.inputOutline;
   const borderColor = hasError ? colors.error : restingColor;
   const ring = isFocused && { boxShadow: `0 0 0 1px ${borderColor}` };
-  return (
-    <View
-      {...viewProps}
-      style={[styles.frame, { backgroundColor: colors.surface, borderColor }, ring, style]}
-    />
-  );
+  const surface = isReadOnly
+    ? { backgroundColor: colors.background, borderColor: colors.chipOutline }
+    : { backgroundColor: colors.surface, borderColor };
+  return <View {...viewProps} style={[styles.frame, surface, ring, style]} />;
 }
 
 /** A text input that belongs to no form. `label` is what a screen reader says. */
@@ -25,6 +23,7 @@ export function Input({ label, icon, prefix, suffix, trailing, hasError, style, 
   const { colors } = useTheme();
   const setFocusedInput = useContext(FocusedInputContext);
   const [isFocused, setIsFocused] = useState(false);
+  const isReadOnly = inputProps.editable === false;
 
   function handleBlur() {
     setIsFocused(false);
@@ -39,7 +38,7 @@ export function Input({ label, icon, prefix, suffix, trailing, hasError, style, 
   }
 
   return (
-    <InputFrame isFocused={isFocused} hasError={hasError}>
+    <InputFrame isFocused={isFocused} hasError={hasError} isReadOnly={isReadOnly}>
       {icon ? <Icon name={icon} size={20} /> : null}
       {prefix ? <Affix text={prefix} /> : null}
       <TextInput
@@ -51,7 +50,7 @@ export function Input({ label, icon, prefix, suffix, trailing, hasError, style, 
         onFocus={handleFocus}
         style={[
           styles.input,
-          { color: colors.text },
+          { color: isReadOnly ? colors.secondaryText : colors.text },
           inputProps.multiline && styles.multiline,
           style,
         ]}

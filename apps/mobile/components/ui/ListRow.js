@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  // With flexShrink, Yoga would ignore the basis of the only flexible child and never wrap.
+  labels: { flexGrow: 1, flexBasis: 120, maxWidth: '100%' },
   trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 });

@@ -27,6 +27,7 @@ export function SectionHeader({ title, actionLabel, actionIcon, onAction }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 48, rowGap: 0, alignContent: 'center', marginTop: -4, marginBottom: -8 },
-  title: { flexGrow: 1, paddingVertical: 8 },
+  // Yoga never wraps beside a child that is the only one to both grow and shrink.
+  title: { flexGrow: 1, flexShrink: 0, maxWidth: '100%', paddingVertical: 8 },
   action: { maxWidth: '100%' },
 });

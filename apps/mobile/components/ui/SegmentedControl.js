@@ -21,7 +21,9 @@ export function SegmentedControl({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.target, hasTwoRows && styles.halfWidth]}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}>
+            <View
+              style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}
+            >
               <Text variant="label" align="center" color={isSelected ? 'primary' : 'neutral'}>
                 {option.label}
               </Text>
