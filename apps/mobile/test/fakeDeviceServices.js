@@ -19,7 +19,7 @@ export function createFakeDeviceServices({ launchUrl = null } = {}) {
     onMessage: jest.fn(() => () => {}),
   };
   return {
-    deviceLanguages: ['en'],
+    getDeviceLanguages: () => ['en'],
     DateTimePicker: FakeDateTimePicker,
     snackbar: { show: jest.fn() },
     haptics: { notifySuccess: jest.fn() },

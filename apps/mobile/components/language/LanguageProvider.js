@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { i18n, resolveLanguage } from '../../lib/i18n';
@@ -7,9 +7,12 @@ import { usePreferences } from '../../store/preferences';
 
 /** Applies the chosen language, or else the phone's. */
 export function LanguageProvider({ children }) {
-  const { deviceLanguages } = useServices();
+  const { appState, getDeviceLanguages } = useServices();
   const { preferences } = usePreferences();
-  const language = resolveLanguage([preferences.language, ...deviceLanguages]);
+  // The phone's language is changed outside the app, so it is read again on each return.
+  const language = useSyncExternalStore(appState.subscribe, () =>
+    resolveLanguage([preferences.language, ...getDeviceLanguages()]),
+  );
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
