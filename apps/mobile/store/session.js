@@ -91,12 +91,6 @@ export function createSessionActions(services, { getState, setState }, accountSy
       await beginSession(session);
     }),
 
-    refreshMemberships: serialize(async () => {
-      const session = { ...getState().session, memberships: await api.auth.listMemberships() };
-      await writeSession(services, { ...session, token });
-      setState({ session });
-    }),
-
     /** Works offline: a token that the server could not be told about is gone from the phone. */
     signOut: serialize(async () => {
       if (token)
