@@ -7,7 +7,6 @@ import { createContext, useContext } from 'react';
  * @typedef {object} Services
  * @property {string} serverUrl The API's address, with no trailing slash.
  * @property {string} deviceName Shown in the list of signed-in devices.
- * @property {string[]} deviceLanguages Language codes, most preferred first.
  * @property {() => string[]} getDeviceLanguages Returns language codes, most preferred first.
  * @property {() => string} createId Returns a random UUID.
  * @property {{ now(): number }} clock

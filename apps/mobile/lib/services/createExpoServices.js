@@ -22,7 +22,6 @@ export function createExpoServices(serverUrl) {
   return {
     serverUrl,
     deviceName: modelName ?? '',
-    deviceLanguages: getLocales().map(({ languageCode }) => languageCode),
     getDeviceLanguages: () => getLocales().map(({ languageCode }) => languageCode),
     createId: randomUUID,
     clock: { now: Date.now },
