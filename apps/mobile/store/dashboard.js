@@ -3,8 +3,10 @@ import uniqBy from 'lodash/uniqBy';
 
 import { isTakingSlots } from '../lib/domain/availability';
 import { getParentBookingId } from '../lib/domain/bookings';
-import { addDays, getMonthKey, listDates, listMonthDates } from '../lib/domain/dates';
+import { addDays, getMonthKey, listDates } from '../lib/domain/dates';
+import { getPeriod } from '../lib/domain/periods';
 import { sortBookingsByStart } from './bookings';
+import { selectOccupancyReport } from './reports';
 
 const UPCOMING_DAY_COUNT = 60;
 const UPCOMING_EVENT_COUNT = 3;
@@ -38,15 +40,12 @@ export function selectMonthBookingCount(records, venueIds, today) {
   return new Set(events.map(getParentBookingId)).size;
 }
 
-/** Returns the share, from 0 to 1, of a venue's slots that are taken in the month of `today`. */
+/** Returns a venue's figure of the occupancy report for the month of `today`, from 0 to 1. */
 export function selectMonthOccupancy(records, venueId, today) {
-  const monthKey = getMonthKey(today);
-  const slots = records.listBy('slot', 'venueId', venueId).filter((slot) => !slot.archived);
-  const takenSlotCount = filterEvents(records.listBy('booking', 'month', monthKey), [venueId])
-    .filter(isTakingSlots)
-    .reduce((count, booking) => count + booking.slotIds.length, 0);
-  const slotCount = slots.length * listMonthDates(monthKey).length;
-  return slotCount === 0 ? 0 : Math.min(takenSlotCount / slotCount, 1);
+  const scope = { venueIds: [venueId], period: getPeriod('month', today) };
+  const { muhurat, other } = selectOccupancyReport(records, scope);
+  const slotCount = muhurat.slotCount + other.slotCount;
+  return slotCount === 0 ? 0 : (muhurat.bookedCount + other.bookedCount) / slotCount;
 }
 
 /** Returns the holds on future events that have expired or end by tomorrow, one for each wedding. */

@@ -38,13 +38,23 @@ it('counts neither a block nor a cancelled booking', () => {
   expect(selectMonthBookingCount(records, venueIds, today)).toBe(0);
 });
 
-it('measures occupancy as taken slots over the slots of the month', () => {
+it('measures occupancy as booked slots over the slots of the month', () => {
   const records = createRecords([
     hall.buildBooking({ date: today, slotIds: [hall.morning.id, hall.evening.id] }),
     hall.buildBooking({ date: '2026-11-11' }),
   ]);
 
   expect(selectMonthOccupancy(records, hall.venue.id, today)).toBe(0.05);
+});
+
+it('counts no hold as booked and no block as on offer, like the occupancy report', () => {
+  const records = createRecords([
+    hall.buildBooking({ date: today }),
+    hall.buildBooking({ date: '2026-11-11', status: 'tentative' }),
+    hall.buildBooking({ date: '2026-11-12', isBlock: true }),
+  ]);
+
+  expect(selectMonthOccupancy(records, hall.venue.id, today)).toBe(1 / 59);
 });
 
 it('lists the holds that have ended or end by tomorrow', () => {

@@ -6,6 +6,9 @@ export const OPEN_STAGES = ['new', 'contacted', 'site_visit', 'negotiating'];
 export const ENQUIRY_STAGES = [...OPEN_STAGES, 'won', 'lost'];
 export const ENQUIRY_SOURCES = ['phone', 'whatsapp', 'walkin', 'other'];
 
+/** Any of these lets a member read enquiries. */
+export const ENQUIRY_READ_PERMISSIONS = ['enquiry.write', 'reports.read'];
+
 /** The stored `lostReason` of each preset. It is English, so that reports group across languages. */
 export const LOST_REASONS = {
   price: 'Price too high',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBillingAttention } from '../../components/billing/useBillingAttention';
 import { describeBooking, joinFacts } from '../../components/bookings/bookingText';
-import { ListCard, ListRow, SectionHeader } from '../../components/ui';
+import { ListCard, ListRow, SectionHeader, Text } from '../../components/ui';
 import { formatShortDate } from '../../lib/domain/dateFormat';
 import { selectConflicts, selectEndingHolds } from '../../store/dashboard';
 import { selectDueFollowUps } from '../../store/enquiries';
@@ -71,11 +71,15 @@ function listFollowUpRows({ t, records, navigation, venueIds, today }) {
     key: 'followUps',
     icon: 'phone-outline',
     title: t('dashboard.attention.followUps', { count: enquiries.length }),
-    subtitle: names.join(', '),
+    children: (
+      <Text variant="caption" numberOfLines={1}>
+        {names.join(', ')}
+      </Text>
+    ),
     onPress: () =>
       enquiries.length === 1
         ? navigation.navigate('EnquiryDetail', { enquiryId: enquiries[0].id })
-        : navigation.navigate('Enquiries'),
+        : navigation.navigate('Enquiries', { stage: 'open' }),
   };
   return [row];
 }

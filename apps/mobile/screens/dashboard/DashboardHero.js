@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMoneyVenueIds } from '../../components/billing/useMoneyVenueIds';
-import { IconButton, Row, Stack, Stat, Text, Touchable } from '../../components/ui';
+import { IconButton, Row, Stack, Stat, Text, Touchable, useIsNarrow } from '../../components/ui';
 import { VenuePicker } from '../../components/venues';
 import { formatLongDate } from '../../lib/domain/dateFormat';
 import { getMonthKey } from '../../lib/domain/dates';
@@ -11,7 +11,7 @@ import { formatRupees } from '../../lib/domain/money';
 import { selectDuesPaise } from '../../store/dues';
 import { usePermissions, useRecords, useToday } from '../../store/hooks';
 import { selectCollectedPaise } from '../../store/payments';
-import { spacing } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 
 /** The navy panel: today's date, the venue picker, and the money that the member may see. */
 export function DashboardHero() {
@@ -45,22 +45,24 @@ export function DashboardHero() {
         />
       </Row>
       {can('payment.read') && (
-        <Row wrap gap="md" align="flex-end" style={styles.amounts}>
-          {can('reports.read') && (
+        <View style={styles.amountsFrame}>
+          <View style={styles.amounts}>
+            {can('reports.read') && (
+              <MoneyTile
+                list="received"
+                color="onHero"
+                label={t('dashboard.collected')}
+                amountPaise={selectCollectedPaise(records, venueIds, getMonthKey(today))}
+              />
+            )}
             <MoneyTile
-              list="received"
-              color="onHero"
-              label={t('dashboard.collected')}
-              amountPaise={selectCollectedPaise(records, venueIds, getMonthKey(today))}
+              list="dues"
+              color="accent"
+              label={t('dashboard.dues')}
+              amountPaise={selectDuesPaise(records, venueIds)}
             />
-          )}
-          <MoneyTile
-            list="dues"
-            color="accent"
-            label={t('dashboard.dues')}
-            amountPaise={selectDuesPaise(records, venueIds)}
-          />
-        </Row>
+          </View>
+        </View>
       )}
     </Stack>
   );
@@ -68,10 +70,15 @@ export function DashboardHero() {
 
 function MoneyTile({ list, color, label, amountPaise }) {
   const navigation = useNavigation();
+  const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   return (
-    <Touchable onPress={() => navigation.navigate('Payments', { list })} style={styles.tile}>
+    <Touchable
+      onPress={() => navigation.navigate('Payments', { list })}
+      style={[styles.tile, { borderColor: colors.heroDivider }]}
+    >
       <Stat
-        variant="headline"
+        variant={isNarrow ? 'title' : 'headline'}
         color={color}
         labelColor="onHeroSecondary"
         label={label}
@@ -88,6 +95,21 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  amounts: { paddingRight: spacing.md },
-  tile: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+  // Each tile has a divider on its left. The frame clips that of a tile that starts a line.
+  amountsFrame: { overflow: 'hidden' },
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginLeft: -(spacing.md + 1),
+  },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    minWidth: '50%',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderLeftWidth: 1,
+  },
 });

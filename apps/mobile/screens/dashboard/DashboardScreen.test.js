@@ -33,6 +33,12 @@ it("offers staff the day's kitchen sheet, and no new booking", async () => {
   expect(screen.queryByRole('button', { name: 'New booking' })).toBeNull();
 });
 
+it('shows the accountant the open enquiries, which reports.read may list', async () => {
+  await renderApp({ records, role: 'accountant' });
+
+  expect(screen.getByText('Open enquiries')).toBeOnTheScreen();
+});
+
 it('offers the import while there are no bookings', async () => {
   await renderApp({ records: hall.records });
 

@@ -5,7 +5,7 @@ import { BalancePill } from '../../components/billing/BalancePill';
 import { BookingRow } from '../../components/bookings/BookingRow';
 import { BookingStatusPill } from '../../components/bookings/BookingStatusPill';
 import { describeBooking, joinFacts } from '../../components/bookings/bookingText';
-import { ListCard, ListRow, SectionHeader } from '../../components/ui';
+import { ListCard, ListRow, SectionHeader, Text } from '../../components/ui';
 import { formatTimeRange } from '../../lib/domain/dateFormat';
 import { getSlotIcon, getSlotSpan } from '../../lib/domain/slots';
 import { selectBookingSlots } from '../../store/bookings';
@@ -68,14 +68,12 @@ function TodayRow({ booking, showsVenue }) {
     <ListRow
       icon={span ? getSlotIcon(span) : 'party-popper'}
       title={title}
-      subtitle={joinFacts([
-        showsVenue && venueName,
-        span && formatTimeRange(t, span.start, span.end),
-        guests,
-      ])}
+      subtitle={joinFacts([span && formatTimeRange(t, span.start, span.end), guests])}
       trailing={isFirm ? <BalancePill bookingId={booking.id} fallback={statusPill} /> : statusPill}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
-    />
+    >
+      {showsVenue && <Text variant="caption">{venueName}</Text>}
+    </ListRow>
   );
 }
 

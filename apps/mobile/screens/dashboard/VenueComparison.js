@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { joinFacts } from '../../components/bookings/bookingText';
-import { ListCard, ListRow, ProgressBar, SectionHeader, Stack } from '../../components/ui';
+import { ListCard, ListRow, ProgressBar, SectionHeader } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import { getMonthKey } from '../../lib/domain/dates';
 import { formatRupees } from '../../lib/domain/money';
@@ -11,7 +11,7 @@ import { usePermissions, useRecords, useToday } from '../../store/hooks';
 import { selectCollectedPaise } from '../../store/payments';
 import { spacing } from '../../theme';
 
-/** This month's bookings, share of slots sold and collections, venue by venue. */
+/** This month's bookings, share of slots booked and collections, venue by venue. */
 export function VenueComparison({ venues }) {
   const { t } = useTranslation();
   const records = useRecords();
@@ -28,7 +28,7 @@ export function VenueComparison({ venues }) {
           const share = t('dashboard.venues.occupancy', { percent: Math.round(occupancy * 100) });
           const count = selectMonthBookingCount(records, [id], today);
           return (
-            <Stack key={id} gap="xs" style={styles.venue}>
+            <View key={id} style={styles.venue}>
               <ListRow
                 title={name}
                 subtitle={joinFacts([t('dashboard.venues.bookings', { count }), share])}
@@ -39,7 +39,7 @@ export function VenueComparison({ venues }) {
                 onPress={() => selectVenue(id)}
               />
               <ProgressBar tone="primary" label={share} progress={occupancy} />
-            </Stack>
+            </View>
           );
         })}
       </ListCard>
@@ -48,5 +48,5 @@ export function VenueComparison({ venues }) {
 }
 
 const styles = StyleSheet.create({
-  venue: { gap: 0, paddingBottom: spacing.lg },
+  venue: { paddingBottom: spacing.lg },
 });

@@ -1,11 +1,10 @@
+import { ENQUIRY_READ_PERMISSIONS } from '../../lib/domain/enquiries';
 import { EnquiriesScreen } from './EnquiriesScreen';
 import { EnquiryDetailScreen } from './EnquiryDetailScreen';
 import { EnquiryFormScreen } from './EnquiryFormScreen';
 
-const READ_PERMISSIONS = ['enquiry.write', 'reports.read'];
-
 export default [
-  { name: 'Enquiries', component: EnquiriesScreen, requires: READ_PERMISSIONS },
-  { name: 'EnquiryDetail', component: EnquiryDetailScreen, requires: READ_PERMISSIONS },
+  { name: 'Enquiries', component: EnquiriesScreen, requires: ENQUIRY_READ_PERMISSIONS },
+  { name: 'EnquiryDetail', component: EnquiryDetailScreen, requires: ENQUIRY_READ_PERMISSIONS },
   { name: 'EnquiryForm', component: EnquiryFormScreen, requires: ['enquiry.write'] },
 ];
