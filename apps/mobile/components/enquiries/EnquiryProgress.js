@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '../../lib/domain/dates';
-import { formatLostReason, isEnquiryOpen, OPEN_STAGES } from '../../lib/domain/enquiries';
+import { isEnquiryOpen, OPEN_STAGES } from '../../lib/domain/enquiries';
 import { useServices } from '../../lib/services/ServicesContext';
 import { buildUpdate } from '../../lib/sync/changes';
 import { useActions, useToday } from '../../store/hooks';
@@ -38,10 +38,7 @@ export function EnquiryProgress({ enquiry }) {
 
   return (
     <>
-      <Field
-        label={t('enquiries.stage')}
-        hint={enquiry.stage === 'lost' && formatLostReason(t, enquiry.lostReason)}
-      >
+      <Field label={t('enquiries.stage')}>
         <ChipGroup
           options={stageOptions}
           value={enquiry.stage}

@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { formatEventType } from '../../lib/domain/bookings';
 import { formatDate } from '../../lib/domain/dateFormat';
-import { isEnquiryOpen } from '../../lib/domain/enquiries';
+import { formatLostReason, isEnquiryOpen } from '../../lib/domain/enquiries';
 import { formatRupees, groupDigits } from '../../lib/domain/money';
 import { useRecords } from '../../store/hooks';
 import { AuspiciousDateNames } from '../bookings/AuspiciousDateNames';
+import { joinFacts } from '../bookings/bookingText';
 import { DateAvailability } from '../bookings/DateAvailability';
 import { Card, Columns, Divider, Row, Stack, Stat, Text } from '../ui';
 import { FollowUpLabel } from './FollowUpLabel';
@@ -29,9 +30,14 @@ export function EnquirySummary({ enquiry }) {
       <Row wrap align="flex-start">
         <Stack gap="xs" style={styles.heading}>
           <Text variant="section" color="text">
-            {[eventType && formatEventType(t, eventType), venue?.name].filter(Boolean).join(' · ')}
+            {joinFacts([eventType && formatEventType(t, eventType), venue?.name])}
           </Text>
           <FollowUpLabel enquiry={enquiry} />
+          {enquiry.stage === 'lost' && (
+            <Text variant="captionStrong" color="danger">
+              {formatLostReason(t, enquiry.lostReason)}
+            </Text>
+          )}
         </Stack>
         <StagePill enquiry={enquiry} />
       </Row>

@@ -76,7 +76,7 @@ export function EnquiriesScreen({ navigation, route }) {
             <EmptyState
               icon="phone-in-talk-outline"
               title={t('enquiries.emptyTitle')}
-              message={t('enquiries.emptyMessage')}
+              message={openForm && t('enquiries.emptyMessage')}
               actionLabel={t('enquiries.add')}
               onAction={openForm}
             />

@@ -8,7 +8,6 @@ import { AuspiciousDateNames } from '../../components/bookings/AuspiciousDateNam
 import { DateAvailability } from '../../components/bookings/DateAvailability';
 import { EventTypeField } from '../../components/bookings/EventTypeField';
 import { CustomerField } from '../../components/customers/CustomerField';
-import { SOURCE_ICONS } from '../../components/enquiries/enquiryText';
 import {
   AmountField,
   ChipsField,
@@ -23,6 +22,7 @@ import {
 import { Button, Columns, Screen } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import { ENQUIRY_SOURCES } from '../../lib/domain/enquiries';
+import { groupDigits } from '../../lib/domain/money';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useActions, useRecords, useToday } from '../../store/hooks';
 import { buildEnquiryChanges, buildEnquiryValues, enquirySchema } from './enquiryForm';
@@ -42,7 +42,10 @@ export function EnquiryFormScreen({ navigation, route }) {
     defaultValues: buildEnquiryValues(records, { ...params, enquiry, today }),
   });
   const { control } = form;
-  const [venueId, eventDate] = useWatch({ control, name: ['venueId', 'eventDate'] });
+  const [venueId, eventDate, guests] = useWatch({
+    control,
+    name: ['venueId', 'eventDate', 'guests'],
+  });
   useDiscardGuard(form);
 
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
@@ -51,10 +54,14 @@ export function EnquiryFormScreen({ navigation, route }) {
     navigation.goBack();
   });
 
+  const venue = records.get('venue', venueId);
+  const dateWarning = eventDate && eventDate < today && t('bookings.form.pastDate');
+  const capacityWarning =
+    guests > venue?.capacity &&
+    t('bookings.form.overCapacity', { venue: venue.name, capacity: groupDigits(venue.capacity) });
   const sourceOptions = ENQUIRY_SOURCES.map((source) => ({
     value: source,
     label: t(`enquiries.sources.${source}`),
-    icon: SOURCE_ICONS[source],
   }));
 
   return (
@@ -80,7 +87,13 @@ export function EnquiryFormScreen({ navigation, route }) {
             options={venues.map(({ id, name }) => ({ value: id, label: name }))}
           />
         )}
-        <DateField optional control={control} name="eventDate" label={t('enquiries.eventDate')} />
+        <DateField
+          optional
+          control={control}
+          name="eventDate"
+          label={t('enquiries.eventDate')}
+          warning={dateWarning}
+        />
       </Columns>
       {eventDate && venueId ? (
         <>
@@ -90,7 +103,13 @@ export function EnquiryFormScreen({ navigation, route }) {
       ) : null}
       <EventTypeField optional control={control} name="eventType" />
       <Columns minWidth={140}>
-        <NumberField optional control={control} name="guests" label={t('enquiries.guests')} />
+        <NumberField
+          optional
+          control={control}
+          name="guests"
+          label={t('enquiries.guests')}
+          warning={capacityWarning}
+        />
         <AmountField optional control={control} name="budgetPaise" label={t('enquiries.budget')} />
       </Columns>
       <DateField optional control={control} name="followUpOn" label={t('enquiries.followUp.on')} />

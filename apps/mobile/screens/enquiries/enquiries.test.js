@@ -89,3 +89,32 @@ test('shows which slots of the event date are free', async () => {
     'Morning is free',
   ]);
 });
+
+test('tells an accountant why an enquiry was lost', async () => {
+  const lostEnquiry = { ...enquiry, stage: 'lost', lostReason: 'No parking' };
+
+  await renderApp({
+    records: { ...hall.records, enquiry: [lostEnquiry] },
+    role: 'accountant',
+    route: 'EnquiryDetail',
+    params: { enquiryId: enquiry.id },
+  });
+
+  expect(screen.getByText('No parking')).toBeOnTheScreen();
+});
+
+test('warns about an event date in the past', async () => {
+  await renderApp({ records: hall.records, now, route: 'EnquiryForm' });
+
+  await pickDateTime('Event date', '2026-11-30');
+
+  expect(screen.getByText('This date is in the past.')).toBeOnTheScreen();
+});
+
+test('warns about more guests than the venue holds', async () => {
+  await renderApp({ records: buildHall({ capacity: 400 }).records, route: 'EnquiryForm' });
+
+  await fill('Guests', '401');
+
+  expect(screen.getByText('Shubham Hall holds 400.')).toBeOnTheScreen();
+});

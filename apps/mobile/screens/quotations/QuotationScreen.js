@@ -50,10 +50,9 @@ function QuotationForm({ enquiry }) {
   const venue = records.get('venue', enquiry.venueId);
   const customer = records.get('customer', enquiry.customerId);
   const quotation = selectQuotation(records, enquiry.id);
-  const venueSlotIds = records.listBy('slot', 'venueId', venue.id).map(({ id }) => id);
   const form = useAppForm({
     schema: quotationSchema,
-    defaultValues: buildQuotationValues({ enquiry, quotation, venue, venueSlotIds, today }),
+    defaultValues: buildQuotationValues(records, { enquiry, quotation, today }),
   });
   const { control } = form;
   const [items, guests, discountPaise] = useWatch({
@@ -127,6 +126,10 @@ function QuotationForm({ enquiry }) {
         name="validUntil"
         label={t('quotations.validUntil')}
         minimumDate={today}
+        hint={
+          quotation?.validUntil < today &&
+          t('quotations.renewed', { date: formatDate(t, quotation.validUntil) })
+        }
       />
       <TextField optional multiline control={control} name="terms" label={t('quotations.terms')} />
     </Screen>

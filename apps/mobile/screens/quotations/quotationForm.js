@@ -8,9 +8,9 @@ import { expandComponents } from '../../lib/domain/packages';
 import { calculateGrossPaise } from '../../lib/domain/tax';
 import { nonNegativeAmountSchema, noteSchema } from '../../lib/i18n/validation';
 
-const VALIDITY_DAYS = 14;
+const VALIDITY_DAY_COUNT = 14;
 
-const sumGross = ({ items, guests }) =>
+const sumGrossPaise = ({ items, guests }) =>
   sumBy(expandComponents(items, { guests }), calculateGrossPaise);
 
 export const quotationSchema = z
@@ -27,24 +27,29 @@ export const quotationSchema = z
     path: ['guests'],
     message: 'quotations.errors.guests',
   })
-  .refine((values) => sumGross(values) <= MAX_AMOUNT_PAISE, {
+  .refine((values) => sumGrossPaise(values) <= MAX_AMOUNT_PAISE, {
     path: ['items'],
     message: 'errors.amount_exceeded',
   })
-  .refine((values) => (values.discountPaise ?? 0) <= sumGross(values), {
+  .refine((values) => (values.discountPaise ?? 0) <= sumGrossPaise(values), {
     path: ['discountPaise'],
     message: 'quotations.errors.discount',
   });
 
-/** Returns the form's starting values. A new quotation has the venue's terms and lasts two weeks. */
-export function buildQuotationValues({ enquiry, quotation, venue, venueSlotIds, today }) {
+/**
+ * Returns the form's starting values. A new quotation has the venue's terms, and a new or expired one
+ * lasts two weeks. Slots and a package of the enquiry's previous venue are left out.
+ */
+export function buildQuotationValues(records, { enquiry, quotation, today }) {
+  const isOfVenue = (entity, id) => records.get(entity, id)?.venueId === enquiry.venueId;
+  const isValid = quotation && quotation.validUntil >= today;
   return {
-    slotIds: quotation?.slotIds.filter((slotId) => venueSlotIds.includes(slotId)) ?? [],
-    packageId: quotation?.packageId ?? null,
+    slotIds: quotation?.slotIds.filter((slotId) => isOfVenue('slot', slotId)) ?? [],
+    packageId: isOfVenue('package', quotation?.packageId) ? quotation.packageId : null,
     guests: enquiry.guests ?? null,
     items: quotation?.items ?? [],
     discountPaise: quotation?.discountPaise || null,
-    validUntil: quotation?.validUntil ?? addDays(today, VALIDITY_DAYS),
-    terms: quotation?.terms ?? venue.termsAndConditions,
+    validUntil: isValid ? quotation.validUntil : addDays(today, VALIDITY_DAY_COUNT),
+    terms: quotation?.terms ?? records.get('venue', enquiry.venueId).termsAndConditions,
   };
 }
