@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '../../lib/domain/money';
+import { formatPhone } from '../../lib/domain/phone';
 import { useMember, useRecords } from '../../store/hooks';
 import { selectCollectionsReport } from '../../store/reports';
 import { joinFacts } from '../bookings/bookingText';
@@ -35,7 +36,8 @@ export function CollectionsReport({ scope }) {
   function getMemberName(memberId) {
     const member = records.get('member', memberId);
     if (!member) return t('reports.collections.unknownMember');
-    return member.name || member.phone || member.email || t(`team.roles.${member.role}`);
+    const contact = member.phone ? formatPhone(member.phone) : member.email;
+    return member.name || contact || t(`team.roles.${member.role}`);
   }
 
   return (

@@ -48,12 +48,14 @@ export function CustomerFormScreen({ navigation, route }) {
   useDiscardGuard(form);
 
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
-    await saveMutation([
-      customer
-        ? buildUpdate('customer', customer, values)
-        : buildCreate('customer', createId(), values),
-    ]);
-    navigation.goBack();
+    if (customer) {
+      await saveMutation([buildUpdate('customer', customer, values)]);
+      navigation.goBack();
+    } else {
+      const customerId = createId();
+      await saveMutation([buildCreate('customer', customerId, values)]);
+      navigation.replace('CustomerDetail', { customerId });
+    }
   });
 
   function takeStateFromGstin(gstin) {

@@ -19,7 +19,7 @@ import { CUSTOMER_CREATE_PERMISSIONS } from './customerPermissions';
 /** The account's customers by name. */
 export function CustomersScreen({ navigation }) {
   const { t } = useTranslation();
-  const { can, canAny } = usePermissions();
+  const { can, canAny, canSeePrices } = usePermissions();
   const records = useRecords();
   const [input, setInput] = useState('');
   const deferredInput = useDeferredValue(input);
@@ -37,7 +37,11 @@ export function CustomersScreen({ navigation }) {
       scroll={false}
       toolbar={
         hasCustomers && (
-          <SearchField value={input} onChangeText={setInput} placeholder={t('customers.search')} />
+          <SearchField
+            value={input}
+            onChangeText={setInput}
+            placeholder={canSeePrices ? t('customers.search') : t('common.name')}
+          />
         )
       }
       floatingButton={

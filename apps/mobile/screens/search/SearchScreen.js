@@ -4,14 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { RecordList } from '../../components/search/RecordList';
 import { EmptyState, NoResultsState, Screen, SearchField, Text } from '../../components/ui';
 import { MIN_QUERY_LENGTH } from '../../lib/domain/search';
-import { useRecords, useToday } from '../../store/hooks';
+import { usePermissions, useRecords, useToday } from '../../store/hooks';
 import { selectSearchResults } from '../../store/search';
+
+/** Names only the fields that the member's phone holds. */
+function getSearchHints(t, { can, canSeePrices }) {
+  if (can('payment.read')) {
+    return { placeholder: t('search.placeholder'), prompt: t('search.promptMessage') };
+  }
+  return canSeePrices
+    ? { placeholder: t('customers.search'), prompt: t('search.promptContacts') }
+    : { placeholder: t('common.name'), prompt: t('search.promptNames') };
+}
 
 /** One search over the customers, bookings, enquiries and invoices of every permitted venue. */
 export function SearchScreen() {
   const { t } = useTranslation();
   const records = useRecords();
   const today = useToday();
+  const hints = getSearchHints(t, usePermissions());
   const [text, setText] = useState('');
   const input = useDeferredValue(text.trim());
   const results = useMemo(
@@ -36,7 +47,7 @@ export function SearchScreen() {
           autoFocus
           value={text}
           onChangeText={setText}
-          placeholder={t('search.placeholder')}
+          placeholder={hints.placeholder}
         />
       }
     >
@@ -57,7 +68,7 @@ export function SearchScreen() {
               compact
               icon="magnify"
               title={t('search.promptTitle')}
-              message={t('search.promptMessage')}
+              message={hints.prompt}
             />
           )
         }
