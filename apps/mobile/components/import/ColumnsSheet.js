@@ -1,34 +1,28 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { REPEATABLE_IMPORT_FIELDS } from '../../lib/domain/imports';
+import { assignColumnField } from '../../lib/domain/imports';
 import { getSchema } from '../../lib/domain/limits';
 import { Select } from '../form';
-import { Button, Sheet } from '../ui';
+import { Button, SectionHeader, Sheet } from '../ui';
+
+/** Returns a column's heading, or its number when the heading is blank. */
+export function formatColumnHeading(t, { heading }, columnIndex) {
+  return heading || t('import.columns.untitled', { number: columnIndex + 1 });
+}
 
 /** Corrects the field that each column of a file is read as. `onApply` receives the fields. */
-export function ColumnsSheet({ columns, onApply, onClose }) {
+export function ColumnsSheet({ columns: initialColumns, onApply, onClose }) {
   const { t } = useTranslation();
-  const [fields, setFields] = useState(() => columns.map(({ field }) => field));
+  const [columns, setColumns] = useState(initialColumns);
   const options = getSchema('ImportField').enum.map((value) => ({
     value,
     label: t(`import.fields.${value}`),
   }));
 
-  // Several columns may hold advances or notes. Any other field moves from its previous column.
-  function setField(columnIndex, field) {
-    const isExclusive = !REPEATABLE_IMPORT_FIELDS.includes(field);
-    setFields(
-      fields.map((other, index) => {
-        if (index === columnIndex) return field;
-        return isExclusive && other === field ? 'ignore' : other;
-      }),
-    );
-  }
-
   function applyFields() {
     onClose();
-    onApply(fields);
+    onApply(columns.map(({ field }) => field));
   }
 
   return (
@@ -38,15 +32,19 @@ export function ColumnsSheet({ columns, onApply, onClose }) {
       footer={<Button label={t('import.columns.apply')} onPress={applyFields} />}
       onClose={onClose}
     >
-      {columns.map(({ heading, sample }, columnIndex) => (
-        <Select
-          key={columnIndex}
-          label={heading || t('import.columns.untitled', { number: columnIndex + 1 })}
-          hint={sample && t('import.columns.sample', { value: sample })}
-          options={options}
-          value={fields[columnIndex]}
-          onChange={(field) => setField(columnIndex, field)}
-        />
+      {columns.map((column, columnIndex) => (
+        <Fragment key={columnIndex}>
+          {column.sheetName !== columns[columnIndex - 1]?.sheetName && (
+            <SectionHeader title={t('import.columns.sheet', { name: column.sheetName })} />
+          )}
+          <Select
+            label={formatColumnHeading(t, column, columnIndex)}
+            hint={column.sample && t('import.columns.sample', { value: column.sample })}
+            options={options}
+            value={column.field}
+            onChange={(field) => setColumns(assignColumnField(columns, columnIndex, field))}
+          />
+        </Fragment>
       ))}
     </Sheet>
   );

@@ -2,9 +2,9 @@ import groupBy from 'lodash/groupBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IMPORT_ROW_STATUSES, REQUIRED_IMPORT_FIELDS } from '../../lib/domain/imports';
-import { ChipGroup, EmptyState, List, ListCard, ListRow, Text } from '../ui';
-import { ColumnsSheet } from './ColumnsSheet';
+import { IMPORT_ROW_STATUSES, isColumnUnused } from '../../lib/domain/imports';
+import { ChipGroup, EmptyState, List, ListCard, ListRow, Notice, Text } from '../ui';
+import { ColumnsRow } from './ColumnsRow';
 import { ImportRow } from './ImportRow';
 
 const STATUS_TONES = {
@@ -15,20 +15,14 @@ const STATUS_TONES = {
 };
 
 /** A file's columns and its rows by status, problems first. `notice` goes above them. */
-export function ImportPreview({ draft: { file, columns, rows }, notice, onPickFile, onSetFields }) {
+export function ImportPreview({ draft, notice, onPickFile, onSetFields }) {
   const { t } = useTranslation();
+  const { file, columns, rows, skippedSheetNames = [] } = draft;
   const [chosenStatus, setChosenStatus] = useState(null);
-  const [isMapping, setIsMapping] = useState(false);
   const rowsByStatus = useMemo(() => groupBy(rows, 'status'), [rows]);
   const statuses = IMPORT_ROW_STATUSES.filter((candidate) => rowsByStatus[candidate]);
   const status = statuses.includes(chosenStatus) ? chosenStatus : statuses[0];
-  const usedFields = columns.map(({ field }) => field).filter((field) => field !== 'ignore');
-  const missingNames = REQUIRED_IMPORT_FIELDS.filter((field) => !usedFields.includes(field)).map(
-    (field) => t(`import.fields.${field}`),
-  );
-  const unusedHeadings = columns
-    .filter(({ field, heading }) => field === 'ignore' && heading)
-    .map(({ heading }) => heading);
+  const hasUnusedColumns = columns.some(isColumnUnused);
 
   const header = (
     <>
@@ -41,24 +35,16 @@ export function ImportPreview({ draft: { file, columns, rows }, notice, onPickFi
           subtitle={t('import.otherFile')}
           onPress={onPickFile}
         />
-        <ListRow
-          icon="table-column"
-          tone={missingNames.length > 0 ? 'danger' : 'primary'}
-          title={t('import.columns.title')}
-          subtitle={
-            missingNames.length > 0
-              ? t('import.columns.missing', { fields: missingNames.join(', ') })
-              : t('import.columns.summary', { matched: usedFields.length, total: columns.length })
-          }
-          onPress={() => setIsMapping(true)}
-        >
-          {unusedHeadings.length > 0 && (
-            <Text variant="caption" numberOfLines={3}>
-              {t('import.columns.unused', { headings: unusedHeadings.join(', ') })}
-            </Text>
-          )}
-        </ListRow>
+        <ColumnsRow columns={columns} onSetFields={onSetFields} />
       </ListCard>
+      {skippedSheetNames.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          title={t('import.skippedSheets.title', { names: skippedSheetNames.join(', ') })}
+          message={t('import.skippedSheets.message')}
+        />
+      )}
       <ChipGroup
         value={status}
         onChange={setChosenStatus}
@@ -73,19 +59,14 @@ export function ImportPreview({ draft: { file, columns, rows }, notice, onPickFi
   );
 
   return (
-    <>
-      <List
-        grouped
-        header={header}
-        data={rowsByStatus[status] ?? []}
-        // Row numbers repeat across the worksheets of a workbook.
-        keyExtractor={(_, index) => `${status}${index}`}
-        renderItem={({ item }) => <ImportRow row={item} />}
-        empty={<EmptyState compact icon="table-off" title={t('import.noRows')} />}
-      />
-      {isMapping && (
-        <ColumnsSheet columns={columns} onApply={onSetFields} onClose={() => setIsMapping(false)} />
-      )}
-    </>
+    <List
+      grouped
+      header={header}
+      data={rowsByStatus[status] ?? []}
+      // Row numbers repeat across the worksheets of a workbook.
+      keyExtractor={(_, index) => `${status}${index}`}
+      renderItem={({ item }) => <ImportRow row={item} hasUnusedColumns={hasUnusedColumns} />}
+      empty={<EmptyState compact icon="table-off" title={t('import.noRows')} />}
+    />
   );
 }

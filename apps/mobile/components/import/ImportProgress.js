@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { groupDigits } from '../../lib/domain/money';
 import { Card, EmptyState, ProgressBar, Text } from '../ui';
 
-/** How far an import has come, and then its result. `skippedCount` rows need the user's attention. */
-export function ImportProgress({ progress: { importedCount, totalCount, isDone }, skippedCount }) {
+/** How far an import has come, and then its result. `isStopped` follows a failed batch. */
+export function ImportProgress({ progress, isStopped }) {
   const { t } = useTranslation();
+  const { importedCount, skippedCount, totalCount, isDone } = progress;
   if (isDone) {
     return (
       <EmptyState
@@ -27,7 +28,7 @@ export function ImportProgress({ progress: { importedCount, totalCount, isDone }
         {label}
       </Text>
       <ProgressBar progress={importedCount / totalCount} label={label} />
-      <Text variant="caption">{t('import.keepOpen')}</Text>
+      {!isStopped && <Text variant="caption">{t('import.keepOpen')}</Text>}
     </Card>
   );
 }

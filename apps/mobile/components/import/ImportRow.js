@@ -39,11 +39,15 @@ function describeProblem(t, records, { code, field, value, conflictingId, confli
 }
 
 /** A row of the file as the server read it, with the cause if it cannot be imported. */
-export function ImportRow({ row }) {
+export function ImportRow({ row, hasUnusedColumns }) {
   const { t } = useTranslation();
   const records = useRecords();
   const { sheetName, date, venueId, slotIds = [], totalPaise, advancePaise, problem } = row;
   const example = problem && selectExample(records, problem, venueId);
+  const hint =
+    hasUnusedColumns && problem?.code === 'missing_value'
+      ? t('import.chooseColumn')
+      : example && t('import.writeLike', { example });
   return (
     <ListRow
       title={joinFacts([sheetName, t('import.row', { number: row.rowNumber }), row.customerName])}
@@ -60,7 +64,7 @@ export function ImportRow({ row }) {
           {describeProblem(t, records, problem)}
         </Text>
       )}
-      {example ? <Text variant="caption">{t('import.writeLike', { example })}</Text> : null}
+      {hint ? <Text variant="caption">{hint}</Text> : null}
     </ListRow>
   );
 }

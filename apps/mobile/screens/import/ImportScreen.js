@@ -27,7 +27,7 @@ export function ImportScreen({ navigation }) {
     api.imports.downloadImportTemplate(),
   );
   const title = t('import.title');
-  const { ready = 0, invalid = 0, clashing = 0 } = countBy(draft?.rows, 'status');
+  const { ready: readyCount = 0 } = countBy(draft?.rows, 'status');
   const notice = error && (
     <Notice
       tone="danger"
@@ -46,14 +46,17 @@ export function ImportScreen({ navigation }) {
   }
   if (progress) {
     const footer = progress.isDone ? (
-      <Button label={t('import.seeBookings')} onPress={() => navigation.replace('Bookings')} />
+      <Button
+        label={t('import.seeBookings')}
+        onPress={() => navigation.replace('Bookings', { filter: 'all' })}
+      />
     ) : (
       error && <Button label={t('common.retry')} onPress={importRows} />
     );
     return (
       <Screen title={title} footer={footer}>
         {notice}
-        <ImportProgress progress={progress} skippedCount={invalid + clashing} />
+        <ImportProgress progress={progress} isStopped={Boolean(error)} />
       </Screen>
     );
   }
@@ -64,8 +67,8 @@ export function ImportScreen({ navigation }) {
         scroll={false}
         footer={
           <Button
-            label={t('import.submit', { count: ready })}
-            disabled={ready === 0}
+            label={t('import.submit', { count: readyCount })}
+            disabled={readyCount === 0}
             loading={isRunning}
             onPress={importRows}
           />

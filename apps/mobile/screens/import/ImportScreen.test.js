@@ -5,14 +5,14 @@ import { press, renderApp } from '../../test/renderApp';
 
 const readyRow = { rowNumber: 2, status: 'ready', customerName: 'Patil family' };
 
-async function renderImport({ size = 100, role, rows = [readyRow, readyRow] } = {}) {
+async function renderImport({ size = 100, role, ...preview } = {}) {
   const context = await renderApp({ records: buildHall().records, route: 'Import', role });
   const { documentPicker, files } = context.services;
   documentPicker.pickDocument.mockResolvedValue({ uri: 'file:///a.csv', name: 'a.csv', size });
   files.readBytes.mockResolvedValue(new Uint8Array(1));
   context.server.setRoute('POST /imports/preview', () => ({
     status: 200,
-    body: { columns: [], rows },
+    body: { columns: [], rows: [readyRow, readyRow], ...preview },
   }));
   return context;
 }
@@ -50,6 +50,35 @@ test('continues an import that failed part of the way', async () => {
   await press('Retry');
 
   expect(await screen.findByText('2 bookings imported')).toBeTruthy();
+});
+
+test('names the filled columns of a later worksheet that are not imported', async () => {
+  const column = { heading: 'Jama', field: 'ignore', sample: '25000', sheetName: 'March' };
+  await renderImport({ columns: [column] });
+
+  await press('Choose file');
+
+  expect(await screen.findByText('Not imported: Jama (March)')).toBeTruthy();
+});
+
+test('points a row with a missing value to the unused columns', async () => {
+  const problem = { code: 'missing_value', field: 'phone' };
+  await renderImport({
+    columns: [{ heading: 'Xyz', field: 'ignore', sample: '9000000001', sheetName: 'March' }],
+    rows: [{ ...readyRow, status: 'invalid', problem }],
+  });
+
+  await press('Choose file');
+
+  expect(await screen.findByText(/^If the file has it, choose its column/)).toBeTruthy();
+});
+
+test('names the worksheets that have no header', async () => {
+  await renderImport({ skippedSheetNames: ['April', 'May'] });
+
+  await press('Choose file');
+
+  expect(await screen.findByText('Worksheets left out: April, May')).toBeTruthy();
 });
 
 test('is not open to the front desk', async () => {

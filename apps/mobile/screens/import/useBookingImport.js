@@ -16,6 +16,9 @@ const MIME_TYPES = [
   'application/vnd.ms-excel',
 ];
 
+const countSkippedRows = (rows) =>
+  rows.filter(({ status }) => status === 'invalid' || status === 'clashing').length;
+
 /**
  * Runs an import into `venueId`: pick a file, preview it, then import it in batches.
  * @param {string} venueId
@@ -53,6 +56,15 @@ export function useBookingImport(venueId) {
     await loadPreview({ name: picked.name, bytes: await files.readBytes(picked.uri) });
   }
 
+  // A lost response hides imported rows, and a new booking can take a row's slot after the preview.
+  async function recountRows() {
+    const options = { venueId, columns: draft.fields };
+    const { rows } = await api.imports.previewImport(draft.file.bytes, options);
+    const isImported = ({ status }, index) =>
+      status === 'duplicate' && draft.rows[index].status === 'ready';
+    return { importedCount: rows.filter(isImported).length, skippedCount: countSkippedRows(rows) };
+  }
+
   async function importRows() {
     const totalCount = draft.rows.filter(({ status }) => status === 'ready').length;
     const options = { venueId, columns: draft.fields, limit: getImportBatchSize(totalCount) };
@@ -65,8 +77,12 @@ export function useBookingImport(venueId) {
       remainingCount = result.remainingCount;
       setProgress({ importedCount, totalCount });
     } while (remainingCount > 0);
+    const counts =
+      importedCount === totalCount
+        ? { importedCount, skippedCount: countSkippedRows(draft.rows) }
+        : await recountRows();
     await refresh();
-    setProgress({ importedCount, totalCount, isDone: true });
+    setProgress({ ...counts, totalCount, isDone: true });
     haptics.notifySuccess();
   }
 
