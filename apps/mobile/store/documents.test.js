@@ -1,6 +1,7 @@
 import { buildConfirmationDocument } from '../lib/documents/confirmationDocument';
 import { buildUpdate } from '../lib/sync/changes';
 import { buildBilledBooking } from '../test/bills';
+import { readDocumentText } from '../test/documentText';
 import { applyChanges } from '../test/factories';
 import { selectConfirmation } from './confirmation';
 import { selectMissingPdfs, selectPdf } from './documents';
@@ -14,8 +15,7 @@ const VENUE = {
 };
 const VIEWER = { today: '2026-12-01', canSeePayments: true };
 
-const readText = ({ html }) =>
-  html.replace(/<style>.*<\/style>|<[^>]+>/gs, ' ').replace(/\s+/g, ' ');
+const readText = ({ html }) => readDocumentText(html);
 
 function buildInvoicePdf(overrides) {
   const { records, invoice } = buildBilledBooking({ venue: VENUE, invoice: true, ...overrides });
@@ -106,6 +106,11 @@ describe('a receipt', () => {
 
   test('shows the UPI id', () => {
     expect(readText(buildReceiptPdf([{}]))).toContain('Pay by UPI shubham@bank');
+  });
+
+  test('asks for no payment once it is void', () => {
+    const voided = { voidedAt: '2026-12-01T06:00:00Z', voidReason: 'Mistake' };
+    expect(readText(buildReceiptPdf([voided]))).not.toContain('Pay by UPI');
   });
 
   test('is provisional without a number', () => {

@@ -76,14 +76,16 @@ function renderAmounts(invoice, settlement) {
  */
 export function buildInvoiceDocument(invoice, settlement) {
   const { supplier, number } = invoice;
+  const title = supplier.chargesGst ? 'Tax invoice' : 'Invoice';
   const page = renderPage({
-    title: supplier.chargesGst ? 'Tax invoice' : 'Invoice',
+    title,
     supplier,
     details: [
       ['No.', number],
       ['Date', formatDocumentDate(getIndianDate(invoice.issuedAt))],
     ],
     caption: 'Original for recipient',
+    footer: `${title} ${number}`,
     notice: invoice.status === 'void' && `Void: ${invoice.voidReason}`,
     body: [
       renderPanel([

@@ -12,6 +12,7 @@ import { STYLES } from './styles';
  */
 
 const MAX_FILE_NAME_LENGTH = 60;
+const MAX_REGULAR_COLUMN_COUNT = 6;
 
 /** The `t` of tax documents, which are in English whatever the app's language. */
 export const translateToEnglish = i18n.getFixedT('en');
@@ -75,6 +76,7 @@ export function renderDetails(details) {
  * @param {Partial<Schemas['Supplier']>} page.supplier Only `name` is required.
  * @param {[string, unknown][]} [page.details] Shown under the title, such as the number and date.
  * @param {string} [page.caption] Small print under the details.
+ * @param {string} [page.footer] Repeated on every page, so that a loose page can be identified.
  * @param {string | false} [page.notice] Highlighted above the body.
  * @param {unknown} page.body
  * @param {string} [page.language]
@@ -85,6 +87,7 @@ export function renderPage({
   supplier,
   details = [],
   caption,
+  footer = '',
   notice,
   body,
   language = 'en',
@@ -92,7 +95,7 @@ export function renderPage({
   const { name, legalName = name } = supplier;
   return String(
     html`<!doctype html>
-      <html lang="${language}">
+      <html lang="${language}" style="--footer: ${JSON.stringify(footer)}">
         <head>
           <meta charset="utf-8" />
           <title>${title}</title>
@@ -173,7 +176,7 @@ export function renderTable(columns, rows) {
           <th colspan="${columns.length}">${row.heading}</th>
         </tr>`;
   return html`<section>
-    <table>
+    <table class="${columns.length > MAX_REGULAR_COLUMN_COUNT && 'dense'}">
       <thead>
         <tr>
           ${columns.map(({ heading }, index) => html`<th class="${classNames[index]}">${heading}</th>`)}

@@ -1,11 +1,19 @@
 import { printColors as colors } from '../../theme/printColors';
 import { html } from './html';
 
-/** The style sheet of every document. It uses system fonts, which cover Indian scripts offline. */
+/**
+ * The style sheet of every document. It uses system fonts, which cover Indian scripts offline, and
+ * names them because a fallback font loses the weight. `--footer` is a string for each page's foot.
+ */
 export const STYLES = html`<style>
   @page {
     size: A4;
     margin: 12mm 12mm 14mm;
+    @bottom-left {
+      content: var(--footer);
+      color: ${colors.secondaryText};
+      font: 8pt sans-serif;
+    }
     @bottom-right {
       content: counter(page) ' / ' counter(pages);
       color: ${colors.secondaryText};
@@ -24,6 +32,12 @@ export const STYLES = html`<style>
       9.5pt/1.4 -apple-system,
       Roboto,
       'Noto Sans',
+      'Noto Sans Devanagari',
+      'Noto Sans Bengali',
+      'Noto Sans Gujarati',
+      'Noto Sans Tamil',
+      'Noto Sans Telugu',
+      'Noto Sans Kannada',
       sans-serif;
     overflow-wrap: break-word;
   }
@@ -90,6 +104,13 @@ export const STYLES = html`<style>
   tbody td {
     border-bottom: 0.5pt solid ${colors.outline};
     overflow-wrap: anywhere;
+  }
+  .dense {
+    font-size: 8.5pt;
+  }
+  .dense th,
+  .dense td {
+    padding: 4.5pt 4pt;
   }
   .group {
     break-after: avoid;

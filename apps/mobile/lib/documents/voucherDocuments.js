@@ -131,7 +131,9 @@ export function buildReceiptDocument({ payment, supplier, recipient, event, refu
       ],
       // A receipt is stored once, so its QR code carries no balance that could go out of date.
       upiRequest:
-        kind === 'payment' && renderUpiRequest(supplier, { note: receiptNo || 'Booking' }),
+        kind === 'payment' &&
+        !payment.voidedAt &&
+        renderUpiRequest(supplier, { note: receiptNo || 'Booking' }),
     }),
   });
   return { html: page, fileName: buildFileName(title, receiptNo || paidOn) };
