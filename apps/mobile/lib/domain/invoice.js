@@ -139,6 +139,24 @@ export function getSettlement(bill, invoice) {
   return { balance: calculateBalance(bill), payments: bill.payments };
 }
 
+/** Calculates the booking's current totals with the tax treatment of its issued invoice. */
+function recalculateInvoice(bill) {
+  const { supplier, placeOfSupply } = bill.invoice;
+  const venue = { ...bill.venue, chargesGst: supplier.chargesGst, stateCode: supplier.stateCode };
+  return calculateBillTotals({ ...bill, venue }, placeOfSupply);
+}
+
+/**
+ * Returns the issued invoice's total, less its credit notes, less what the booking now comes to.
+ * @param {Bill} bill
+ * @returns {number} 0 without an invoice, and negative when the invoice bills too little.
+ */
+export function calculateOverbilledPaise(bill) {
+  if (!bill.invoice) return 0;
+  const billedPaise = bill.invoice.grandTotal - calculateCreditedPaise(bill.creditNotes);
+  return billedPaise - recalculateInvoice(bill).grandTotal;
+}
+
 /**
  * Tests whether the issued invoice no longer matches its booking: the items or discount have changed,
  * or the booking is cancelled, and credit notes do not make up the difference.
@@ -146,17 +164,13 @@ export function getSettlement(bill, invoice) {
  * @returns {boolean}
  */
 export function isInvoiceOutdated(bill) {
-  const { invoice, booking, creditNotes } = bill;
-  if (!invoice) return false;
-  const billedPaise = invoice.grandTotal - calculateCreditedPaise(creditNotes);
-  if (isBillCancelled(bill)) return billedPaise !== booking.cancellationChargePaise;
-
-  const venue = { ...bill.venue, chargesGst: invoice.supplier.chargesGst };
-  const totals = calculateBillTotals({ ...bill, venue });
-  if (creditNotes.length > 0 && billedPaise === totals.grandTotal) return false;
+  if (!bill.invoice) return false;
+  const hasSameTotal = calculateOverbilledPaise(bill) === 0;
+  if (isBillCancelled(bill)) return !hasSameTotal;
+  if (hasSameTotal && bill.creditNotes.length > 0) return false;
   const serialize = ({ lines, discountPaise }) =>
     JSON.stringify([lines.map(pickBilledFields), discountPaise]);
-  return serialize(totals) !== serialize(invoice);
+  return serialize(recalculateInvoice(bill)) !== serialize(bill.invoice);
 }
 
 /**

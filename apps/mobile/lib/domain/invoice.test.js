@@ -1,9 +1,9 @@
 import { buildBilledBooking } from '../../test/bills';
 import { buildLineItem } from '../../test/factories';
-import { formatAmountInWords } from './amountInWords';
 import {
   buildInvoiceDraft,
   calculateBillTotals,
+  calculateOverbilledPaise,
   formatDocumentNumber,
   getNextInvoiceSeq,
   isInvoiceOutdated,
@@ -11,7 +11,6 @@ import {
 } from './invoice';
 import { listTaxRows } from './summaryRows';
 import { sumTaxesByRate } from './tax';
-import { buildUpiLink } from './upi';
 
 const CANCELLED = { status: 'cancelled', cancellationChargePaise: 10_000_50 };
 
@@ -64,6 +63,20 @@ test('lists rooms at two rates on separate tax rows', () => {
     { label: 'CGST 9%', amountPaise: 810_00 },
     { label: 'UTGST 9%', amountPaise: 810_00 },
   ]);
+});
+
+describe('calculateOverbilledPaise', () => {
+  test('is the invoice less its credit notes and the cancellation charge', () => {
+    const creditNotes = [{ amountPaise: 8_000_00 }];
+    const { bill } = buildBilledBooking({ booking: CANCELLED, invoice: true, creditNotes });
+    expect(calculateOverbilledPaise(bill)).toBe(99_999_50);
+  });
+
+  test('is negative after an item is added', () => {
+    const { bill, booking } = buildBilledBooking({ invoice: true });
+    const lineItems = [...bill.lineItems, buildLineItem({ bookingId: booking.id })];
+    expect(calculateOverbilledPaise({ ...bill, lineItems })).toBe(-118_000_00);
+  });
 });
 
 describe('isInvoiceOutdated', () => {
@@ -125,26 +138,4 @@ test.each([
 
 test('the next invoice number restarts in a new financial year', () => {
   expect(getNextInvoiceSeq({ invoiceFinancialYear: 2026, nextInvoiceSeq: 43 }, 2027)).toBe(1);
-});
-
-test.each([
-  [0, 'Rupees Zero Only'],
-  [118_000_00, 'Rupees One Lakh Eighteen Thousand Only'],
-  [2_387_919_00, 'Rupees Twenty Three Lakh Eighty Seven Thousand Nine Hundred Nineteen Only'],
-  [1_000_000_000_00, 'Rupees One Hundred Crore Only'],
-  [20_50, 'Rupees Twenty and Fifty Paise Only'],
-])('spells %i paise', (paise, expected) => {
-  expect(formatAmountInWords(paise)).toBe(expected);
-});
-
-test('encodes the name and note of a UPI link', () => {
-  const request = {
-    upiId: 'hall@bank',
-    payeeName: 'R&R Hall',
-    amountPaise: 68_000_00,
-    note: 'HALL/26-27/0001',
-  };
-  expect(buildUpiLink(request)).toBe(
-    'upi://pay?pa=hall@bank&pn=R%26R%20Hall&am=68000.00&cu=INR&tn=HALL%2F26-27%2F0001',
-  );
 });

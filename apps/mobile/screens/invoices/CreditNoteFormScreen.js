@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useStatement } from '../../components/billing/useStatement';
 import {
   AmountField,
   TextField,
@@ -9,35 +10,44 @@ import {
   useDiscardGuard,
   useSubmit,
 } from '../../components/form';
-import { Button, Card, KeyValueRow, NotFoundState, Screen, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  KeyValueRow,
+  NotFoundState,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { calculateCreditedPaise } from '../../lib/domain/balance';
+import { calculateOverbilledPaise } from '../../lib/domain/invoice';
 import { formatRupees } from '../../lib/domain/money';
 import { amountSchema, nameSchema, withMessage } from '../../lib/i18n/validation';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useActions, useAppStore, useRecords } from '../../store/hooks';
 import { useRequestId } from './useRequestId';
 
-function CreditNoteForm({ invoice }) {
+function CreditNoteForm({ bill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { snackbar } = useServices();
   const { api, refresh } = useActions();
   const isOnline = useAppStore(({ sync }) => sync.isOnline);
   const id = useRequestId();
-  const earlierNotes = useRecords()
-    .listBy('creditNote', 'invoiceId', invoice.id)
-    .filter((creditNote) => creditNote.id !== id);
+  const { invoice } = bill;
+  const earlierNotes = bill.creditNotes.filter((creditNote) => creditNote.id !== id);
   const creditedPaise = calculateCreditedPaise(earlierNotes);
   const maximumPaise = invoice.grandTotal - creditedPaise;
   const maximumMessage = withMessage('common.validation.tooLarge', {
     maximum: formatRupees(maximumPaise),
   });
+  const overbilledPaise = calculateOverbilledPaise(bill);
   const form = useAppForm({
     schema: z.object({
       amountPaise: amountSchema.max(maximumPaise, maximumMessage),
       reason: nameSchema,
     }),
-    defaultValues: { amountPaise: null, reason: '' },
+    defaultValues: { amountPaise: overbilledPaise > 0 ? overbilledPaise : null, reason: '' },
   });
   useDiscardGuard(form);
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
@@ -83,14 +93,15 @@ function CreditNoteForm({ invoice }) {
   );
 }
 
-/** Issues a credit note against an invoice. */
+/** Issues a credit note against an invoice, by default for what it bills above its booking. */
 export function CreditNoteFormScreen({ route }) {
   const { t } = useTranslation();
   const invoice = useRecords().get('invoice', route.params.invoiceId);
-  if (invoice) return <CreditNoteForm invoice={invoice} />;
+  const bill = useStatement(invoice?.bookingId)?.bill;
+  if (bill && invoice.status === 'issued') return <CreditNoteForm bill={bill} />;
   return (
     <Screen title={t('invoices.creditNote.title')}>
-      <NotFoundState />
+      {bill ? <EmptyState icon="cancel" title={t('invoices.void.title')} /> : <NotFoundState />}
     </Screen>
   );
 }

@@ -87,6 +87,12 @@ test('does not offer to void an invoice that has a credit note', async () => {
   expect(screen.queryByRole('button', { name: 'Void invoice' })).toBeNull();
 });
 
+test('offers no credit note for an invoice that is credited in full', async () => {
+  await renderInvoice({ invoice: true, creditNotes: [{ amountPaise: 118_000_00 }] });
+  await press('More actions');
+  expect(screen.queryByRole('button', { name: 'Issue credit note' })).toBeNull();
+});
+
 test('asks for an item when there is nothing to invoice', async () => {
   await renderInvoice({ lineItems: [] });
   expect(screen.getByText('Nothing to invoice')).toBeVisible();

@@ -8,6 +8,7 @@ import { ShareFooter } from '../../components/billing/ShareFooter';
 import { useRecordSharing } from '../../components/billing/useRecordSharing';
 import { VoidInvoiceSheet } from '../../components/billing/VoidInvoiceSheet';
 import { Chip, ChipRow, ListCard, Notice, OverflowMenu, Screen } from '../../components/ui';
+import { calculateCreditedPaise } from '../../lib/domain/balance';
 import { getSettlement } from '../../lib/domain/invoice';
 import { usePermissions } from '../../store/hooks';
 import { InvoiceCard } from './InvoiceCard';
@@ -39,11 +40,12 @@ export function IssuedInvoice({ invoice, bill }) {
         onPress: () => navigation.navigate('PaymentForm', { bookingId: invoice.bookingId }),
       },
     { label: t('common.print'), icon: 'printer-outline', onPress: sharing.printPdf },
-    canCorrect && {
-      label: t('invoices.creditNote.issue'),
-      icon: 'file-undo-outline',
-      onPress: () => navigation.navigate('CreditNoteForm', { invoiceId: invoice.id }),
-    },
+    canCorrect &&
+      calculateCreditedPaise(creditNotes) < invoice.grandTotal && {
+        label: t('invoices.creditNote.issue'),
+        icon: 'file-undo-outline',
+        onPress: () => navigation.navigate('CreditNoteForm', { invoiceId: invoice.id }),
+      },
     canCorrect &&
       creditNotes.length === 0 && {
         label: t('invoices.void.action'),
