@@ -12,6 +12,7 @@ import {
   useSubmit,
 } from '../../components/form';
 import { Button, NotFoundState, Notice, Screen } from '../../components/ui';
+import { useGstinConfirmation } from '../../components/venues/useGstinConfirmation';
 import { getFinancialYear } from '../../lib/domain/dates';
 import { getGstinStateCode } from '../../lib/domain/gstin';
 import { getNextInvoiceSeq } from '../../lib/domain/invoice';
@@ -34,19 +35,22 @@ function BillingDetailsForm({ venue }) {
     schema: buildBillingDetailsSchema({
       nextInvoiceSeq: loaded.nextInvoiceSeq,
       otherPrefixes: otherVenues.map(({ invoicePrefix }) => invoicePrefix),
+      requiredStateCode: canEditAll || loaded.gstin ? undefined : loaded.stateCode,
     }),
     defaultValues: loaded,
   });
   const { control } = form;
   const [gstin, chargesGst] = useWatch({ control, name: ['gstin', 'chargesGst'] });
-  const stateCode =
-    (canEditAll && gstin !== loaded.gstin && getGstinStateCode(gstin ?? '')) || loaded.stateCode;
+  const stateCode = (gstin !== loaded.gstin && getGstinStateCode(gstin ?? '')) || loaded.stateCode;
   const stateHint = t('invoices.details.otherState', { state: t(`states.${stateCode}`) });
   const buildFieldProps = (name) => ({ control, name, editable: canEditAll || !loaded[name] });
+  const confirmGstin = useGstinConfirmation(loaded);
   useDiscardGuard(form);
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
+    if (!(await confirmGstin(values.gstin))) return false;
     await saveMutation([buildUpdate('venue', loaded, { ...values, stateCode })]);
     navigation.goBack();
+    return true;
   });
 
   return (
@@ -68,7 +72,7 @@ function BillingDetailsForm({ venue }) {
       <GstinField
         {...buildFieldProps('gstin')}
         optional
-        hint={stateCode === loaded.stateCode ? undefined : stateHint}
+        hint={canEditAll && stateCode !== loaded.stateCode ? stateHint : undefined}
       />
       <TextField
         {...buildFieldProps('upiId')}

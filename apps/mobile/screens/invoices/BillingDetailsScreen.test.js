@@ -45,3 +45,17 @@ test('lets an accountant edit only what is empty', async () => {
   expect(screen.getByLabelText('Legal name')).toBeDisabled();
   expect(screen.getByLabelText('Address')).toBeEnabled();
 });
+
+test('refuses a GSTIN of another state from an accountant', async () => {
+  await renderDetails({}, 'accountant');
+  await fill(/^GSTIN/, '29ZZZCZ9901Z1Z5');
+  await press('Save');
+  expect(screen.getByText(/not from the venue's state/)).toBeVisible();
+});
+
+test("saves an accountant's GSTIN of the venue's state", async () => {
+  const getVenue = await renderDetails({}, 'accountant');
+  await fill(/^GSTIN/, '27ZZZCZ9901Z1Z9');
+  await press('Save');
+  expect(getVenue()).toMatchObject({ gstin: '27ZZZCZ9901Z1Z9', stateCode: '27' });
+});

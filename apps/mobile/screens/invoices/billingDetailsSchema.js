@@ -10,19 +10,24 @@ export const addressSchema = z.string().trim().max(getFieldRules('venue', 'addre
 
 /**
  * Builds the schema of a venue's billing details.
- * @param {{ nextInvoiceSeq: number, otherPrefixes: string[] }} current The next number can only be
- *   raised, and the prefix must differ from those of the account's other venues.
+ * @param {object} constraints
+ * @param {number} constraints.nextInvoiceSeq The next number can only be raised.
+ * @param {string[]} constraints.otherPrefixes The prefixes of the account's other venues.
+ * @param {string} [constraints.requiredStateCode] The state that the GSTIN must be from, for a member
+ *   who may not change the venue's state.
  * @returns {import('zod').ZodType}
  */
-export function buildBillingDetailsSchema({ nextInvoiceSeq, otherPrefixes }) {
+export function buildBillingDetailsSchema({ nextInvoiceSeq, otherPrefixes, requiredStateCode }) {
   const prefixSchema = z
     .string()
     .regex(getVenuePattern('invoicePrefix'), 'invoices.details.errors.prefix')
     .refine((prefix) => !otherPrefixes.includes(prefix), 'errors.prefix_taken');
+  const hasRequiredState = (gstin) =>
+    !gstin || !requiredStateCode || gstin.startsWith(requiredStateCode);
   return z.object({
     legalName: z.string().trim().max(MAX_NAME_LENGTH),
     address: addressSchema,
-    gstin: venueGstShape.gstin,
+    gstin: venueGstShape.gstin.refine(hasRequiredState, 'invoices.details.errors.gstinState'),
     chargesGst: z.boolean(),
     usesOwnPlaceOfSupply: z.boolean(),
     // A blank prefix keeps the one that the server derives from the venue's name.
