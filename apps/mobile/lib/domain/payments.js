@@ -30,6 +30,15 @@ export function isRefundKind(kind) {
 }
 
 /**
+ * Tests whether a kind of payment is taken out of the security deposit.
+ * @param {Schemas['Payment']['kind']} kind
+ * @returns {boolean}
+ */
+export function isPaidFromDeposit(kind) {
+  return SOURCE_KINDS[kind] === 'deposit';
+}
+
+/**
  * Returns a copy of `payments`, oldest first. One that has not synced is the last of its date.
  * @param {Schemas['Payment'][]} payments
  * @returns {Schemas['Payment'][]}
@@ -41,10 +50,10 @@ export function sortPayments(payments) {
 }
 
 /**
- * Returns the amount that a new payment of `kind` starts with, and above which it gets a warning.
+ * Returns the amount that a new payment of `kind` starts with.
  * @param {Schemas['Payment']['kind']} kind
  * @param {import('./balance').Balance} balance
- * @returns {number | null} Null for a deposit, which has no expected amount.
+ * @returns {number | null} Null for a deposit, whose amount is free.
  */
 export function getExpectedPaise(kind, { balancePaise, depositHeldPaise }) {
   const expectedByKind = {
@@ -69,10 +78,12 @@ function isCashReceipt({ kind, mode, voidedAt, isOpening }) {
  *   the excess, or the booking's cash total.
  */
 export function listPaymentWarnings(bill, payment, today) {
-  const expectedPaise = getExpectedPaise(payment.kind, calculateBalance(bill)) ?? Infinity;
+  const { balancePaise } = calculateBalance(bill);
+  const duePaise = Math.max(0, payment.kind === 'refund' ? -balancePaise : balancePaise);
+  const changesBalance = payment.kind === 'refund' || TAXED_KINDS.includes(payment.kind);
   const cashReceipts = [...bill.payments, payment].filter(isCashReceipt);
   const cashPaise = sumPaise(cashReceipts.map(({ amountPaise }) => amountPaise));
-  const excessPaise = payment.amountPaise - expectedPaise;
+  const excessPaise = changesBalance ? payment.amountPaise - duePaise : 0;
   return [
     excessPaise > 0 && { code: 'excess', amountPaise: excessPaise },
     isCashReceipt(payment) &&

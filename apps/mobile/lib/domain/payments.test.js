@@ -41,8 +41,15 @@ describe('listPaymentWarnings', () => {
     expect(getWarnings({}, { paidOn: '2026-12-02' })).toEqual([{ code: 'futureDate' }]);
   });
 
-  test('does not compare a deposit with the balance', () => {
-    expect(getWarnings({}, { kind: 'deposit', amountPaise: 150_000_00 })).toEqual([]);
+  test.each(['deposit', 'deposit_refund'])('does not compare a %s with the balance', (kind) => {
+    expect(getWarnings({}, { kind, amountPaise: 150_000_00 })).toEqual([]);
+  });
+
+  test('names the excess of a refund over the refund due', () => {
+    const cancelled = { booking: { status: 'cancelled' }, payments: [{}] };
+    expect(getWarnings(cancelled, { kind: 'refund' })).toEqual([
+      { code: 'excess', amountPaise: 9_000_00 },
+    ]);
   });
 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BalanceStrip } from '../../components/billing/BalanceStrip';
 import { CancellationChargeRow } from '../../components/billing/CancellationChargeRow';
 import { PaymentModeField } from '../../components/billing/PaymentModeField';
+import { useIsDoubleTapOver } from '../../components/billing/useIsDoubleTapOver';
 import { useStatement } from '../../components/billing/useStatement';
 import { AmountField, DateField, TextField } from '../../components/form';
 import {
@@ -17,9 +18,19 @@ import {
 import { isBillCancelled } from '../../lib/domain/balance';
 import { formatBookingTitle } from '../../lib/domain/bookings';
 import { calculateDuePaise } from '../../lib/domain/instalments';
+import { getFieldRules } from '../../lib/domain/limits';
 import { formatRupees } from '../../lib/domain/money';
+import { isPaidFromDeposit } from '../../lib/domain/payments';
 import { useToday } from '../../store/hooks';
 import { usePaymentForm } from './usePaymentForm';
+
+const PAYMENT_KINDS = getFieldRules('payment', 'kind').enum;
+
+function formatAmountHint(t, kind, { depositHeldPaise }) {
+  if (kind === 'deposit') return t('payments.deposit.hint');
+  if (!isPaidFromDeposit(kind)) return undefined;
+  return t('payments.errors.aboveDeposit', { amount: formatRupees(depositHeldPaise) });
+}
 
 function AmountShortcuts({ statement, value, onChange }) {
   const { t } = useTranslation();
@@ -41,6 +52,7 @@ function PaymentForm({ statement, kind }) {
   const { bill, balance } = statement;
   const { form, values, warning, submit, isSubmitting } = usePaymentForm(statement, kind);
   const { control } = form;
+  const canSave = useIsDoubleTapOver() || form.formState.isDirty;
   const movesMoney = kind !== 'deposit_applied';
   const setAmount = (amountPaise) =>
     form.setValue('amountPaise', amountPaise > 0 ? amountPaise : null);
@@ -49,7 +61,14 @@ function PaymentForm({ statement, kind }) {
       leading="close"
       title={t(`payments.formTitles.${kind}`)}
       subtitle={formatBookingTitle(t, bill.booking, bill.customer)}
-      footer={<Button label={t('common.save')} loading={isSubmitting} onPress={submit} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={!canSave}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       <Card>
         <BalanceStrip bookingId={bill.booking.id} />
@@ -66,7 +85,7 @@ function PaymentForm({ statement, kind }) {
         control={control}
         name="amountPaise"
         label={t('payments.amount')}
-        hint={kind === 'deposit' ? t('payments.deposit.hint') : undefined}
+        hint={formatAmountHint(t, kind, balance)}
       />
       {kind === 'payment' && (
         <AmountShortcuts statement={statement} value={values.amountPaise} onChange={setAmount} />
@@ -92,8 +111,8 @@ function PaymentForm({ statement, kind }) {
 /** Records a payment, a refund or a movement of the security deposit, also offline. */
 export function PaymentFormScreen({ route }) {
   const { t } = useTranslation();
-  const { bookingId, kind = 'payment' } = route.params;
-  const statement = useStatement(bookingId);
+  const kind = PAYMENT_KINDS.find((name) => name === route.params.kind) ?? 'payment';
+  const statement = useStatement(route.params.bookingId);
   if (statement) return <PaymentForm statement={statement} kind={kind} />;
   return (
     <Screen title={t(`payments.formTitles.${kind}`)}>

@@ -13,6 +13,7 @@ import {
   CASH_LIMIT_PAISE,
   getDefaultMode,
   getExpectedPaise,
+  isPaidFromDeposit,
   listPaymentWarnings,
   PAYMENT_MODES,
 } from '../../lib/domain/payments';
@@ -21,9 +22,10 @@ import { useActions, useToday } from '../../store/hooks';
 import { buildPaymentChange } from '../../store/payments';
 
 function buildSchema(kind, { depositHeldPaise }) {
-  const usesDeposit = kind === 'deposit_refund' || kind === 'deposit_applied';
   return z.object({
-    amountPaise: usesDeposit ? buildDepositAmountSchema(depositHeldPaise) : amountSchema,
+    amountPaise: isPaidFromDeposit(kind)
+      ? buildDepositAmountSchema(depositHeldPaise)
+      : amountSchema,
     mode: z.enum(PAYMENT_MODES),
     paidOn: z.string(),
     reference: z.string().trim().max(MAX_NAME_LENGTH),
