@@ -13,6 +13,7 @@ export function InstalmentList({ schedule }) {
   const classifyDueDate = createDueClassifier(today);
 
   function describeInstalment({ dueOn, amountPaise, outstandingPaise }) {
+    if (amountPaise === 0) return null;
     if (outstandingPaise === 0) return t('payments.paidInFull');
     const isPartlyPaid = outstandingPaise !== amountPaise;
     const remainder =

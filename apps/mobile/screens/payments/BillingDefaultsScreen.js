@@ -10,90 +10,82 @@ import {
   useDiscardGuard,
   useSubmit,
 } from '../../components/form';
-import { Button, NotFoundState, Screen, SectionHeader, Text } from '../../components/ui';
+import { Button, Columns, NotFoundState, Screen, SectionHeader, Text } from '../../components/ui';
 import { buildUpdate } from '../../lib/sync/changes';
-import { useActions, useRecords } from '../../store/hooks';
+import { useActions, usePermissions, useRecords } from '../../store/hooks';
 import { billingDefaultsSchema, MAX_INSTALMENT_COUNT, MAX_PRESET_COUNT } from './instalmentSchemas';
 import { PlanChips } from './PlanChips';
-import { RemovableCard } from './RemovableCard';
+import { INSTALMENT_LABEL_KEYS, RemovableCards } from './RemovableCards';
+
+const PRESET_LABEL_KEYS = {
+  title: 'payments.defaults.extra',
+  remove: 'payments.defaults.removeExtra',
+  add: 'payments.defaults.addExtra',
+};
 
 const buildStepValues = (step) => ({ daysBeforeEvent: null, ...step });
 
 function PlanFields({ control }) {
   const { t } = useTranslation();
-  const { fields, append, remove, replace } = useFieldArray({ control, name: 'instalmentPlan' });
+  const steps = useFieldArray({ control, name: 'instalmentPlan' });
   return (
     <>
       <SectionHeader title={t('payments.instalments.title')} />
       <Text color="secondaryText">{t('payments.defaults.planMessage')}</Text>
-      <PlanChips onSelect={(plan) => replace(plan.map(buildStepValues))} />
-      {fields.map(({ id }, index) => (
-        <RemovableCard
-          key={id}
-          title={t('payments.instalments.numbered', { number: index + 1 })}
-          removeLabel={t('payments.instalments.remove', { number: index + 1 })}
-          onRemove={() => remove(index)}
-        >
-          <NumberField
-            control={control}
-            name={`instalmentPlan.${index}.percent`}
-            label={t('payments.defaults.percent')}
-            suffix="%"
-          />
-          <NumberField
-            control={control}
-            name={`instalmentPlan.${index}.daysBeforeEvent`}
-            label={t('payments.defaults.daysBefore')}
-            placeholder={t('payments.defaults.onBooking')}
-          />
-        </RemovableCard>
-      ))}
-      {fields.length < MAX_INSTALMENT_COUNT && (
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t('payments.instalments.add')}
-          onPress={() => append(buildStepValues({ percent: null }))}
-        />
-      )}
+      <PlanChips onSelect={(plan) => steps.replace(plan.map(buildStepValues))} />
+      <RemovableCards
+        fieldArray={steps}
+        labelKeys={INSTALMENT_LABEL_KEYS}
+        maxCount={MAX_INSTALMENT_COUNT}
+        onAdd={() => steps.append(buildStepValues({ percent: null }))}
+        renderFields={(index) => (
+          <Columns minWidth={140}>
+            <NumberField
+              control={control}
+              name={`instalmentPlan.${index}.percent`}
+              label={t('payments.defaults.percent')}
+              suffix="%"
+            />
+            <NumberField
+              control={control}
+              name={`instalmentPlan.${index}.daysBeforeEvent`}
+              label={t('payments.defaults.daysBefore')}
+              placeholder={t('payments.defaults.onBooking')}
+            />
+          </Columns>
+        )}
+      />
     </>
   );
 }
 
-function PresetFields({ control }) {
+function PresetFields({ control, chargesGst }) {
   const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray({ control, name: 'extraPresets' });
+  const presets = useFieldArray({ control, name: 'extraPresets' });
   return (
     <>
       <SectionHeader title={t('invoices.closing.extras')} />
       <Text color="secondaryText">{t('payments.defaults.extrasMessage')}</Text>
-      {fields.map(({ id }, index) => (
-        <RemovableCard
-          key={id}
-          title={t('payments.defaults.extra', { number: index + 1 })}
-          removeLabel={t('payments.defaults.removeExtra', { number: index + 1 })}
-          onRemove={() => remove(index)}
-        >
-          <TextField
-            control={control}
-            name={`extraPresets.${index}.description`}
-            label={t('items.description')}
-          />
-          <AmountField
-            control={control}
-            name={`extraPresets.${index}.unitPaise`}
-            label={t('items.price')}
-          />
-        </RemovableCard>
-      ))}
-      {fields.length < MAX_PRESET_COUNT && (
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t('payments.defaults.addExtra')}
-          onPress={() => append({ description: '', unitPaise: null })}
-        />
-      )}
+      <RemovableCards
+        fieldArray={presets}
+        labelKeys={PRESET_LABEL_KEYS}
+        maxCount={MAX_PRESET_COUNT}
+        onAdd={() => presets.append({ description: '', unitPaise: null })}
+        renderFields={(index) => (
+          <Columns minWidth={140}>
+            <TextField
+              control={control}
+              name={`extraPresets.${index}.description`}
+              label={t('items.description')}
+            />
+            <AmountField
+              control={control}
+              name={`extraPresets.${index}.unitPaise`}
+              label={chargesGst ? t('items.unitPrice') : t('items.price')}
+            />
+          </Columns>
+        )}
+      />
     </>
   );
 }
@@ -102,11 +94,13 @@ function BillingDefaultsForm({ venue }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { saveMutation } = useActions();
+  // Without prices the member does not receive the extras, and must not overwrite them.
+  const { canSeePrices } = usePermissions();
   const form = useAppForm({
     schema: billingDefaultsSchema,
     defaultValues: {
       instalmentPlan: venue.instalmentPlan.map(buildStepValues),
-      extraPresets: venue.extraPresets ?? [],
+      extraPresets: venue.extraPresets,
     },
   });
   useDiscardGuard(form);
@@ -122,7 +116,7 @@ function BillingDefaultsForm({ venue }) {
       footer={<Button label={t('common.save')} loading={isSubmitting} onPress={submit} />}
     >
       <PlanFields control={form.control} />
-      <PresetFields control={form.control} />
+      {canSeePrices && <PresetFields control={form.control} chargesGst={venue.chargesGst} />}
     </Screen>
   );
 }

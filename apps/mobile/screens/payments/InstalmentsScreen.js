@@ -14,13 +14,15 @@ import {
 } from '../../components/form';
 import {
   Button,
+  Columns,
+  EmptyState,
   KeyValueRow,
   NotFoundState,
   NotPermittedState,
   Screen,
   Text,
 } from '../../components/ui';
-import { canEditBill } from '../../lib/domain/balance';
+import { canEditBill, isBillCancelled } from '../../lib/domain/balance';
 import { formatBookingTitle } from '../../lib/domain/bookings';
 import { buildInstalments, fitInstalments } from '../../lib/domain/instalments';
 import { formatRupees } from '../../lib/domain/money';
@@ -29,7 +31,34 @@ import { useActions, usePermissions, useToday } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { buildInstalmentsSchema, MAX_INSTALMENT_COUNT } from './instalmentSchemas';
 import { PlanChips } from './PlanChips';
-import { RemovableCard } from './RemovableCard';
+import { INSTALMENT_LABEL_KEYS, RemovableCards } from './RemovableCards';
+
+/** The last instalment has `restPaise` instead of an amount field. */
+function InstalmentFields({ control, index, restPaise }) {
+  const { t } = useTranslation();
+  return (
+    <Columns minWidth={140}>
+      <DateField
+        control={control}
+        name={`instalments.${index}.dueOn`}
+        label={t('payments.instalments.dueOn')}
+      />
+      {restPaise === undefined ? (
+        <AmountField
+          control={control}
+          name={`instalments.${index}.amountPaise`}
+          label={t('payments.amount')}
+        />
+      ) : (
+        <Field label={t('payments.instalments.rest')}>
+          <Text variant="amount" style={styles.rest}>
+            {formatRupees(restPaise)}
+          </Text>
+        </Field>
+      )}
+    </Columns>
+  );
+}
 
 function InstalmentsForm({ statement: { bill, balance } }) {
   const { t } = useTranslation();
@@ -44,7 +73,8 @@ function InstalmentsForm({ statement: { bill, balance } }) {
     defaultValues: { instalments: fitInstalments(booking.instalments, totalPaise) },
   });
   const { control } = form;
-  const { fields, append, remove, replace } = useFieldArray({ control, name: 'instalments' });
+  const fieldArray = useFieldArray({ control, name: 'instalments' });
+  const { fields, append, replace } = fieldArray;
   const fitted = fitInstalments(useWatch({ control, name: 'instalments' }), totalPaise);
   useDiscardGuard(form);
   const { submit, isSubmitting } = useSubmit(form, async ({ instalments }) => {
@@ -69,42 +99,28 @@ function InstalmentsForm({ statement: { bill, balance } }) {
       {fields.length === 0 && (
         <Text color="secondaryText">{t('payments.instalments.singleMessage')}</Text>
       )}
-      {fields.map(({ id }, index) => (
-        <RemovableCard
-          key={id}
-          title={t('payments.instalments.numbered', { number: index + 1 })}
-          removeLabel={t('payments.instalments.remove', { number: index + 1 })}
-          onRemove={() => remove(index)}
-        >
-          <DateField
+      <RemovableCards
+        fieldArray={fieldArray}
+        labelKeys={INSTALMENT_LABEL_KEYS}
+        maxCount={MAX_INSTALMENT_COUNT}
+        onAdd={() => append({ dueOn: eventDate, amountPaise: null }, { shouldFocus: false })}
+        renderFields={(index) => (
+          <InstalmentFields
             control={control}
-            name={`instalments.${index}.dueOn`}
-            label={t('payments.instalments.dueOn')}
+            index={index}
+            restPaise={index === fields.length - 1 ? (fitted.at(-1)?.amountPaise ?? 0) : undefined}
           />
-          {index < fields.length - 1 ? (
-            <AmountField
-              control={control}
-              name={`instalments.${index}.amountPaise`}
-              label={t('payments.amount')}
-            />
-          ) : (
-            <Field label={t('payments.instalments.rest')}>
-              <Text variant="amount" style={styles.rest}>
-                {formatRupees(fitted.at(-1)?.amountPaise ?? 0)}
-              </Text>
-            </Field>
-          )}
-        </RemovableCard>
-      ))}
-      {fields.length < MAX_INSTALMENT_COUNT && (
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t('payments.instalments.add')}
-          onPress={() => append({ dueOn: eventDate, amountPaise: null }, { shouldFocus: false })}
-        />
-      )}
+        )}
+      />
     </Screen>
+  );
+}
+
+function UneditableState({ bill }) {
+  const { t } = useTranslation();
+  if (!isBillCancelled(bill)) return <NotPermittedState />;
+  return (
+    <EmptyState icon="calendar-remove-outline" title={t('invoices.outdated.cancelledTitle')} />
   );
 }
 
@@ -117,7 +133,7 @@ export function InstalmentsScreen({ route }) {
     return <InstalmentsForm statement={statement} />;
   return (
     <Screen title={t('payments.instalments.title')}>
-      {statement ? <NotPermittedState /> : <NotFoundState />}
+      {statement ? <UneditableState bill={statement.bill} /> : <NotFoundState />}
     </Screen>
   );
 }

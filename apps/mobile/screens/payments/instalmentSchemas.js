@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { sumPaise } from '../../lib/domain/money';
 import { getFieldRules } from '../../lib/domain/limits';
+import { sumPaise } from '../../lib/domain/money';
 import { amountSchema, nameSchema, nonNegativeAmountSchema } from '../../lib/i18n/validation';
 
 export const MAX_INSTALMENT_COUNT = getFieldRules('booking', 'instalments').maxItems;
@@ -53,5 +53,5 @@ export const billingDefaultsSchema = z.object({
       message: 'payments.defaults.percentTotal',
     });
   }),
-  extraPresets: z.array(z.object({ description: nameSchema, unitPaise: amountSchema })),
+  extraPresets: z.array(z.object({ description: nameSchema, unitPaise: amountSchema })).optional(),
 });
