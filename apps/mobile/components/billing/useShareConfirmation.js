@@ -8,11 +8,9 @@ import { buildConfirmationMessage } from './messages';
 import { useStatement } from './useStatement';
 
 /**
- * Returns a function that sends a booking's confirmation to its customer: as a PDF with a summary, or
- * with `{ asText: true }` as the summary alone.
+ * Returns a function that sends a booking's confirmation to its customer, as a PDF with a summary.
  * @param {string} bookingId
- * @returns {((options?: { asText?: boolean }) => Promise<void>) | undefined} Undefined when the member
- *   cannot see the booking's prices.
+ * @returns {(() => Promise<void>) | undefined} Undefined when the member cannot see its prices.
  */
 export function useShareConfirmation(bookingId) {
   const { t } = useTranslation();
@@ -20,18 +18,16 @@ export function useShareConfirmation(bookingId) {
   const today = useToday();
   const { can } = usePermissions();
   const statement = useStatement(bookingId);
-  const { sharePdf, sendText } = useSharing();
+  const { sharePdf } = useSharing();
   if (!statement) return undefined;
 
-  return ({ asText = false } = {}) => {
+  return () => {
     const confirmation = selectConfirmation(records, bookingId, {
       today,
       canSeePayments: can('payment.read'),
     });
     const { phone } = statement.bill.customer;
     const message = buildConfirmationMessage(t, statement, confirmation);
-    return asText
-      ? sendText(phone, message)
-      : sharePdf(buildConfirmationDocument(confirmation), { phone, message });
+    return sharePdf(buildConfirmationDocument(confirmation), { phone, message });
   };
 }

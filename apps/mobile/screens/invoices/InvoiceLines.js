@@ -7,6 +7,7 @@ import { Divider, ListRow, Text } from '../../components/ui';
 import { formatEventType } from '../../lib/domain/bookings';
 import { formatShortDate } from '../../lib/domain/dateFormat';
 import { groupLinesByEvent } from '../../lib/domain/invoice';
+import { formatLineDescription } from '../../lib/domain/lineDescriptions';
 import { formatRupees } from '../../lib/domain/money';
 
 /** An invoice's lines, under a heading for each function when there are several. */
@@ -31,7 +32,7 @@ export function InvoiceLines({ invoice }) {
       {lines.map((line, index) => (
         <Fragment key={index}>
           <ListRow
-            title={line.description}
+            title={formatLineDescription(t, line)}
             subtitle={describeLine(line)}
             value={formatRupees(line.grossPaise, { showPaise: true })}
           />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DuplicateFoodNotice } from '../../components/catering/DuplicateFoodNotice';
 import { Field } from '../../components/form';
 import { Chip, ChipGroup, ChipRow, Notice, OverflowMenu, Screen } from '../../components/ui';
 import { calculateBalance, calculateOpeningPaise } from '../../lib/domain/balance';
@@ -45,6 +46,7 @@ export function InvoicePreview({ bill }) {
       actions={canIssue && <OverflowMenu items={menuItems} />}
       footer={canIssue && <IssueFooter bill={bill} draft={draft} />}
     >
+      <DuplicateFoodNotice bookingId={bill.booking.id} />
       {calculateOpeningPaise(bill) > 0 && <ImportedTotalNotice bill={bill} />}
       {missingDetails.length > 0 && (
         <Notice tone="warning" title={t('invoices.missing.title')}>

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BillRow } from '../../components/billing/BillRow';
 import { DUE_TONES, formatUrgency } from '../../components/billing/dueText';
 import { buildReminderMessage } from '../../components/billing/messages';
 import { useSharing } from '../../components/sharing/useSharing';
-import { Icon, IconButton, Pill, Row, Text, Touchable } from '../../components/ui';
+import { Icon, IconButton, Pill, Row, Text, Touchable, useIsNarrow } from '../../components/ui';
 import { calculateDuePaise, createDueClassifier } from '../../lib/domain/instalments';
 import { formatRupees } from '../../lib/domain/money';
 import { selectStatement } from '../../store/billing';
 import { useRecords, useToday } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
-
-/** Below this window width, in points at normal text size, the amount goes under the name. */
-const MIN_TWO_COLUMN_WIDTH = 340;
 
 function RemindButton({ amount, label, onPress }) {
   const { t } = useTranslation();
@@ -34,7 +31,7 @@ function RemindButton({ amount, label, onPress }) {
 export function DueRow({ item }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { sendText } = useSharing();
   const { bookingId, dueOn, balancePaise, paidPaise, totalPaise, creditedPaise } = item;
   const statement = selectStatement(useRecords(), bookingId);
@@ -50,7 +47,6 @@ export function DueRow({ item }) {
     total: formatRupees(totalPaise - creditedPaise),
   });
   const details = [formatUrgency(t, dueOn, today), instalmentText].filter(Boolean);
-  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   const remindProps = {
     label: t('payments.remindLabel', { name: customer.name, amount }),
     onPress: () => sendText(customer.phone, buildReminderMessage(t, statement, today)),

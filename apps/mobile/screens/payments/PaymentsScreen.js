@@ -20,6 +20,8 @@ const LISTS = {
   deposits: { Row: DepositRow, icon: 'shield-lock-outline' },
 };
 
+const LIST_NAMES = Object.keys(LISTS);
+
 const getItemKey = (item) => item.id ?? item.bookingId;
 
 /** The Payments tab: revenue by month, dues, payments received, refunds due and deposits held. */
@@ -29,20 +31,20 @@ export function PaymentsScreen({ navigation, route }) {
   const { can } = usePermissions();
   const venueIds = useMoneyVenueIds();
   const [monthKey, setMonthKey] = useState(getMonthKey(today));
-  const listName = route.params?.list ?? 'dues';
+  const listName = LIST_NAMES.find((name) => name === route.params?.list) ?? 'dues';
   const lists = usePaymentLists(venueIds, listName === 'received' ? monthKey : null);
   const { items, totalPaise } = lists[listName];
   const { Row, icon } = LISTS[listName];
   const classifyDueDate = createDueClassifier(today);
   const selectList = (list) => navigation.setParams({ list });
 
-  const options = Object.keys(LISTS)
-    .filter((name) => name !== 'deposits' || name === listName || lists.deposits.items.length > 0)
-    .map((name) => {
-      const count = name === 'received' ? 0 : lists[name].items.length;
-      const label = t(`payments.lists.${name}`);
-      return { value: name, label: count > 0 ? `${label} ${groupDigits(count)}` : label };
-    });
+  const options = LIST_NAMES.filter(
+    (name) => name !== 'deposits' || name === listName || lists.deposits.items.length > 0,
+  ).map((name) => {
+    const count = name === 'received' ? 0 : lists[name].items.length;
+    const label = t(`payments.lists.${name}`);
+    return { value: name, label: count > 0 ? `${label} ${groupDigits(count)}` : label };
+  });
   const emptyActions = {
     dues: can('booking.write') && {
       actionLabel: t('payments.addBooking'),
@@ -59,6 +61,7 @@ export function PaymentsScreen({ navigation, route }) {
     selectList('received');
   }
 
+  const monthCard = <RevenueCard venueIds={venueIds} monthKey={monthKey} onChange={selectMonth} />;
   return (
     <Screen title={t('payments.title')} picker={<VenuePicker />} scroll={false}>
       <List
@@ -72,8 +75,9 @@ export function PaymentsScreen({ navigation, route }) {
         }
         header={
           <>
-            <RevenueCard venueIds={venueIds} monthKey={monthKey} onChange={selectMonth} />
+            {can('reports.read') && monthCard}
             <SegmentedControl options={options} value={listName} onChange={selectList} />
+            {!can('reports.read') && listName === 'received' && monthCard}
             {totalPaise > 0 && (
               <KeyValueRow
                 label={t(`payments.listTotals.${listName}`)}

@@ -45,3 +45,9 @@ test('lists a deposit that two phones both returned', async () => {
   await press('Deposits 1', 'tab');
   expect(await screen.findByText('−₹50,000')).toBeVisible();
 });
+
+test('shows the dues when a link names an unknown list', async () => {
+  const { recordsByEntity } = buildBilledBooking();
+  await renderApp({ route: 'Payments', params: { list: 'unknown' }, records: recordsByEntity });
+  expect(screen.getByText('Dues outstanding')).toBeVisible();
+});

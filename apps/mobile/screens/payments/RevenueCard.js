@@ -64,5 +64,5 @@ export function RevenueCard({ venueIds, monthKey, onChange }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   header: { marginVertical: -spacing.md, marginRight: -spacing.md },
-  month: { flex: 1 },
+  month: { flex: 1, paddingVertical: spacing.md },
 });
