@@ -1,7 +1,7 @@
 import { calculateRevenuePaise } from '../lib/domain/balance';
 import { getMonthKey, getToday } from '../lib/domain/dates';
 import { formatRupees, parseRupees, sumPaise } from '../lib/domain/money';
-import { readDocumentText } from './support/billing';
+import { readDocumentText } from '../test/documentText';
 import { getFigure } from './support/figures';
 import { ApiClient, expect, test } from './support/fixtures';
 

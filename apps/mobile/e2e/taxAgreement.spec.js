@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from '@playwright/test';
 
 import { calculatePaymentTaxes } from '../lib/domain/paymentTaxes';
@@ -7,7 +5,7 @@ import { selectBill } from '../store/billing';
 import { selectInvoiceDraft } from '../store/invoices';
 import { buildPayment, buildRecords } from '../test/factories';
 import { buildRawUpdate } from '../test/hall';
-import { createBilledAccount } from './support/billing';
+import { createBilledAccount, issueInvoice } from './support/billing';
 
 const LINE_ITEMS = [
   { unitPaise: 99_999_99 },
@@ -24,9 +22,6 @@ async function createAccount(overrides) {
   const pullRecords = async () => buildRecords((await account.owner.call('GET', '/sync')).records);
   return { ...account, pullRecords };
 }
-
-const issueInvoice = ({ owner, bookingId }) =>
-  owner.call('POST', '/invoices', { id: randomUUID(), bookingId });
 
 /** Records a payment, and compares the tax that the server stores with the app's calculation. */
 async function expectSameTaxes({ owner, bookingId, pullRecords }, kind, amountPaise) {

@@ -1,10 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import { getToday } from '../../lib/domain/dates';
-import { buildPayment } from '../../test/factories';
-import { createBilledAccount, createWeddingAccount } from '../support/billing';
+import {
+  createBilledAccount,
+  issueCreditNote,
+  issueInvoice,
+  recordPayment,
+} from '../support/billing';
+import { LONGEST_BILL } from '../support/billingScreenshots';
 import { test } from '../support/fixtures';
+import { createWeddingAccount } from '../support/wedding';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
@@ -22,32 +26,41 @@ async function printSharedDocument(app, buttonName, name) {
 }
 
 test('documents of one line, with a name in Devanagari', async ({ app }) => {
-  const { owner, bookingId } = await createBilledAccount({
+  const account = await createBilledAccount({
     customer: { name: 'श्रीमती सुनीता कुलकर्णी', address: 'कोथरूड, पुणे ४११०३८' },
   });
-  const advance = buildPayment({ bookingId, paidOn: getToday(), reference: 'UTR 412345678901' });
-  const refund = buildPayment({
-    bookingId,
-    paidOn: getToday(),
-    kind: 'refund',
-    amountPaise: 5_000_00,
-  });
-  await owner.createRecords({ payment: [advance, refund] });
-  const invoice = await owner.call('POST', '/invoices', { id: randomUUID(), bookingId });
+  const advanceId = await recordPayment(account, { reference: 'UTR 412345678901' });
+  const refundId = await recordPayment(account, { kind: 'refund', amountPaise: 5_000_00 });
+  const invoice = await issueInvoice(account);
 
-  await app.signIn(owner, 'Invoice', { bookingId });
+  await app.signIn(account.owner, 'Invoice', { bookingId: account.bookingId });
   await printSharedDocument(app, 'Share PDF', 'invoice-1-line');
-  await owner.call('POST', '/credit-notes', {
-    id: randomUUID(),
-    invoiceId: invoice.id,
-    amountPaise: 11_800_00,
-    reason: 'Power cut for an hour',
-  });
+  await issueCreditNote(account, invoice);
   await printSharedDocument(app, /^Share credit note/, 'credit-note');
-  await app.open('Receipt', { paymentId: advance.id });
+  await app.open('Receipt', { paymentId: advanceId });
   await printSharedDocument(app, 'Share PDF', 'receipt');
-  await app.open('Receipt', { paymentId: refund.id });
+  await app.open('Receipt', { paymentId: refundId });
   await printSharedDocument(app, 'Share PDF', 'refund-voucher');
+});
+
+test('documents with the longest names and amounts', async ({ app }) => {
+  const { name } = LONGEST_BILL.customer;
+  const account = await createBilledAccount({
+    venue: { name: `${name} Kalyana Mandapam`, legalName: `${name} Hospitality Private Limited` },
+    customer: { name },
+    booking: { discountPaise: 12_345_678_00 },
+    lineItems: [
+      { description: name, unitPaise: 123_456_789_00 },
+      { description: 'Catering', qty: 12_345.678, unitPaise: 999_99, gstRatePct: 0.25 },
+    ],
+  });
+  const paymentId = await recordPayment(account, { amountPaise: 123_456_789_00, reference: name });
+  await issueInvoice(account);
+
+  await app.signIn(account.owner, 'Invoice', { bookingId: account.bookingId });
+  await printSharedDocument(app, 'Share PDF', 'invoice-long');
+  await app.open('Receipt', { paymentId });
+  await printSharedDocument(app, 'Share PDF', 'receipt-long');
 });
 
 test('invoice of 60 lines, with a name in Tamil', async ({ app }) => {
@@ -70,13 +83,16 @@ test('invoice of 60 lines, with a name in Tamil', async ({ app }) => {
       gstin: '33ZZZPZ9903Z1ZN',
     },
   });
-  await owner.call('POST', '/invoices', { id: randomUUID(), bookingId });
+  await issueInvoice({ owner, bookingId });
   await app.signIn(owner, 'Invoice', { bookingId });
   await printSharedDocument(app, 'Share PDF', 'invoice-60-lines');
 });
 
-test('confirmation of a wedding', async ({ app }) => {
+test('confirmation and invoice of a wedding', async ({ app }) => {
   const { owner, bookingId } = await createWeddingAccount();
   await app.signIn(owner, 'BookingDetail', { bookingId });
   await printSharedDocument(app, 'Share', 'confirmation');
+  await issueInvoice({ owner, bookingId });
+  await app.open('Invoice', { bookingId });
+  await printSharedDocument(app, 'Share PDF', 'invoice-wedding');
 });
