@@ -29,7 +29,11 @@ export function TabBar({ state, navigation, insets }) {
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <View style={[styles.pill, isFocused && { backgroundColor: tones.primary.background }]}>
+            <View
+              // Android loses the radius of a flattened view that gains a background.
+              collapsable={false}
+              style={[styles.pill, isFocused && { backgroundColor: tones.primary.background }]}
+            >
               <Icon
                 name={TAB_ICONS[name][isFocused ? 'focused' : 'unfocused']}
                 size={24}

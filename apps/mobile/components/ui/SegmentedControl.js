@@ -22,6 +22,8 @@ export function SegmentedControl({ options, value, onChange }) {
             style={[styles.target, hasTwoRows && styles.halfWidth]}
           >
             <View
+              // Android loses the radius of a flattened view that gains a background.
+              collapsable={false}
               style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}
             >
               <Text variant="label" align="center" color={isSelected ? 'primary' : 'neutral'}>
