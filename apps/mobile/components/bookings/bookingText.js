@@ -1,16 +1,14 @@
 import { formatBookingTitle } from '../../lib/domain/bookings';
+import { NO_BREAK_SPACE, preventWrap } from '../../lib/domain/lineBreaks';
 import { groupDigits } from '../../lib/domain/money';
-import { HALL_LINE_PREFIX } from '../../lib/domain/suggestedLines';
 import { selectBookingSlots } from '../../store/bookings';
 
 const MAX_FIGURE_LENGTH = 20;
-const NO_BREAK_SPACE = '\u00a0';
-const WORD_JOINER = '\u2060';
 
 /** Keeps a short figure, such as "180 guests" or "6 pm – 1 am", on one line. */
 function preventFigureWrap(fact) {
   const isFigure = fact.length <= MAX_FIGURE_LENGTH && /\d/.test(fact);
-  return isFigure ? fact.replace(/ /g, NO_BREAK_SPACE).replace('–', `–${WORD_JOINER}`) : fact;
+  return isFigure ? preventWrap(fact) : fact;
 }
 
 /** Joins the facts of a caption, leaving out empty ones: "Lotus Hall · Evening". */
@@ -23,12 +21,6 @@ export const formatSlotLabels = (slots) => slots.map(({ label }) => label).join(
 /** Formats a count as "1,200 guests". */
 export const formatGuests = (t, count) =>
   t('bookings.guests', { count, guests: groupDigits(count) });
-
-/** Translates the hall line of a slot, which is stored in English. Typed text stays unchanged. */
-export function formatLineDescription(t, { description }) {
-  if (!description.startsWith(HALL_LINE_PREFIX)) return description;
-  return t('bookings.hallLine', { slot: description.slice(HALL_LINE_PREFIX.length) });
-}
 
 /** Returns the texts that describe a booking: `title`, `venueName`, `slotLabels` and `guests`. */
 export function describeBooking(t, records, booking) {

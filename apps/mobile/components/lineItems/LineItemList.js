@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '../../lib/domain/money';
-import { formatLineDescription } from '../bookings/bookingText';
 import { ListCard, ListRow } from '../ui';
+import { formatLineDescription } from '../../lib/domain/lineDescriptions';
 import { calculateItemPaise, formatItemPricing, joinItemDetails } from './lineItemText';
 
 /**

@@ -13,6 +13,11 @@ import {
   useAppForm,
 } from '../form';
 import { Button, Columns, KeyValueRow } from '../ui';
+import {
+  formatLineDescription,
+  KIND_DESCRIPTIONS,
+  parseLineDescription,
+} from '../../lib/domain/lineDescriptions';
 import { pricedItemSchema } from './lineItemSchema';
 import { calculateItemPaise } from './lineItemText';
 
@@ -26,6 +31,7 @@ export function LineItemSheet({ item, venue, guests, allowPerGuest, onSave, onRe
     ...getTaxDefault(initialItem.kind, { venue }),
     ...(allowPerGuest && { perGuest: false }),
     ...initialItem,
+    description: formatLineDescription(t, initialItem),
   };
   const form = useAppForm({ schema: pricedItemSchema, defaultValues });
   const { control } = form;
@@ -44,8 +50,17 @@ export function LineItemSheet({ item, venue, guests, allowPerGuest, onSave, onRe
 
   function handlePriceChange(unitPaise) {
     const getRate = (paise) => getTaxDefault(values.kind, { venue, unitPaise: paise }).gstRatePct;
-    if (values.gstRatePct === getRate(values.unitPaise))
+    if (values.gstRatePct === getRate(values.unitPaise)) {
       form.setValue('gstRatePct', getRate(unitPaise));
+    }
+  }
+
+  function saveItem(fields) {
+    const candidates = [initialItem.description, KIND_DESCRIPTIONS[fields.kind]];
+    return onSave({
+      ...fields,
+      description: parseLineDescription(t, fields.description, candidates),
+    });
   }
 
   return (
@@ -53,7 +68,7 @@ export function LineItemSheet({ item, venue, guests, allowPerGuest, onSave, onRe
       form={form}
       title={onRemove ? t('items.edit') : t('items.add')}
       submitLabel={onRemove ? t('common.done') : t('common.add')}
-      onSave={onSave}
+      onSave={saveItem}
       onClose={onClose}
     >
       <ChipsField

@@ -1,5 +1,7 @@
+import { preventWrap } from '../../lib/domain/lineBreaks';
 import { formatRupees } from '../../lib/domain/money';
 import { calculateGrossPaise } from '../../lib/domain/tax';
+import { joinFacts } from '../bookings/bookingText';
 
 /**
  * Returns an item's amount before discount and tax.
@@ -30,9 +32,6 @@ export function formatItemPricing(t, { qty, unitPaise, perGuest }) {
  * @returns {string}
  */
 export function joinItemDetails(details) {
-  return details
-    .filter(Boolean)
-    .flatMap((detail) => detail.split(' · '))
-    .map((detail) => detail.replace(/ /g, '\u00a0'))
-    .join('\u00a0· ');
+  const facts = details.filter(Boolean).flatMap((detail) => detail.split(' · '));
+  return joinFacts(facts.map(preventWrap));
 }

@@ -1,11 +1,8 @@
-import {
-  formatLineDescription,
-  formatSlotLabels,
-  joinFacts,
-} from '../../../components/bookings/bookingText';
+import { formatSlotLabels, joinFacts } from '../../../components/bookings/bookingText';
+import { formatLineDescription } from '../../../lib/domain/lineDescriptions';
 import { formatEventType } from '../../../lib/domain/bookings';
 import { formatDate } from '../../../lib/domain/dateFormat';
-import { formatRupees } from '../../../lib/domain/money';
+import { formatRupees, groupDigits } from '../../../lib/domain/money';
 import { calculateGrossPaise } from '../../../lib/domain/tax';
 import { selectBookingSlots, selectFunctions } from '../../../store/bookings';
 
@@ -21,6 +18,7 @@ const ENTITY_ICONS = {
 
 const formatPlain = (value) => String(value);
 const formatDateValue = (date, { t }) => formatDate(t, date);
+const formatCountValue = (count) => groupDigits(count);
 const formatAmountValue = (paise) => formatRupees(paise);
 const createNameFormatter =
   (entity, field = 'name') =>
@@ -35,12 +33,12 @@ const VALUE_FORMATTERS = {
     formatSlotLabels(selectBookingSlots(records, { slotIds })) || t('bookings.history.unknown'),
   customerId: createNameFormatter('customer'),
   eventType: (eventType, { t }) => formatEventType(t, eventType),
-  guests: formatPlain,
+  guests: formatCountValue,
   packageId: createNameFormatter('package'),
   holdUntil: formatDateValue,
   discountPaise: formatAmountValue,
   cancellationChargePaise: formatAmountValue,
-  description: formatPlain,
+  description: (description, { t }) => formatLineDescription(t, { description }),
   qty: formatPlain,
   unitPaise: formatAmountValue,
   gstRatePct: (rate) => `${rate}%`,
@@ -48,10 +46,10 @@ const VALUE_FORMATTERS = {
   guestName: formatPlain,
   checkIn: formatDateValue,
   checkOut: formatDateValue,
-  plates: formatPlain,
-  vegPlates: formatPlain,
-  guaranteedPlates: formatPlain,
-  actualPlates: formatPlain,
+  plates: formatCountValue,
+  vegPlates: formatCountValue,
+  guaranteedPlates: formatCountValue,
+  actualPlates: formatCountValue,
 };
 
 function describeFieldChanges({ fields, previousFields = {} }, context) {
@@ -76,7 +74,11 @@ function describeBookingChange(change, context) {
   const event = formatEventType(t, label);
   if (operation === 'delete') return [t('bookings.history.booking.deleted', { event })];
   if (operation === 'create') {
-    return [t('bookings.history.booking.created', { event, date: formatDate(t, fields.date) })];
+    // A conflict that is resolved by cancelling reaches the server as a cancelled new booking.
+    return [
+      t('bookings.history.booking.created', { event, date: formatDate(t, fields.date) }),
+      fields.status === 'cancelled' && t('bookings.history.statuses.cancelled', { event }),
+    ].filter(Boolean);
   }
   if (fields.status) {
     const { holdUntil: _, ...otherFields } = fields;

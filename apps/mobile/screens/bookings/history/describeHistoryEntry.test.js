@@ -43,3 +43,11 @@ it('describes a food order, which has no label', () => {
 
   expect(actual).toEqual(['Food order removed']);
 });
+
+it('reports the cancellation of a booking that was created as cancelled', () => {
+  const fields = { date: '2027-02-21', status: 'cancelled' };
+
+  const actual = listLines({ ...bookingUpdate, operation: 'create', fields });
+
+  expect(actual).toEqual(['Wedding booked for 21 Feb 2027', 'Wedding cancelled']);
+});
