@@ -128,3 +128,33 @@ test("shows a function at another member's venue, without Edit", async ({ app })
   await expect(app.getText('Anil Kulkarni mehndi')).toBeVisible();
   await expect(app.getControl('Edit booking')).toHaveCount(0);
 });
+
+test('cancels a conflicting wedding with the function that was added offline', async ({ app }) => {
+  const hall = buildHall();
+  const owner = await ApiClient.createAccount(hall.records);
+  const params = { date: '2040-12-12', slotIds: hall.evening.id, customerId: hall.customer.id };
+  await app.signIn(await owner.addMember('frontdesk'), 'BookingForm', params);
+  await app.fill('Guests', '300');
+  await app.goOffline();
+  await owner.createRecords({ booking: [hall.buildBooking({ eventType: 'Birthday' })] });
+  await app.press('Save booking');
+  await app.press('More actions');
+  await app.press('Add function');
+  await app.pickDateTime('Date', '2040-12-13');
+  await app.press(/^Evening/, 'checkbox');
+  await app.press('Save booking');
+  await app.goOnline();
+
+  await app.press('Resolve');
+  await app.press('Cancel booking');
+  await app.press('All 2 functions', 'radio');
+  await app.press('Cancel booking');
+
+  await expect
+    .poll(async () => sortBy(await owner.listRecords('booking'), 'eventType'))
+    .toMatchObject([
+      { eventType: 'Birthday', status: 'confirmed' },
+      { eventType: 'Reception', status: 'cancelled' },
+      { eventType: 'Wedding', status: 'cancelled' },
+    ]);
+});

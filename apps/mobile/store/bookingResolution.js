@@ -34,10 +34,29 @@ export function selectResolvedDraft(records, entry, { booking, placement }) {
   return { ...draft, ...placement, items };
 }
 
-/** Builds the changes that move a booking's rooms, which are assigned for `fromDate`, to `toDate`. */
-function buildRoomChanges(records, bookingId, fromDate, toDate) {
-  const dayCount = countDaysBetween(fromDate, toDate);
-  return planRoomShift(records, [{ bookingId, dayCount }]).changes;
+/**
+ * Plans the move of a rejected booking's rooms to `date`. The server's assignments are still at the
+ * booking's original date, and the queued ones at the date that it asked for.
+ * @returns {{ syncedChanges: object[], queuedChanges: object[], conflicts: object[] }}
+ */
+export function planResolvedRooms(records, booking, date) {
+  const isSynced = ({ id }) => Boolean(records.getServerRecord('roomAssignment', id));
+  const planShift = (fromDate, isIncluded) => {
+    const dayCount = countDaysBetween(fromDate, date);
+    const { changes, conflicts } = planRoomShift(records, [{ bookingId: booking.id, dayCount }]);
+    return {
+      changes: changes.filter(isIncluded),
+      conflicts: conflicts.filter(({ assignment }) => isIncluded(assignment)),
+    };
+  };
+  const originalDate = (records.getServerRecord('booking', booking.id) ?? booking).date;
+  const synced = planShift(originalDate, isSynced);
+  const queued = planShift(booking.date, (record) => !isSynced(record));
+  return {
+    syncedChanges: synced.changes,
+    queuedChanges: queued.changes,
+    conflicts: [...synced.conflicts, ...queued.conflicts],
+  };
 }
 
 function listKeptChanges(records, { mutation, rejection }, booking) {
@@ -55,15 +74,14 @@ function listKeptChanges(records, { mutation, rejection }, booking) {
  * @param {object} entry The rejected queue entry.
  * @param {{ booking: object, placement: object, releasedHolds: object[], today: string, createId: () => string }} decision
  * @returns {{ changes: object[], laterChanges: object[] }} `changes` replace the rejected mutation.
- *   `laterChanges` move the rooms that are assigned further down the queue, and so are saved last.
+ *   `laterChanges` move the rooms that are assigned further down the queue.
  */
 export function planResolution(records, entry, decision) {
   const { booking, placement, releasedHolds, today, createId } = decision;
   const move = { booking, date: placement.date };
   const requestedLines = selectRequestedDraft(records, entry, booking).items;
   const { items } = selectResolvedDraft(records, entry, decision);
-  const originalDate = (records.getServerRecord('booking', booking.id) ?? booking).date;
-  const isSynced = ({ id }) => Boolean(records.getServerRecord('roomAssignment', id));
+  const rooms = planResolvedRooms(records, booking, placement.date);
 
   const changes = mergeChanges(
     [...buildHoldReleaseChanges(releasedHolds), ...listKeptChanges(records, entry, booking)],
@@ -75,11 +93,8 @@ export function planResolution(records, entry, decision) {
       }),
       buildOwnInstalmentChange(records, move, today),
       ...buildLineItemChanges(booking.id, requestedLines, items, createId),
-      ...buildRoomChanges(records, booking.id, originalDate, placement.date).filter(isSynced),
+      ...rooms.syncedChanges,
     ],
   );
-  const laterChanges = buildRoomChanges(records, booking.id, booking.date, placement.date).filter(
-    (change) => !isSynced(change),
-  );
-  return { changes, laterChanges };
+  return { changes, laterChanges: rooms.queuedChanges };
 }

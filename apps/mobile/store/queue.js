@@ -51,9 +51,14 @@ export function createQueueActions({ getState }, accountSync) {
         await changeQueue((replica) => replica.saveMutation(presentChanges));
     },
 
-    resolveMutation: (mutationId, changes) =>
-      resolveWith(mutationId, (entry) => buildReplacement(entry, changes.filter(Boolean))),
-    cancelRejectedBooking: (mutationId) => resolveWith(mutationId, buildCancellation),
+    resolveMutation: (mutationId, changes, dependantUpdates) =>
+      resolveWith(mutationId, (entry) =>
+        buildReplacement(entry, changes.filter(Boolean), dependantUpdates),
+      ),
+    cancelRejectedBooking: (mutationId, childIds) =>
+      resolveWith(mutationId, (entry, records, entries) =>
+        buildCancellation(entry, records, entries, childIds),
+      ),
     keepOriginal: (mutationId) => resolveWith(mutationId, buildMoveReversal),
     discardMutation: (mutationId) => changeQueue(({ queue }) => queue.discard(mutationId)),
     discardUnreadableMutations: () => changeQueue(({ queue }) => queue.discardUnreadable()),

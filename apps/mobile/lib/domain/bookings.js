@@ -1,4 +1,6 @@
+import { isTakingSlots } from './availability';
 import { addDays } from './dates';
+import { findPresetKey } from './presets';
 
 /** @typedef {import('../api/schema').components['schemas']['Booking']} Booking */
 
@@ -17,10 +19,7 @@ export const EVENT_TYPES = {
   conference: 'Conference',
 };
 
-const findEventTypeKey = (eventType) => {
-  const key = eventType.toLowerCase();
-  return Object.keys(EVENT_TYPES).includes(key) ? key : undefined;
-};
+const findEventTypeKey = (eventType) => findPresetKey(EVENT_TYPES, eventType);
 
 /** Translates a suggested event type, and returns free text unchanged. */
 export function formatEventType(t, eventType) {
@@ -39,6 +38,11 @@ export function formatBookingTitle(t, { eventType }, customer) {
   const key = findEventTypeKey(eventType);
   if (!key) return t('bookings.customTitle', { name: customer.name, event: eventType });
   return t(`bookings.titles.${key}`, { name: customer.name.replace(/\s+family$/i, '') });
+}
+
+/** Reports whether a booking has not been cancelled. */
+export function isLive({ status }) {
+  return status !== 'cancelled';
 }
 
 /** Reports whether a booking is a hold that ended before `today`. It still takes its slots. */
@@ -79,14 +83,14 @@ export function getParentBookingId(booking) {
  * @returns {{ canEdit: boolean, canConfirm: boolean, canCancel: boolean, canMove: boolean }}
  */
 export function getBookingAbilities(booking, { can, today }) {
-  const isLive = booking.status !== 'cancelled' && booking.syncState !== 'conflict';
+  const isActive = isTakingSlots(booking);
   const isTentative = booking.status === 'tentative';
-  const isOpen = isLive && (isTentative || booking.date >= today);
+  const isOpen = isActive && (isTentative || booking.date >= today);
   const canEdit =
-    isLive && !booking.isBlock && can('booking.write') && (isTentative || can('booking.confirm'));
+    isActive && !booking.isBlock && can('booking.write') && (isTentative || can('booking.confirm'));
   return {
     canEdit,
-    canConfirm: isLive && isTentative && can('booking.confirm'),
+    canConfirm: isActive && isTentative && can('booking.confirm'),
     canCancel: isOpen && can('booking.confirm'),
     canMove: isOpen && canEdit,
   };

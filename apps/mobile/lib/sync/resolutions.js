@@ -34,9 +34,13 @@ function readField(records, change, field) {
 /**
  * Replaces the mutation with `changes`. Its dependants were saved before this decision, so they
  * lose the rejected field group and every other field that the decision changes.
+ * @param {import('./mutationQueue').QueueEntry} entry
+ * @param {Change[]} changes
+ * @param {Change[]} [dependantUpdates] Their fields override those that the dependants write to the
+ *   same records, so that the server never checks the superseded values.
  * @returns {Resolution}
  */
-export function buildReplacement(entry, changes) {
+export function buildReplacement(entry, changes, dependantUpdates = []) {
   const rejectedChange = findRejectedChange(entry);
   const findFields = (list, change) =>
     list.find((other) => getRecordKey(other) === getRecordKey(change))?.fields ?? {};
@@ -52,24 +56,36 @@ export function buildReplacement(entry, changes) {
     return isGroupDecided ? [...changedFields, ...group] : changedFields;
   }
 
+  const overrideFields = (change) =>
+    change.fields
+      ? { ...change, fields: { ...change.fields, ...findFields(dependantUpdates, change) } }
+      : change;
+
   return {
     changes,
-    rewriteDependant: (laterChanges) => omitUpdatedFields(laterChanges, listDecidedFields),
+    rewriteDependant: (laterChanges) =>
+      omitUpdatedFields(laterChanges, listDecidedFields).map(overrideFields),
   };
 }
 
 /**
  * Sends a rejected new booking as cancelled, so that an advance becomes a refund due. Its rooms,
  * hold release and enquiry stage are dropped.
+ * @param {import('./mutationQueue').QueueEntry} entry
+ * @param {object} records
+ * @param {import('./mutationQueue').QueueEntry[]} entries
+ * @param {string[]} [childIds] The child bookings, created by dependants, to cancel with it.
  * @returns {Resolution}
  */
-export function buildCancellation(entry, records, entries) {
+export function buildCancellation(entry, records, entries, childIds = []) {
   const booking = findRejectedChange(entry);
+  const cancelledIds = [booking.id, ...childIds];
   const assignmentIds = new Set(
     entries
       .flatMap(({ mutation }) => mutation.changes)
       .filter(
-        ({ entity, fields }) => entity === 'roomAssignment' && fields?.bookingId === booking.id,
+        ({ entity, fields }) =>
+          entity === 'roomAssignment' && cancelledIds.includes(fields?.bookingId),
       )
       .map(({ id }) => id),
   );
@@ -78,18 +94,26 @@ export function buildCancellation(entry, records, entries) {
     assignmentIds.has(readField(records, change, 'sourceId')) ||
     (change.entity === 'enquiry' && change.fields?.bookingId === booking.id);
 
-  const changes = entry.mutation.changes
-    .filter((change) => !isDropped(change) && !isHoldRelease(change))
-    .map((change) =>
-      change === booking
-        ? { ...change, fields: { ...change.fields, status: 'cancelled' } }
-        : change,
+  const isCancelled = ({ id }) => cancelledIds.includes(id);
+
+  function rewriteChanges(originalChanges) {
+    const hasCancelledBooking = originalChanges.some(isCancelled);
+    const keptChanges = originalChanges.filter(
+      (change) => !isDropped(change) && !(hasCancelledBooking && isHoldRelease(change)),
     );
+    return omitUpdatedFields(keptChanges, (change) => (isCancelled(change) ? ['status'] : [])).map(
+      (change) =>
+        isCancelled(change) && change.operation === 'create'
+          ? { ...change, fields: { ...change.fields, status: 'cancelled' } }
+          : change,
+    );
+  }
+
+  const changes = rewriteChanges(entry.mutation.changes);
   const { rewriteDependant } = buildReplacement(entry, changes);
   return {
     changes,
-    rewriteDependant: (laterChanges) =>
-      rewriteDependant(laterChanges.filter((change) => !isDropped(change))),
+    rewriteDependant: (laterChanges) => rewriteDependant(rewriteChanges(laterChanges)),
   };
 }
 

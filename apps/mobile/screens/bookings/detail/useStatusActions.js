@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../../components/form';
-import { OptionPicker, useConfirm } from '../../../components/ui';
-import { formatEventType } from '../../../lib/domain/bookings';
+import { useConfirm } from '../../../components/ui';
 import { useServices } from '../../../lib/services/ServicesContext';
 import { buildCancelChanges, buildConfirmChanges } from '../../../store/bookingChanges';
 import { useActions } from '../../../store/hooks';
+import { FunctionScopePicker } from '../FunctionScopePicker';
 import { useBookingAbilities } from '../useBookingAbilities';
 
 /**
@@ -51,26 +51,19 @@ export function useStatusActions(booking, functions) {
     if (isAccepted) await save.run(buildConfirmChanges([booking]));
   }
 
-  function requestScope({ title, ability, apply, applyToSingle }) {
+  function requestScope({ title, hint, ability, apply, applyToSingle }) {
     const targets = functions.filter((item) => getAbilities(item)[ability]);
-    if (targets.length > 1) setScopeRequest({ title, targets, apply });
+    if (targets.length > 1) setScopeRequest({ title, hint, targets, apply });
     else applyToSingle();
   }
 
   const scopePicker = scopeRequest && (
-    <OptionPicker
+    <FunctionScopePicker
       title={scopeRequest.title}
-      options={[
-        {
-          value: 'all',
-          label: t('bookings.functions.all', { total: scopeRequest.targets.length }),
-        },
-        {
-          value: 'one',
-          label: t('bookings.functions.only', { event: formatEventType(t, booking.eventType) }),
-        },
-      ]}
-      onSelect={(scope) => scopeRequest.apply(scope === 'all' ? scopeRequest.targets : [booking])}
+      hint={scopeRequest.hint}
+      booking={booking}
+      functions={scopeRequest.targets}
+      onSelect={scopeRequest.apply}
       onClose={() => setScopeRequest(null)}
     />
   );
@@ -80,6 +73,7 @@ export function useStatusActions(booking, functions) {
     confirmBooking: () =>
       requestScope({
         title: t('bookings.detail.confirm'),
+        hint: t('bookings.confirm.message'),
         ability: 'canConfirm',
         apply: (targets) => save.run(buildConfirmChanges(targets)),
         applyToSingle: confirmSingleFunction,

@@ -4,15 +4,19 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BookingRow } from '../../../components/bookings/BookingRow';
+import { MovedRoomsConflictNotice } from '../../../components/bookings/MovedRoomsConflictNotice';
 import { useAppForm, useAsyncAction, useSubmit } from '../../../components/form';
-import { Button, ListCard, Screen, useConfirm } from '../../../components/ui';
-import { calculatePaidPaise } from '../../../lib/domain/balance';
-import { formatRupees } from '../../../lib/domain/money';
+import { Button, ListCard, Screen } from '../../../components/ui';
 import { FIELD_GROUPS } from '../../../lib/sync/changes';
 import { selectDraftTotals } from '../../../store/bookingDraft';
-import { planResolution, selectResolvedDraft } from '../../../store/bookingResolution';
+import {
+  planResolution,
+  planResolvedRooms,
+  selectResolvedDraft,
+} from '../../../store/bookingResolution';
 import { useActions, useRecords, useToday } from '../../../store/hooks';
 import { placementSchema } from './bookingSchema';
+import { CancelRejectedButton } from './CancelRejectedButton';
 import { PlacementFields } from './PlacementFields';
 import { RejectionReason } from './RejectionReason';
 import { SaveFooter } from './SaveFooter';
@@ -24,9 +28,7 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
   const navigation = useNavigation();
   const records = useRecords();
   const today = useToday();
-  const confirm = useConfirm();
-  const { saveMutation, resolveMutation, cancelRejectedBooking, keepOriginal, createId } =
-    useActions();
+  const { saveMutation, resolveMutation, keepOriginal, createId } = useActions();
   const mutationId = entry.mutation.id;
   const form = useAppForm({
     schema: placementSchema,
@@ -36,6 +38,7 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
   const slotConflicts = useSlotConflicts({ ...placement, id: booking.id });
   const parent = records.get('booking', booking.parentBookingId);
   const draft = selectResolvedDraft(records, entry, { booking, placement });
+  const roomConflicts = planResolvedRooms(records, booking, placement.date).conflicts;
 
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
     if (!(await slotConflicts.confirmRelease())) return false;
@@ -46,25 +49,9 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
       today,
       createId,
     });
-    await resolveMutation(mutationId, changes);
-    await saveMutation(laterChanges);
-    navigation.goBack();
-  });
-
-  const cancelBooking = useAsyncAction(async () => {
-    const paidPaise = calculatePaidPaise(records.listBy('payment', 'bookingId', booking.id));
-    const isConfirmed = await confirm({
-      title: t('bookings.cancel.title'),
-      message:
-        paidPaise > 0
-          ? t('bookings.resolve.refundMessage', { amount: formatRupees(paidPaise) })
-          : t('bookings.resolve.cancelMessage'),
-      confirmLabel: t('bookings.cancel.action'),
-      cancelLabel: t('common.back'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    await cancelRejectedBooking(mutationId);
+    await resolveMutation(mutationId, changes, laterChanges);
+    // The queued rooms of a saved booking are not dependants, so the resolution leaves them behind.
+    if (!isNew) await saveMutation(laterChanges);
     navigation.goBack();
   });
 
@@ -79,6 +66,7 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
       title={t('bookings.resolve.title')}
       footer={
         <SaveFooter
+          disabled={roomConflicts.length > 0}
           totals={!booking.isBlock && selectDraftTotals(records, draft, { booking, parent })}
           slotConflicts={slotConflicts}
           isSubmitting={isSubmitting}
@@ -91,8 +79,9 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
       </ListCard>
       <RejectionReason entry={entry} />
       <PlacementFields form={form} booking={booking} slotConflicts={slotConflicts} />
+      <MovedRoomsConflictNotice conflicts={roomConflicts} />
       {isNew ? (
-        <Button variant="danger" label={t('bookings.cancel.action')} onPress={cancelBooking.run} />
+        <CancelRejectedButton mutationId={mutationId} booking={booking} />
       ) : (
         <Button variant="secondary" label={t('bookings.resolve.keep')} onPress={undoMove.run} />
       )}

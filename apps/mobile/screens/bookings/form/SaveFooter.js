@@ -12,6 +12,7 @@ function getTotalLabel(t, { functionCount, chargesGst }) {
 /** A draft's live total beside its Save button, which a taken slot disables. A block has no `totals`. */
 export function SaveFooter({ totals, slotConflicts, disabled, isSubmitting, onSave }) {
   const { t } = useTranslation();
+  const saveLabel = totals ? t('bookings.form.save') : t('common.save');
   return (
     <Row wrap gap="md">
       {totals && (
@@ -23,7 +24,7 @@ export function SaveFooter({ totals, slotConflicts, disabled, isSubmitting, onSa
         />
       )}
       <Button
-        label={slotConflicts.needsRelease ? t('bookings.release.action') : t('bookings.form.save')}
+        label={slotConflicts.needsRelease ? t('bookings.release.action') : saveLabel}
         disabled={disabled || slotConflicts.isBlocked}
         loading={isSubmitting}
         onPress={onSave}
