@@ -16,8 +16,9 @@ import {
   ListRow,
   Notice,
   Screen,
+  Text,
 } from '../../components/ui';
-import { formatWeekday } from '../../lib/domain/dateFormat';
+import { formatDate, formatWeekday } from '../../lib/domain/dateFormat';
 import { getMonthKey } from '../../lib/domain/dates';
 import {
   buildAuspiciousToggleChanges,
@@ -58,11 +59,11 @@ export function AuspiciousDatesScreen({ route }) {
         data={selectMonthAuspiciousDates(records, venues, monthKey)}
         keyExtractor={({ id, date, name }) => id ?? `${date} ${name}`}
         renderItem={({ item }) => <AuspiciousDateRow entry={item} canEdit={canEdit} />}
-        header={
+        header={<Text variant="caption">{t('calendar.auspicious.tradition')}</Text>}
+        footer={
           <Notice
             tone="auspicious"
             icon={AUSPICIOUS_ICONS.muhurtam}
-            title={t('calendar.auspicious.tradition')}
             message={t('calendar.auspicious.traditionHint')}
           />
         }
@@ -99,18 +100,24 @@ function AuspiciousDateRow({ entry, canEdit }) {
   );
   const origin = entry.isHidden ? t('calendar.auspicious.hidden') : t('calendar.auspicious.added');
   const tone = entry.isHidden ? 'neutral' : 'auspicious';
+  const name = formatAuspiciousName(t, entry);
+  // A bundled muhurat already says so in its name.
+  const ownMuhuratLabel = !entry.key && t('calendar.muhurat');
+  const kindLabel = entry.kind === 'festival' ? t('calendar.festival') : ownMuhuratLabel;
+  const actionLabel = t(`calendar.auspicious.actions.${getToggleAction(entry)}`);
   return (
     <ListRow
       date={entry.date}
       tone={tone}
-      title={formatAuspiciousName(t, entry)}
-      subtitle={joinFacts([formatWeekday(t, entry.date), entry.id && origin])}
+      title={name}
+      subtitle={joinFacts([formatWeekday(t, entry.date), kindLabel, entry.id && origin])}
       trailing={
         canEdit ? (
           <Button
             compact
             variant="text"
-            label={t(`calendar.auspicious.actions.${getToggleAction(entry)}`)}
+            label={actionLabel}
+            aria-label={[actionLabel, name, formatDate(t, entry.date)].join(', ')}
             onPress={toggle.run}
           />
         ) : (

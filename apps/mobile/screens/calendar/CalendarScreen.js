@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoVenueState } from '../../components/bookings/NoVenueState';
-import { Card, ListCard, ListRow, Screen } from '../../components/ui';
+import { ListCard, ListRow, Screen } from '../../components/ui';
 import { useVenueSelection, VenuePicker } from '../../components/venues';
 import { getMonthKey } from '../../lib/domain/dates';
 import { usePermissions, useToday } from '../../store/hooks';
+import { CalendarCard } from './CalendarCard';
 import { CalendarLegend } from './CalendarLegend';
 import { MonthGrid } from './MonthGrid';
 import { MonthSwitcher } from './MonthSwitcher';
@@ -21,6 +22,8 @@ export function CalendarScreen({ navigation, route }) {
   const selectedDate = route.params?.date;
   const [browsedMonthKey, setBrowsedMonthKey] = useState(getMonthKey(today));
   const monthKey = selectedDate ? getMonthKey(selectedDate) : browsedMonthKey;
+  const firstDate = `${monthKey}-01`;
+  const blockParams = { venueId: venue?.id, date: firstDate > today ? firstDate : today };
 
   function closeSheet() {
     setBrowsedMonthKey(monthKey);
@@ -36,7 +39,7 @@ export function CalendarScreen({ navigation, route }) {
   }
   return (
     <Screen refreshable title={t('common.tabs.Calendar')} picker={<VenuePicker />}>
-      <Card padded={false}>
+      <CalendarCard>
         <MonthSwitcher monthKey={monthKey} onChange={setBrowsedMonthKey} />
         <MonthGrid
           venues={venues}
@@ -46,7 +49,7 @@ export function CalendarScreen({ navigation, route }) {
           onSelectDate={(date) => navigation.setParams({ date })}
         />
         <CalendarLegend />
-      </Card>
+      </CalendarCard>
       <ListCard>
         <ListRow
           icon="calendar-search"
@@ -65,7 +68,7 @@ export function CalendarScreen({ navigation, route }) {
             icon="calendar-lock-outline"
             tone="neutral"
             title={t('bookings.block.title')}
-            onPress={() => navigation.navigate('BlockDates', { venueId: venue?.id })}
+            onPress={() => navigation.navigate('BlockDates', blockParams)}
           />
         )}
       </ListCard>

@@ -47,6 +47,7 @@ export function MonthGrid({ venues, monthKey, selectedDate, onMonthChange, onSel
         current={`${monthKey}-01`}
         hideExtraDays
         enableSwipeMonths
+        style={styles.grid}
         headerStyle={styles.hidden}
         theme={CALENDAR_THEME}
         markedDates={markedDates}
@@ -59,7 +60,8 @@ export function MonthGrid({ venues, monthKey, selectedDate, onMonthChange, onSel
 }
 
 const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row', paddingHorizontal: 5, paddingBottom: 2 },
+  weekdays: { flexDirection: 'row', paddingBottom: 2 },
   weekday: { flex: 1 },
+  grid: { paddingLeft: 0, paddingRight: 0 },
   hidden: { display: 'none' },
 });

@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   months: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-  month: { minWidth: '33%', paddingHorizontal: spacing.xs },
+  month: { flexGrow: 1, minWidth: '33%', paddingHorizontal: spacing.xs },
   titleText: { flexShrink: 1 },
 });

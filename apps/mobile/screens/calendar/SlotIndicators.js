@@ -9,8 +9,7 @@ const INDICATORS_PER_ROW = 3;
 
 /**
  * One bar for each slot: hollow when free, half filled when held, filled when booked. Beyond what
- * fits a cell, which is less for several venues (`isCombined`), one bar shows
- * the share of slots that are taken.
+ * fits a cell, which is less for several venues (`isCombined`), one bar shows the taken share.
  */
 export function SlotIndicators({ slotStates, tone, isCombined }) {
   if (slotStates.length > (isCombined ? MAX_COMBINED_INDICATOR_COUNT : MAX_INDICATOR_COUNT)) {

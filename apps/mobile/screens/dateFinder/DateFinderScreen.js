@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoVenueState } from '../../components/bookings/NoVenueState';
 import { useSharing } from '../../components/sharing/useSharing';
 import { Button, EmptyState, List, Screen } from '../../components/ui';
 import { addMonths, getMonthKey } from '../../lib/domain/dates';
@@ -33,11 +34,22 @@ export function DateFinderScreen() {
   const sendButton = (
     <Button
       icon="whatsapp"
-      label={t('dateFinder.send', { count: Math.min(freeDates.length, MAX_SHARED_DATE_COUNT) })}
+      label={
+        freeDates.length > MAX_SHARED_DATE_COUNT
+          ? t('dateFinder.sendFirst', { total: MAX_SHARED_DATE_COUNT })
+          : t('dateFinder.send', { count: freeDates.length })
+      }
       onPress={() => sendText(null, formatFreeDatesMessage(t, freeDates, today))}
     />
   );
 
+  if (venues.length === 0) {
+    return (
+      <Screen title={t('dateFinder.title')}>
+        <NoVenueState />
+      </Screen>
+    );
+  }
   return (
     <Screen
       scroll={false}
