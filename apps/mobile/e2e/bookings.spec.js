@@ -1,6 +1,6 @@
 import { addDays, getToday } from '../lib/domain/dates';
 import { buildCustomer, buildLineItem } from '../test/factories';
-import { buildHall } from '../test/hall';
+import { buildHall, buildRawUpdate } from '../test/hall';
 import { ApiClient, expect, test } from './support/fixtures';
 
 const NEXT_YEAR = Number(getToday().slice(0, 4)) + 1;
@@ -178,6 +178,29 @@ test('books for a saved customer who is found by phone number', async ({ app }) 
   await expect
     .poll(() => owner.listRecords('booking'))
     .toMatchObject([{ customerId: customer.id }]);
+});
+
+test('says so when the venue of an open form is taken from the member', async ({ app }) => {
+  const hall = buildHall();
+  const lawn = buildHall({ name: 'Garden Lawn', invoicePrefix: 'LAWN' });
+  const owner = await ApiClient.createAccount(hall.records);
+  await owner.createRecords(lawn.records);
+  await app.signIn(await owner.addMember('manager'), 'BookingForm', { venueId: lawn.venue.id });
+  await expect(app.getControl('Venue, Garden Lawn')).toBeVisible();
+  const manager = (await owner.listRecords('member')).find(({ role }) => role === 'manager');
+
+  await owner.push([buildRawUpdate('member', manager, { venueIds: [hall.venue.id] })]);
+
+  await expect(app.getText('This is no longer here')).toBeVisible();
+});
+
+test('gives each date a seventh of a 320-point screen', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.signIn(await ApiClient.createAccount(buildHall().records), 'Calendar');
+
+  const { width } = await app.getControl(/, Today$/).boundingBox();
+
+  expect(Math.round(width)).toBe(46);
 });
 
 test('deletes a booking with its items', async ({ app }) => {

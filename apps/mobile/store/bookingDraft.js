@@ -1,6 +1,6 @@
 // A draft is the booking form's values: a booking's fields, its `customer` and its `items`.
 import { calculateOpeningPaise } from '../lib/domain/balance';
-import { EVENT_TYPES, getDefaultHoldUntil } from '../lib/domain/bookings';
+import { EVENT_TYPES, getDefaultHoldUntil, isLive } from '../lib/domain/bookings';
 import { countBilledPlates } from '../lib/domain/catering';
 import { buildCustomerValues } from '../lib/domain/customers';
 import { sumPaise } from '../lib/domain/money';
@@ -76,11 +76,12 @@ export function selectNewDraft(records, params, { defaultVenueId, today, canConf
   const conversion = params.enquiryId ? selectConversionDraft(records, params.enquiryId) : {};
   const pickValue = (field) => params[field] ?? conversion[field] ?? parent?.[field];
   const date = pickValue('date') ?? today;
+  const venue = records.get('venue', pickValue('venueId'));
   const draft = {
     customer: buildCustomerValues(records.get('customer', pickValue('customerId'))),
-    venueId: pickValue('venueId') ?? defaultVenueId,
+    venueId: venue?.id ?? defaultVenueId,
     date,
-    slotIds: params.slotIds ?? conversion.slotIds ?? [],
+    slotIds: (params.slotIds ?? conversion.slotIds ?? []).filter((id) => records.get('slot', id)),
     eventType: conversion.eventType || (parent ? EVENT_TYPES.reception : EVENT_TYPES.wedding),
     guests: pickValue('guests') ?? null,
     packageId: conversion.packageId ?? null,
@@ -106,9 +107,7 @@ export function selectNewDraft(records, params, { defaultVenueId, today, canConf
  */
 export function selectDraftTotals(records, draft, { booking, parent }) {
   const savedFunction = booking ?? parent;
-  const functions = (savedFunction ? selectFunctions(records, savedFunction) : []).filter(
-    ({ status }) => status !== 'cancelled',
-  );
+  const functions = (savedFunction ? selectFunctions(records, savedFunction) : []).filter(isLive);
   const otherFunctions = functions.filter(({ id }) => id !== booking?.id);
   const lines = [
     ...otherFunctions.flatMap(({ id }) => selectBookingLineItems(records, id)),

@@ -1,7 +1,7 @@
+import { EVENT_TYPES, getParentBookingId, isLive } from '../lib/domain/bookings';
 import { getMonthKey } from '../lib/domain/dates';
 import { includesAllTerms, parseSearchQuery } from '../lib/domain/search';
 
-const isLive = ({ status }) => status !== 'cancelled';
 const isEvent = (booking) => isLive(booking) && !booking.isBlock;
 
 const FILTERS = {
@@ -48,41 +48,51 @@ function sortByStart(records, bookings) {
   return sortByBucket(bookingsByTime, ({ date }) => date);
 }
 
-function filterBySearch(records, bookings, searchText) {
+function filterBySearch(records, bookings, searchText, formatEvent) {
   const { terms, digits } = parseSearchQuery(searchText);
   if (digits === null && terms.length === 0) return bookings;
+  const labelsByType = new Map(Object.values(EVENT_TYPES).map((type) => [type, formatEvent(type)]));
   return bookings.filter(({ customerId, eventType }) => {
     const customer = records.get('customer', customerId);
     if (digits !== null) return customer?.phone?.includes(digits);
-    return includesAllTerms(`${customer?.name ?? ''} ${eventType}`, terms);
+    const label = labelsByType.get(eventType) ?? '';
+    return includesAllTerms(`${customer?.name ?? ''} ${eventType} ${label}`, terms);
   });
 }
 
-/** Keeps only the first of each wedding's functions. */
+/** Keeps only the first of each wedding's functions, preferring one that is not cancelled. */
 function collapseWeddings(bookings) {
   const weddingIds = new Set();
   bookings.forEach(({ parentBookingId }) => parentBookingId && weddingIds.add(parentBookingId));
-  const unlistedIds = new Set(weddingIds);
-  return bookings.filter(({ id, parentBookingId }) => {
-    const weddingId = parentBookingId ?? id;
-    return !weddingIds.has(weddingId) || unlistedIds.delete(weddingId);
+  const listedByWeddingId = new Map();
+  bookings.forEach((booking) => {
+    const weddingId = getParentBookingId(booking);
+    if (!weddingIds.has(weddingId)) return;
+    const listed = listedByWeddingId.get(weddingId);
+    if (!listed || (!isLive(listed) && isLive(booking))) listedByWeddingId.set(weddingId, booking);
   });
+  return bookings.filter(
+    (booking) => (listedByWeddingId.get(getParentBookingId(booking)) ?? booking) === booking,
+  );
 }
 
 /**
  * Lists bookings by date and time. A wedding appears once, as its first function that matches,
  * except under `today`, which lists every event of the day.
  * @param {object} records
- * @param {{ venueIds: string[], filter: string, searchText?: string, today: string }} options
+ * @param {{ venueIds: string[], filter: string, searchText?: string, today: string,
+ *   formatEvent?: (eventType: string) => string }} options The search also matches the label that
+ *   `formatEvent` gives a suggested event type.
  */
-export function selectBookingList(records, { venueIds, filter, searchText = '', today }) {
+export function selectBookingList(records, options) {
+  const { venueIds, filter, searchText = '', today, formatEvent = () => '' } = options;
   const { createTest, isLatestFirst } = FILTERS[filter];
   const isInFilter = createTest(today);
   const venueIdSet = new Set(venueIds);
   const candidates = records
     .list('booking')
     .filter((booking) => isInFilter(booking) && venueIdSet.has(booking.venueId));
-  const matches = filterBySearch(records, candidates, searchText);
+  const matches = filterBySearch(records, candidates, searchText, formatEvent);
   const sortedMatches = sortByStart(records, matches);
   const bookings = filter === 'today' ? sortedMatches : collapseWeddings(sortedMatches);
   return isLatestFirst ? bookings.reverse() : bookings;

@@ -71,3 +71,21 @@ it('orders the events of one date by start time', () => {
 
   expect(actual).toEqual(['Haldi', 'Reception', 'Birthday']);
 });
+
+it('searches by the translated name of an event', () => {
+  const formatEvent = (eventType) => (eventType === 'Birthday' ? 'जन्मदिन' : eventType);
+
+  expect(listEventTypes({ searchText: 'जन्मदिन', formatEvent })).toEqual(['Birthday']);
+});
+
+it('lists a wedding as a live function when its first one is cancelled', () => {
+  const haldi = hall.buildBooking({
+    date: '2026-12-11',
+    eventType: 'Haldi',
+    status: 'cancelled',
+    parentBookingId: wedding.id,
+  });
+  const records = buildRecords({ ...hall.records, booking: [wedding, haldi] });
+
+  expect(listEventTypes({}, records)).toEqual(['Wedding']);
+});

@@ -3,9 +3,9 @@ import { calculateOpeningPaise, isBillCancelled } from '../lib/domain/balance';
 import { formatTimeRange } from '../lib/domain/dateFormat';
 import { calculateDuePaise } from '../lib/domain/instalments';
 import { getSettlement } from '../lib/domain/invoice';
-import { sortSlots } from '../lib/domain/slots';
 import { getSyncState } from '../lib/domain/syncState';
 import { selectBillFunctions, selectStatement, selectVenueName } from './billing';
+import { selectBookingSlots } from './bookings';
 import { selectInvoiceDraft } from './invoices';
 
 function getConfirmationStatus(booking) {
@@ -15,7 +15,7 @@ function getConfirmationStatus(booking) {
 }
 
 function describeFunction(records, booking) {
-  const slots = sortSlots(booking.slotIds.map((id) => records.get('slot', id)).filter(Boolean));
+  const slots = selectBookingSlots(records, booking);
   const formatSlot = ({ label, start, end }) =>
     `${label}, ${formatTimeRange(translateToEnglish, start, end)}`;
   return {

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 
 import { formatPlateSplit } from '../../lib/documents/sheetContent';
 import { canEditCatering } from '../../lib/domain/catering';
+import { formatRoomNumber } from '../../lib/domain/rooms';
 import { selectCateringOrder } from '../../store/catering';
 import { usePermissions, useRecords } from '../../store/hooks';
 import { selectBookingStays } from '../../store/rooms';
@@ -26,10 +28,10 @@ export function BookingArrangements({ bookingId }) {
   const canAssignRooms = can('booking.write') && records.list('room').length > 0;
 
   function describeRooms() {
-    const numbers = [...new Set(stays.map(({ room }) => room.number))];
-    if (numbers.length === 0) return t('rooms.noneAssigned');
-    if (numbers.length <= MAX_LISTED_ROOMS) return numbers.join(', ');
-    return t('rooms.roomCount', { count: numbers.length });
+    const roomCount = uniq(stays.map(({ assignment }) => assignment.roomId)).length;
+    if (roomCount === 0) return t('rooms.noneAssigned');
+    if (roomCount > MAX_LISTED_ROOMS) return t('rooms.roomCount', { count: roomCount });
+    return uniq(stays.map(({ room }) => formatRoomNumber(t, room))).join(', ');
   }
 
   return (

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getParentBookingId } from '../../lib/domain/bookings';
+import { isLive } from '../../lib/domain/bookings';
+import { selectFunctions } from '../../store/bookings';
 import { usePermittedVenues, useRecords, useToday } from '../../store/hooks';
-import { ListRow } from '../ui';
+import { ListRow, Text } from '../ui';
 import { BookingStatusPill, getBookingTone } from './BookingStatusPill';
 import { describeBooking, joinFacts } from './bookingText';
 
@@ -15,20 +16,21 @@ export function BookingRow({ booking, ...rowProps }) {
   const today = useToday();
   const hasSeveralVenues = usePermittedVenues().length > 1;
   const { title, venueName, slotLabels, guests } = describeBooking(t, records, booking);
-  const childCount = records
-    .listBy('booking', 'parentBookingId', getParentBookingId(booking))
-    .filter(({ status }) => status !== 'cancelled').length;
-  const size = childCount > 0 ? t('bookings.functions.count', { count: childCount + 1 }) : guests;
+  const liveCount = selectFunctions(records, booking).filter(isLive).length;
+  const size =
+    isLive(booking) && liveCount > 1 ? t('bookings.functions.count', { count: liveCount }) : guests;
 
   return (
     <ListRow
       date={booking.date}
       tone={getBookingTone(booking, today)}
       title={title}
-      subtitle={joinFacts([hasSeveralVenues && venueName, slotLabels, size])}
+      subtitle={joinFacts([slotLabels, size])}
       trailing={<BookingStatusPill booking={booking} />}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
       {...rowProps}
-    />
+    >
+      {hasSeveralVenues && <Text variant="caption">{venueName}</Text>}
+    </ListRow>
   );
 }

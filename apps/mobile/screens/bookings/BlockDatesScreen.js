@@ -28,7 +28,7 @@ const schema = z.object({
   venueId: z.string(),
   firstDate: z.string(),
   lastDate: z.string(),
-  slotIds: z.array(z.string()).min(1),
+  slotIds: z.array(z.string()).min(1, 'bookings.errors.slots'),
   reason: nameSchema,
 });
 

@@ -6,6 +6,7 @@ import { NewBookingButton } from '../../components/bookings/NewBookingButton';
 import { NoBookingsState } from '../../components/bookings/NoBookingsState';
 import { ChipGroup, List, NoResultsState, Screen, SearchField } from '../../components/ui';
 import { useVenueSelection, VenuePicker } from '../../components/venues';
+import { formatEventType } from '../../lib/domain/bookings';
 import { formatMonth } from '../../lib/domain/dateFormat';
 import { BOOKING_FILTERS, selectBookingList, selectHasBookings } from '../../store/bookingList';
 import { usePermissions, useRecords, useToday } from '../../store/hooks';
@@ -17,13 +18,13 @@ export function BookingsScreen({ navigation, route }) {
   const today = useToday();
   const { can } = usePermissions();
   const { venueIds } = useVenueSelection();
-  const filter = route.params?.filter ?? 'upcoming';
+  const filter = BOOKING_FILTERS.find((value) => value === route.params?.filter) ?? 'upcoming';
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText);
-  const bookings = useMemo(
-    () => selectBookingList(records, { venueIds, filter, searchText, today }),
-    [records, venueIds, filter, searchText, today],
-  );
+  const bookings = useMemo(() => {
+    const formatEvent = (eventType) => formatEventType(t, eventType);
+    return selectBookingList(records, { venueIds, filter, searchText, today, formatEvent });
+  }, [t, records, venueIds, filter, searchText, today]);
   const hasBookings = selectHasBookings(records, venueIds);
   const setFilter = (value) => navigation.setParams({ filter: value });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MovedRoomsConflictNotice } from '../../components/bookings/MovedRoomsConflictNotice';
+import { UnmovedRoomsNotice } from '../../components/bookings/UnmovedRoomsNotice';
 import { useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
 import { Button, Screen, Text } from '../../components/ui';
 import { addDays, countDaysBetween } from '../../lib/domain/dates';
@@ -60,6 +61,7 @@ export function MoveDatesForm({ functions }) {
     >
       <Text color="secondaryText">{t('bookings.move.hint', { count: functions.length })}</Text>
       <MovedRoomsConflictNotice conflicts={plan.roomConflicts} />
+      <UnmovedRoomsNotice bookingIds={functions.map(({ id }) => id)} />
       {moves.map(({ booking, date }, index) => (
         <FunctionDateCard
           key={booking.id}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BillingSection } from '../../../components/billing/BillingSection';
 import { describeBooking } from '../../../components/bookings/bookingText';
 import { BookingArrangements } from '../../../components/bookings/BookingArrangements';
+import { DuplicateFoodNotice } from '../../../components/catering/DuplicateFoodNotice';
 import { Card, IconButton, Screen, Text } from '../../../components/ui';
 import { getParentBookingId } from '../../../lib/domain/bookings';
 import { selectFunctions } from '../../../store/bookings';
@@ -50,6 +51,7 @@ export function BookingDetail({ booking }) {
     >
       <BookingSummary booking={booking} />
       <BookingNotices booking={booking} functions={functions} />
+      <DuplicateFoodNotice bookingId={booking.id} />
       {!booking.isBlock && (
         <>
           <BookingShortcuts booking={booking} />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildLineItem, buildPayment } from '../../../test/factories';
 import { buildHall } from '../../../test/hall';
@@ -70,6 +70,23 @@ it('does not offer the front desk to move a wedding with a confirmed function', 
 
   expect(screen.getByRole('button', { name: 'History' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Move dates' })).toBeNull();
+});
+
+it('promises no slot check for a change that leaves the slot as it is', async () => {
+  const { services } = await renderDetail(hall.buildBooking({ status: 'tentative' }));
+  await act(async () => services.network.setOnline(false));
+
+  await press('Confirm booking');
+  await press('Yes, confirm');
+
+  expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
+  expect(screen.queryByText(/^The slot is checked again/)).toBeNull();
+});
+
+it('offers to share a cancellation', async () => {
+  await renderDetail(hall.buildBooking({ status: 'cancelled' }));
+
+  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
 });
 
 it('says that a deleted booking is gone', async () => {

@@ -34,7 +34,7 @@ export function BookingMenu({ booking, functions, statusActions }) {
     const changes = buildDeleteBookingChanges(records, booking);
     const isConfirmed = await confirm({
       title: t('bookings.delete.title', { count: changes.length }),
-      message: t('bookings.delete.message'),
+      message: booking.isBlock ? undefined : t('bookings.delete.message'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });

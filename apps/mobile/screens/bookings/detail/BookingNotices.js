@@ -1,19 +1,31 @@
+import isEqual from 'lodash/isEqual';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../../components/form';
 import { Button, Notice } from '../../../components/ui';
 import { getErrorKey } from '../../../lib/api/errors';
-import { getDefaultHoldUntil, isHoldExpired } from '../../../lib/domain/bookings';
+import { getDefaultHoldUntil, isHoldExpired, isLive } from '../../../lib/domain/bookings';
 import { formatWeekdayDate } from '../../../lib/domain/dateFormat';
 import { addDays } from '../../../lib/domain/dates';
-import { buildUpdate } from '../../../lib/sync/changes';
-import { useActions, useAppStore, usePermissions, useToday } from '../../../store/hooks';
+import { buildUpdate, FIELD_GROUPS } from '../../../lib/sync/changes';
+import {
+  useActions,
+  useAppStore,
+  usePermissions,
+  useRecords,
+  useToday,
+} from '../../../store/hooks';
 
 /** Explains a booking's rejection, its wait for a connection, and the end of its hold. */
 export function BookingNotices({ booking, functions }) {
   const { t } = useTranslation();
   const isOnline = useAppStore((state) => state.sync.isOnline);
+  const serverBooking = useRecords().getServerRecord('booking', booking.id);
   if (booking.rejection) return <RejectionNotice booking={booking} />;
+
+  const isSlotUnchecked =
+    isLive(booking) &&
+    FIELD_GROUPS.booking.some((field) => !isEqual(booking[field], serverBooking?.[field]));
   return (
     <>
       {booking.syncState === 'pending' && !isOnline && (
@@ -21,7 +33,7 @@ export function BookingNotices({ booking, functions }) {
           tone="neutral"
           icon="cloud-upload-outline"
           title={t('bookings.detail.pendingTitle')}
-          message={t('bookings.detail.pendingMessage')}
+          message={isSlotUnchecked && t('bookings.detail.pendingMessage')}
         />
       )}
       {booking.status === 'tentative' && booking.holdUntil && (

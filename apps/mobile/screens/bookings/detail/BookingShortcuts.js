@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useShareConfirmation } from '../../../components/billing/useShareConfirmation';
 import { useContactActions } from '../../../components/customers/useContactActions';
 import { ActionTile, Row } from '../../../components/ui';
-import { getParentBookingId } from '../../../lib/domain/bookings';
+import { getParentBookingId, isLive } from '../../../lib/domain/bookings';
 import { usePermissions, useRecords } from '../../../store/hooks';
 
 /** The shortcuts under a booking's summary that the member's role allows. */
@@ -17,15 +17,15 @@ export function BookingShortcuts({ booking }) {
   const customer = records.get('customer', booking.customerId);
   const { dialNumber } = useContactActions(customer);
   const shareConfirmation = useShareConfirmation(parentId);
-  const isLive = booking.status !== 'cancelled' && !booking.rejection;
-  const isBillable = isLive && Boolean(records.get('booking', parentId));
+  const isActive = isLive(booking) && !booking.rejection;
+  const isBillable = isActive && Boolean(records.get('booking', parentId));
   const hasInvoice = records
     .listBy('invoice', 'bookingId', parentId)
     .some(({ status }) => status === 'issued');
 
   const shortcuts = [
     customer?.phone && { icon: 'phone-outline', label: t('common.call'), onPress: dialNumber },
-    isLive &&
+    !booking.rejection &&
       shareConfirmation && {
         icon: 'whatsapp',
         label: t('common.share'),
@@ -36,7 +36,7 @@ export function BookingShortcuts({ booking }) {
       label: hasInvoice ? t('bookings.detail.invoice') : t('bookings.detail.createInvoice'),
       onPress: () => navigation.navigate('Invoice', { bookingId: parentId }),
     },
-    isLive && {
+    isActive && {
       icon: 'chef-hat',
       label: t('bookings.detail.kitchen'),
       onPress: () => navigation.navigate('KitchenSheet', { bookingId: booking.id }),

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EventTypeField } from '../../../components/bookings/EventTypeField';
 import { MovedRoomsConflictNotice } from '../../../components/bookings/MovedRoomsConflictNotice';
+import { UnmovedRoomsNotice } from '../../../components/bookings/UnmovedRoomsNotice';
 import { CustomerField } from '../../../components/customers/CustomerField';
 import { useDiscardGuard, useSubmit } from '../../../components/form';
-import { Notice, Screen } from '../../../components/ui';
+import { NotFoundState, Notice, Screen } from '../../../components/ui';
 import {
   buildEditedBookingChanges,
   buildHoldReleaseChanges,
@@ -28,13 +29,13 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
   const records = useRecords();
   const today = useToday();
   const { saveMutation, createId } = useActions();
-  const { bookingId, form, draft, initialDraft, totals, handlePlacementChange } = useBookingForm({
-    params,
-    booking,
-    parent,
-    defaultVenueId,
-  });
-  const venue = records.get('venue', draft.venueId);
+  const { bookingId, form, draft, initialDraft, venue, totals, handlePlacementChange } =
+    useBookingForm({
+      params,
+      booking,
+      parent,
+      defaultVenueId,
+    });
   const parentBookingId = params.parentBookingId ?? booking?.parentBookingId;
   const slotConflicts = useSlotConflicts({ ...draft, id: bookingId });
   const isCustomerLocked =
@@ -56,6 +57,13 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
     else navigation.replace('BookingDetail', { bookingId });
   });
 
+  if (!venue) {
+    return (
+      <Screen leading="close" title={title}>
+        <NotFoundState />
+      </Screen>
+    );
+  }
   return (
     <Screen
       leading="close"
@@ -83,6 +91,7 @@ export function BookingForm({ title, params, booking, parent, defaultVenueId }) 
         onChange={handlePlacementChange}
       />
       <MovedRoomsConflictNotice conflicts={move.roomConflicts} />
+      {booking && draft.date !== booking.date && <UnmovedRoomsNotice bookingIds={[bookingId]} />}
       {isMovingRooms && !hasRoomConflicts && (
         <Notice tone="primary" icon="bed-outline" message={t('bookings.form.roomsMove')} />
       )}

@@ -26,7 +26,7 @@ function useSuggestedLines(form, suggestions) {
 
 /**
  * Holds the draft of a new or saved booking, and keeps its items and hold in step with its slots,
- * date, guests and package.
+ * date, guests and package. `venue` and `totals` are undefined once the member loses the venue.
  * @param {{ params: object, booking?: object, parent?: object, defaultVenueId: string }} options
  */
 export function useBookingForm({ params, booking, parent, defaultVenueId }) {
@@ -45,7 +45,8 @@ export function useBookingForm({ params, booking, parent, defaultVenueId }) {
     selectDraftTotals(records, values, { booking: records.get('booking', bookingId), parent });
   const form = useAppForm({ schema: createBookingSchema(getTotals), defaultValues: initialDraft });
   const draft = useWatch({ control: form.control });
-  useSuggestedLines(form, selectSuggestedLines(records, draft, booking));
+  const venue = records.get('venue', draft.venueId);
+  useSuggestedLines(form, venue ? selectSuggestedLines(records, draft, booking) : []);
 
   function handlePlacementChange({ venueId, date }) {
     const { holdUntil } = draft;
@@ -56,5 +57,6 @@ export function useBookingForm({ params, booking, parent, defaultVenueId }) {
     if (venueId !== draft.venueId) form.setValue('packageId', null);
   }
 
-  return { bookingId, form, draft, initialDraft, totals: getTotals(draft), handlePlacementChange };
+  const totals = venue && getTotals(draft);
+  return { bookingId, form, draft, initialDraft, venue, totals, handlePlacementChange };
 }
