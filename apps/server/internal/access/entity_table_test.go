@@ -35,7 +35,7 @@ func buildEmptyCreate(entity string) func(*target) change {
 var entityTable = map[string]entityRow{
 	"account": {
 		buildCreate: func(*target) change { return synctest.Create("account", fields{"name": "Second"}) },
-		getStored:   func(g *target) change { return change{Entity: "account", ID: g.hall.Owner.AccountID()} },
+		getStored:   func(g *target) change { return change{Entity: "account", ID: g.account.Owner.AccountID()} },
 		edit:        fields{"name": "Renamed"}, updaters: onlyOwner, isAccountWide: true,
 	},
 	"member": {
@@ -48,7 +48,7 @@ var entityTable = map[string]entityRow{
 		buildCreate: func(*target) change {
 			return synctest.Create("rolePermission", fields{"role": "staff", "flags": []string{}})
 		},
-		getStored: func(g *target) change { return g.hall.GetRolePermission(staff) },
+		getStored: func(g *target) change { return g.account.GetRolePermission(staff) },
 		edit:      fields{"flags": []string{}}, updaters: onlyOwner, isAccountWide: true,
 	},
 	"venue": {
@@ -67,7 +67,7 @@ var entityTable = map[string]entityRow{
 	},
 	"customer": {
 		buildCreate: func(*target) change { return synctest.BuildCustomer() },
-		edit:        fields{"phone": "9000000002"}, creators: sellers, updaters: sellers, deleters: managers, isAccountWide: true,
+		edit:        fields{"phone": "9000000002"}, creators: bookingWriters, updaters: bookingWriters, deleters: managers, isAccountWide: true,
 	},
 	"package": {
 		buildCreate: (*target).BuildPackage,
@@ -83,40 +83,40 @@ var entityTable = map[string]entityRow{
 	},
 	"booking": {
 		buildCreate: (*target).buildFreeBooking,
-		edit:        fields{"guests": 9}, creators: sellers, updaters: sellers, deleters: managers,
+		edit:        fields{"guests": 9}, creators: bookingWriters, updaters: bookingWriters, deleters: managers,
 	},
 	"lineItem": {
 		buildCreate: func(g *target) change { return synctest.BuildLineItem(g.saveBooking()) },
-		edit:        fields{"qty": 2}, creators: sellers, updaters: sellers, deleters: sellers,
+		edit:        fields{"qty": 2}, creators: bookingWriters, updaters: bookingWriters, deleters: bookingWriters,
 	},
 	"enquiry": {
 		buildCreate: (*target).BuildEnquiry,
-		edit:        fields{"stage": "lost"}, creators: sellers, updaters: sellers, deleters: managers,
+		edit:        fields{"stage": "lost"}, creators: bookingWriters, updaters: bookingWriters, deleters: managers,
 	},
 	"quotation": {
-		buildCreate: func(g *target) change { return synctest.BuildQuotation(g.hall.Owner.Save(g.BuildEnquiry())) },
-		edit:        fields{"terms": "None"}, creators: sellers, updaters: sellers, deleters: managers,
+		buildCreate: func(g *target) change { return synctest.BuildQuotation(g.account.Owner.Save(g.BuildEnquiry())) },
+		edit:        fields{"terms": "None"}, creators: bookingWriters, updaters: bookingWriters, deleters: managers,
 	},
 	"roomAssignment": {
 		buildCreate: func(g *target) change {
-			return synctest.BuildAssignment(g.saveBooking(), g.hall.Owner.Save(g.buildFreeRoom()))
+			return synctest.BuildAssignment(g.saveBooking(), g.account.Owner.Save(g.buildFreeRoom()))
 		},
-		edit: fields{"guestName": "Ravi"}, creators: sellers, updaters: sellers, deleters: sellers,
+		edit: fields{"guestName": "Ravi"}, creators: bookingWriters, updaters: bookingWriters, deleters: bookingWriters,
 	},
 	"cateringOrder": {
 		buildCreate: func(g *target) change { return synctest.BuildCateringOrder(g.saveBooking()) },
-		edit:        fields{"actualPlates": 9}, creators: sellers, updaters: sellers, deleters: sellers,
+		edit:        fields{"actualPlates": 9}, creators: bookingWriters, updaters: bookingWriters, deleters: bookingWriters,
 	},
 	"payment": {
 		buildCreate: func(g *target) change { return synctest.BuildPayment(g.saveBooking()) },
-		edit:        fields{"voidedAt": apitest.StartTime, "voidReason": "Error"}, creators: bookkeepers, updaters: bookkeepers,
+		edit:        fields{"voidedAt": apitest.StartTime, "voidReason": "Error"}, creators: paymentWriters, updaters: paymentWriters,
 	},
 	"invoice": {buildCreate: buildEmptyCreate("invoice"), getStored: (*target).saveInvoice, edit: fields{"grandTotal": 1}},
 	"creditNote": {
 		buildCreate: buildEmptyCreate("creditNote"),
 		getStored: func(g *target) change {
 			request := g.buildCreditNoteRequest()
-			g.hall.Owner.Post("/credit-notes", request).RequireSuccess()
+			g.account.Owner.Post("/credit-notes", request).RequireSuccess()
 			return change{Entity: "creditNote", ID: request.ID}
 		},
 		edit: fields{"amountPaise": 1},
@@ -132,7 +132,7 @@ func (r entityRow) buildChange(g *target, operation string) (change, roles) {
 	if r.getStored != nil {
 		stored = r.getStored(g)
 	} else {
-		stored = g.hall.Owner.Save(r.buildCreate(g))
+		stored = g.account.Owner.Save(r.buildCreate(g))
 	}
 	if operation == "update" {
 		return stored.Update(r.edit), r.updaters
@@ -145,17 +145,17 @@ func TestEntityTableHasARowForEveryEntity(t *testing.T) {
 }
 
 func TestEntityTable(t *testing.T) {
-	scene := newWorld(t, apitest.NewServer(t))
+	f := newFixture(t, apitest.NewServer(t))
 	for entity, row := range entityTable {
 		for _, operation := range []string{"create", "update", "delete"} {
 			t.Run(entity+"/"+operation, func(t *testing.T) {
-				checkOwnVenue(t, scene, row, operation)
+				checkOwnVenue(t, f, row, operation)
 				if !row.isAccountWide {
-					checkOtherVenue(t, scene, row, operation)
+					checkOtherVenue(t, f, row, operation)
 				}
 				// The create of an account-wide record names no id of another account.
 				if !row.isAccountWide || operation != "create" {
-					checkOtherAccount(t, scene, row, operation)
+					checkOtherAccount(t, f, row, operation)
 				}
 			})
 		}
@@ -164,35 +164,35 @@ func TestEntityTable(t *testing.T) {
 
 // getRefusalStatus returns 422 where a role that writes payments tries to delete one, and otherwise 403.
 func getRefusalStatus(pushed change, role api.Role) int {
-	if pushed.Entity == "payment" && pushed.Operation == "delete" && slices.Contains(bookkeepers, role) {
+	if pushed.Entity == "payment" && pushed.Operation == "delete" && slices.Contains(paymentWriters, role) {
 		return http.StatusUnprocessableEntity
 	}
 	return http.StatusForbidden
 }
 
-func checkOwnVenue(t *testing.T, scene world, row entityRow, operation string) {
-	for _, role := range everyone {
-		pushed, allowedRoles := row.buildChange(scene.own, operation)
+func checkOwnVenue(t *testing.T, f fixture, row entityRow, operation string) {
+	for _, role := range allRoles {
+		pushed, allowedRoles := row.buildChange(f.own, operation)
 		expected := getRefusalStatus(pushed, role)
 		if slices.Contains(allowedRoles, role) {
 			expected = http.StatusOK
 		}
 
-		assert.Equal(t, expected, scene.devices[role].Push(pushed).Status, "%s at their own venue", role)
+		assert.Equal(t, expected, f.devices[role].Push(pushed).Status, "%s at their own venue", role)
 	}
 }
 
-func checkOtherVenue(t *testing.T, scene world, row entityRow, operation string) {
-	pushed, _ := row.buildChange(scene.otherVenue, operation)
+func checkOtherVenue(t *testing.T, f fixture, row entityRow, operation string) {
+	pushed, _ := row.buildChange(f.otherVenue, operation)
 	for role := range access.DefaultPermissions {
-		assert.Equal(t, getRefusalStatus(pushed, role), scene.devices[role].Push(pushed).Status, "%s at another venue", role)
+		assert.Equal(t, getRefusalStatus(pushed, role), f.devices[role].Push(pushed).Status, "%s at another venue", role)
 	}
 }
 
-func checkOtherAccount(t *testing.T, scene world, row entityRow, operation string) {
-	pushed, _ := row.buildChange(scene.otherAccount, operation)
-	for _, role := range everyone {
-		actual := scene.devices[role].Push(pushed)
+func checkOtherAccount(t *testing.T, f fixture, row entityRow, operation string) {
+	pushed, _ := row.buildChange(f.otherAccount, operation)
+	for _, role := range allRoles {
+		actual := f.devices[role].Push(pushed)
 
 		require.NotNil(t, actual.Error, "%s in another account", role)
 		assert.Contains(t, []api.ErrorCode{api.ErrorCodeForbidden, api.ErrorCodeNotFound}, actual.Error.Code, "%s in another account", role)
@@ -200,12 +200,12 @@ func checkOtherAccount(t *testing.T, scene world, row entityRow, operation strin
 }
 
 func TestSettingsWriteDoesNotReachAnotherVenue(t *testing.T) {
-	scene := newWorld(t, apitest.NewServer(t))
-	scene.devices[owner].Save(scene.own.hall.GetRolePermission(manager).Update(fields{"flags": []string{"settings.write"}}))
-	other := scene.otherVenue
+	f := newFixture(t, apitest.NewServer(t))
+	f.devices[owner].Save(f.own.account.GetRolePermission(manager).Update(fields{"flags": []string{"settings.write"}}))
+	other := f.otherVenue
 
 	for _, pushed := range []change{other.Record.Update(fields{"capacity": 9}), other.Record.Delete(), other.Morning.Delete()} {
-		assert.Equal(t, "403 forbidden", scene.devices[manager].Push(pushed).GetOutcome(), "%s %s", pushed.Operation, pushed.Entity)
+		assert.Equal(t, "403 forbidden", f.devices[manager].Push(pushed).GetOutcome(), "%s %s", pushed.Operation, pushed.Entity)
 	}
 }
 

@@ -28,12 +28,12 @@ const (
 )
 
 var (
-	// everyone lists the owner last, because the owner's request may end the account.
-	everyone    = roles{staff, frontDesk, accountant, manager, owner}
-	onlyOwner   = roles{owner}
-	managers    = roles{owner, manager}
-	sellers     = roles{owner, manager, frontDesk}
-	bookkeepers = roles{owner, manager, accountant}
+	// allRoles lists the owner last, because the owner's request may end the account.
+	allRoles       = roles{staff, frontDesk, accountant, manager, owner}
+	onlyOwner      = roles{owner}
+	managers       = roles{owner, manager}
+	bookingWriters = roles{owner, manager, frontDesk}
+	paymentWriters = roles{owner, manager, accountant}
 )
 
 func TestMain(m *testing.M) { testdb.Main(m) }
@@ -41,35 +41,35 @@ func TestMain(m *testing.M) { testdb.Main(m) }
 // target saves, as its account's owner, the records that a request names at one venue.
 type target struct {
 	*synctest.Venue
-	hall     *synctest.Account
+	account  *synctest.Account
 	gstin    string
 	sequence int
 }
 
-// world has a member of each role at the own venue, and two venues that are not theirs.
-type world struct {
+// fixture has a member of each role at the own venue, and two venues that are not theirs.
+type fixture struct {
 	devices                       map[api.Role]*synctest.Device
 	own, otherVenue, otherAccount *target
 }
 
-func newWorld(t *testing.T, instance *apitest.Server) world {
+func newFixture(t *testing.T, instance *apitest.Server) fixture {
 	t.Helper()
-	hall, otherHall := synctest.AddAccount(t, instance), synctest.AddAccount(t, instance)
-	devices := map[api.Role]*synctest.Device{owner: hall.Owner}
+	account, otherAccount := synctest.AddAccount(t, instance), synctest.AddAccount(t, instance)
+	devices := map[api.Role]*synctest.Device{owner: account.Owner}
 	for role := range access.DefaultPermissions {
-		devices[role] = hall.AddMember(role)
+		devices[role] = account.AddMember(role)
 	}
-	return world{
+	return fixture{
 		devices,
-		newTarget(hall, hall.Venue, "27AAAAA0000A1Z5"),
-		newTarget(hall, hall.AddVenue(), "27BBBBB0000B1Z5"),
-		newTarget(otherHall, otherHall.Venue, "27CCCCC0000C1Z5"),
+		newTarget(account, account.Venue, "27AAAAA0000A1Z5"),
+		newTarget(account, account.AddVenue(), "27BBBBB0000B1Z5"),
+		newTarget(otherAccount, otherAccount.Venue, "27CCCCC0000C1Z5"),
 	}
 }
 
-func newTarget(hall *synctest.Account, location *synctest.Venue, gstin string) *target {
-	hall.Owner.Save(location.Record.Update(fields{"gstin": gstin}))
-	return &target{Venue: location, hall: hall, gstin: gstin}
+func newTarget(account *synctest.Account, venue *synctest.Venue, gstin string) *target {
+	account.Owner.Save(venue.Record.Update(fields{"gstin": gstin}))
+	return &target{Venue: venue, account: account, gstin: gstin}
 }
 
 // getNextNumber returns a number that keeps each record from conflicting with the earlier ones.
@@ -88,12 +88,12 @@ func (g *target) buildFreeRoom() change {
 
 func (g *target) saveBooking() change {
 	wedding := g.buildFreeBooking()
-	return g.hall.Owner.Save(wedding, synctest.BuildLineItem(wedding))
+	return g.account.Owner.Save(wedding, synctest.BuildLineItem(wedding))
 }
 
 func (g *target) saveInvoice() change {
 	request := api.InvoiceRequest{ID: uuid.New(), BookingID: g.saveBooking().ID}
-	g.hall.Owner.Post("/invoices", request).RequireSuccess()
+	g.account.Owner.Post("/invoices", request).RequireSuccess()
 	return change{Entity: "invoice", ID: request.ID}
 }
 

@@ -80,52 +80,52 @@ var publicRoutes = []string{
 }
 
 var routeTable = map[string]routeRow{
-	"listMemberships":   {everyone, noIDs, buildFixed(get("/auth/memberships"))},
-	"logout":            {everyone, noIDs, buildFixed(request{method: http.MethodPost, path: "/auth/logout"})},
-	"listDevices":       {everyone, noIDs, buildFixed(get("/devices"))},
-	"listReminders":     {everyone, noIDs, buildFixed(get("/reminders"))},
-	"pullChanges":       {everyone, noIDs, buildFixed(get("/sync"))},
-	"pushMutations":     {everyone, noIDs, buildFixed(post("/sync/push", fields{"mutations": []fields{}}))},
-	"registerPushToken": {everyone, noIDs, buildFixed(buildJSON(http.MethodPut, "/push-token", fields{"token": "token"}))},
+	"listMemberships":   {allRoles, noIDs, buildFixed(get("/auth/memberships"))},
+	"logout":            {allRoles, noIDs, buildFixed(request{method: http.MethodPost, path: "/auth/logout"})},
+	"listDevices":       {allRoles, noIDs, buildFixed(get("/devices"))},
+	"listReminders":     {allRoles, noIDs, buildFixed(get("/reminders"))},
+	"pullChanges":       {allRoles, noIDs, buildFixed(get("/sync"))},
+	"pushMutations":     {allRoles, noIDs, buildFixed(post("/sync/push", fields{"mutations": []fields{}}))},
+	"registerPushToken": {allRoles, noIDs, buildFixed(buildJSON(http.MethodPut, "/push-token", fields{"token": "token"}))},
 	"deleteAccount":     {onlyOwner, noIDs, buildFixed(post("/account/delete", fields{"name": "Shubham Banquets"}))},
 	"exportAccount":     {onlyOwner, noIDs, buildFixed(get("/exports/account"))},
 	"leaveAccount": {
 		roles{manager, accountant, frontDesk, staff}, noIDs, buildFixed(request{method: http.MethodPost, path: "/account/leave"}),
 	},
-	"createAccount": {everyone, noIDs, func(*target, *synctest.Device) request {
+	"createAccount": {allRoles, noIDs, func(*target, *synctest.Device) request {
 		return post("/accounts", api.AccountCreation{ID: uuid.New(), Name: "Second"})
 	}},
-	"switchAccount": {everyone, accountIDs, func(g *target, _ *synctest.Device) request {
-		return post("/auth/switch-account", api.AccountSwitch{AccountID: g.hall.Owner.AccountID()})
+	"switchAccount": {allRoles, accountIDs, func(g *target, _ *synctest.Device) request {
+		return post("/auth/switch-account", api.AccountSwitch{AccountID: g.account.Owner.AccountID()})
 	}},
-	"revokeDevice": {everyone, accountIDs, func(g *target, device *synctest.Device) request {
-		if device.AccountID() != g.hall.Owner.AccountID() {
-			device = g.hall.Owner
+	"revokeDevice": {allRoles, accountIDs, func(g *target, device *synctest.Device) request {
+		if device.AccountID() != g.account.Owner.AccountID() {
+			device = g.account.Owner
 		}
 		return request{method: http.MethodDelete, path: "/devices/" + apitest.Decode[[]api.Device](device.Get("/devices"))[0].ID.String()}
 	}},
-	"listBookingHistory": {everyone, venueIDs, func(g *target, _ *synctest.Device) request {
+	"listBookingHistory": {allRoles, venueIDs, func(g *target, _ *synctest.Device) request {
 		return get("/bookings/" + g.saveBooking().ID.String() + "/history")
 	}},
-	"issueInvoice": {bookkeepers, venueIDs, func(g *target, _ *synctest.Device) request {
+	"issueInvoice": {paymentWriters, venueIDs, func(g *target, _ *synctest.Device) request {
 		return post("/invoices", api.InvoiceRequest{ID: uuid.New(), BookingID: g.saveBooking().ID})
 	}},
-	"voidInvoice": {bookkeepers, venueIDs, func(g *target, _ *synctest.Device) request {
+	"voidInvoice": {paymentWriters, venueIDs, func(g *target, _ *synctest.Device) request {
 		return post("/invoices/"+g.saveInvoice().ID.String()+"/void", api.VoidRequest{Reason: "Error"})
 	}},
-	"issueCreditNote": {bookkeepers, venueIDs, func(g *target, _ *synctest.Device) request {
+	"issueCreditNote": {paymentWriters, venueIDs, func(g *target, _ *synctest.Device) request {
 		return post("/credit-notes", g.buildCreditNoteRequest())
 	}},
-	"uploadDocument": {bookkeepers, venueIDs, buildUpload},
-	"downloadDocument": {bookkeepers, venueIDs, func(g *target, device *synctest.Device) request {
+	"uploadDocument": {paymentWriters, venueIDs, buildUpload},
+	"downloadDocument": {paymentWriters, venueIDs, func(g *target, device *synctest.Device) request {
 		upload := buildUpload(g, device)
-		upload.send(g.hall.Owner.Client).RequireSuccess()
+		upload.send(g.account.Owner.Client).RequireSuccess()
 		return get(upload.path)
 	}},
 	"downloadImportTemplate": {managers, noIDs, buildFixed(get("/imports/template"))},
 	"previewImport":          {managers, venueIDs, buildImport("/imports/preview")},
 	"importBookings":         {managers, venueIDs, buildImport("/imports")},
-	"exportGstr1": {bookkeepers, venueIDs, func(g *target, _ *synctest.Device) request {
+	"exportGstr1": {paymentWriters, venueIDs, func(g *target, _ *synctest.Device) request {
 		return get("/exports/gstr1?month=2026-11&gstin=" + g.gstin)
 	}},
 }
@@ -152,29 +152,29 @@ func TestRouteTable(t *testing.T) {
 	instance := apitest.NewServer(t)
 	for operationID, row := range routeTable {
 		t.Run(operationID, func(t *testing.T) {
-			scene := newWorld(t, instance)
-			anonymous := row.build(scene.own, scene.devices[owner]).send(instance.Anonymous())
+			f := newFixture(t, instance)
+			anonymous := row.build(f.own, f.devices[owner]).send(instance.Anonymous())
 			assert.Equal(t, http.StatusUnauthorized, anonymous.Status, "without a token")
-			for _, role := range everyone {
-				checkRoute(t, scene, row, role)
+			for _, role := range allRoles {
+				checkRoute(t, f, row, role)
 			}
 		})
 	}
 }
 
-func checkRoute(t *testing.T, scene world, row routeRow, role api.Role) {
-	device := scene.devices[role]
+func checkRoute(t *testing.T, f fixture, row routeRow, role api.Role) {
+	device := f.devices[role]
 	getStatus := func(g *target) int { return row.build(g, device).send(device.Client).Status }
 
 	if row.scope != noIDs {
-		assert.Contains(t, []int{http.StatusForbidden, http.StatusNotFound}, getStatus(scene.otherAccount), "%s in another account", role)
+		assert.Contains(t, []int{http.StatusForbidden, http.StatusNotFound}, getStatus(f.otherAccount), "%s in another account", role)
 	}
 	if row.scope == venueIDs && role != owner {
-		assert.Equal(t, http.StatusForbidden, getStatus(scene.otherVenue), "%s at another venue", role)
+		assert.Equal(t, http.StatusForbidden, getStatus(f.otherVenue), "%s at another venue", role)
 	}
 	if slices.Contains(row.allowedRoles, role) {
-		assert.Less(t, getStatus(scene.own), http.StatusMultipleChoices, "%s at their own venue", role)
+		assert.Less(t, getStatus(f.own), http.StatusMultipleChoices, "%s at their own venue", role)
 	} else {
-		assert.Equal(t, http.StatusForbidden, getStatus(scene.own), "%s at their own venue", role)
+		assert.Equal(t, http.StatusForbidden, getStatus(f.own), "%s at their own venue", role)
 	}
 }

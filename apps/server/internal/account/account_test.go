@@ -33,32 +33,32 @@ func countRows(t *testing.T, db *gorm.DB, accountID uuid.UUID) map[string]int64 
 }
 
 func TestNewAccountHasEachRolesDefaultPermissions(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 
-	assert.Len(t, hall.Owner.Pull()["rolePermission"], 4)
-	assert.Equal(t, []any{"booking.write", "enquiry.write"}, hall.Owner.Find(hall.GetRolePermission(api.RoleFrontdesk))["flags"])
+	assert.Len(t, account.Owner.Pull()["rolePermission"], 4)
+	assert.Equal(t, []any{"booking.write", "enquiry.write"}, account.Owner.Find(account.GetRolePermission(api.RoleFrontdesk))["flags"])
 }
 
 func TestDeleteRemovesEveryRowOfOnlyThatAccount(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	other := synctest.AddAccount(t, hall.Server)
-	hall.SaveEveryEntity(hall.Venue)
+	account := synctest.NewAccount(t)
+	other := synctest.AddAccount(t, account.Server)
+	account.SaveEveryEntity(account.Venue)
 	other.SaveEveryEntity(other.Venue)
-	expectedOtherCounts := countRows(t, hall.Server.DB, other.Owner.AccountID())
+	expectedOtherCounts := countRows(t, account.Server.DB, other.Owner.AccountID())
 
-	hall.Owner.Post("/account/delete", fields{"name": "Shubham Banquets"}).RequireSuccess()
+	account.Owner.Post("/account/delete", fields{"name": "Shubham Banquets"}).RequireSuccess()
 
-	assert.Empty(t, countRows(t, hall.Server.DB, hall.Owner.AccountID()))
-	assert.Equal(t, expectedOtherCounts, countRows(t, hall.Server.DB, other.Owner.AccountID()))
+	assert.Empty(t, countRows(t, account.Server.DB, account.Owner.AccountID()))
+	assert.Equal(t, expectedOtherCounts, countRows(t, account.Server.DB, other.Owner.AccountID()))
 }
 
 func TestDeleteRemovesTheStoredDocuments(t *testing.T) {
 	directory := t.TempDir()
-	hall := synctest.AddAccount(t, apitest.NewServer(t, func(options *server.Options) { options.FilesDirectory = directory }))
-	advance := hall.Owner.Save(synctest.BuildPayment(hall.Owner.Save(hall.BuildBooking())))
-	hall.Owner.Send(http.MethodPut, "/documents/"+advance.ID.String(), "application/pdf", []byte("%PDF-1.7\n%%EOF")).RequireSuccess()
+	account := synctest.AddAccount(t, apitest.NewServer(t, func(options *server.Options) { options.FilesDirectory = directory }))
+	advance := account.Owner.Save(synctest.BuildPayment(account.Owner.Save(account.BuildBooking())))
+	account.Owner.Send(http.MethodPut, "/documents/"+advance.ID.String(), "application/pdf", []byte("%PDF-1.7\n%%EOF")).RequireSuccess()
 
-	hall.Owner.Post("/account/delete", fields{"name": "Shubham Banquets"}).RequireSuccess()
+	account.Owner.Post("/account/delete", fields{"name": "Shubham Banquets"}).RequireSuccess()
 
 	actual, err := os.ReadDir(directory)
 	require.NoError(t, err)
@@ -66,22 +66,22 @@ func TestDeleteRemovesTheStoredDocuments(t *testing.T) {
 }
 
 func TestDeleteSignsEveryMemberOut(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	staff := hall.AddMember(api.RoleStaff)
+	account := synctest.NewAccount(t)
+	staff := account.AddMember(api.RoleStaff)
 	events := staff.OpenSocket()
 	events.ReadEvent()
 
-	hall.Owner.Post("/account/delete", fields{"name": "Shubham Banquets"}).RequireSuccess()
+	account.Owner.Post("/account/delete", fields{"name": "Shubham Banquets"}).RequireSuccess()
 
 	assert.Equal(t, 4401, events.ReadCloseCode())
 	assert.Equal(t, http.StatusUnauthorized, staff.Get("/sync").Status)
 }
 
 func TestDeleteNeedsTheAccountsName(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 
-	actual := hall.Owner.Post("/account/delete", fields{"name": "Shubham"})
+	actual := account.Owner.Post("/account/delete", fields{"name": "Shubham"})
 
 	assert.Equal(t, api.ErrorCodeInvalidField, actual.GetError().Code)
-	assert.NotNil(t, hall.Owner.Find(hall.Record))
+	assert.NotNil(t, account.Owner.Find(account.Record))
 }

@@ -141,14 +141,14 @@ func TestBookingWithVoidedPaymentCannotBeDeleted(t *testing.T) {
 
 func TestPaymentAllowsNoChangeOtherThanVoid(t *testing.T) {
 	f := newFixture(t)
-	standing := f.Owner.Save(synctest.BuildPayment(f.booking))
+	unvoided := f.Owner.Save(synctest.BuildPayment(f.booking))
 	voided := f.Owner.Save(synctest.BuildPayment(f.booking).With(voidFields))
 
 	for name, change := range map[string]synctest.Change{
-		"edit":                  standing.Update(fields{"amountPaise": 1}),
-		"edit along with void":  standing.Update(voidFields).With(fields{"amountPaise": 1}),
-		"delete":                standing.Delete(),
-		"void without a reason": standing.Update(fields{"voidedAt": apitest.StartTime}),
+		"edit":                  unvoided.Update(fields{"amountPaise": 1}),
+		"edit along with void":  unvoided.Update(voidFields).With(fields{"amountPaise": 1}),
+		"delete":                unvoided.Delete(),
+		"void without a reason": unvoided.Update(fields{"voidedAt": apitest.StartTime}),
 		"undo of a void":        voided.Update(fields{"voidedAt": nil, "voidReason": ""}),
 	} {
 		assert.Contains(t, f.Owner.Push(change).GetOutcome(), "422 invalid_field", name)

@@ -12,12 +12,12 @@ import (
 )
 
 func TestFrontDeskCannotChangeWhatNeedsConfirmation(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	frontDesk := hall.AddMember(api.RoleFrontdesk)
-	tentative := frontDesk.Save(hall.BuildBooking())
-	confirmed := hall.Owner.Save(hall.BuildBooking().With(fields{"status": "confirmed", "date": "2026-12-13"}))
+	account := synctest.NewAccount(t)
+	frontDesk := account.AddMember(api.RoleFrontdesk)
+	tentative := frontDesk.Save(account.BuildBooking())
+	confirmed := account.Owner.Save(account.BuildBooking().With(fields{"status": "confirmed", "date": "2026-12-13"}))
 	for name, change := range map[string]synctest.Change{
-		"create confirmed":        hall.BuildBooking().With(fields{"status": "confirmed", "date": "2026-12-14"}),
+		"create confirmed":        account.BuildBooking().With(fields{"status": "confirmed", "date": "2026-12-14"}),
 		"confirm":                 tentative.Update(fields{"status": "confirmed"}),
 		"cancel":                  tentative.Update(fields{"status": "cancelled"}),
 		"edit confirmed":          confirmed.Update(fields{"guests": 5}),
@@ -29,11 +29,11 @@ func TestFrontDeskCannotChangeWhatNeedsConfirmation(t *testing.T) {
 }
 
 func TestFrontDeskResolvesItsConflictByCancelling(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hall.Owner.Save(hall.BuildBooking())
-	cancelled := hall.BuildBooking().With(fields{"status": "cancelled"})
+	account := synctest.NewAccount(t)
+	account.Owner.Save(account.BuildBooking())
+	cancelled := account.BuildBooking().With(fields{"status": "cancelled"})
 
-	actual := hall.AddMember(api.RoleFrontdesk).PushMutations(
+	actual := account.AddMember(api.RoleFrontdesk).PushMutations(
 		synctest.NewMutation(apitest.StartTime, cancelled, synctest.BuildLineItem(cancelled)),
 		synctest.NewMutation(apitest.StartTime, cancelled.Update(fields{"guests": 5})),
 	)
@@ -42,25 +42,25 @@ func TestFrontDeskResolvesItsConflictByCancelling(t *testing.T) {
 }
 
 func TestAccountantSetsACancellationChargeOnlyOnACancelledBooking(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	accountant, charge := hall.AddMember(api.RoleAccountant), fields{"cancellationChargePaise": 100}
-	live, cancelled := hall.BuildBooking(), hall.BuildBooking().With(fields{"status": "cancelled"})
-	hall.Owner.Save(live, cancelled)
+	account := synctest.NewAccount(t)
+	accountant, charge := account.AddMember(api.RoleAccountant), fields{"cancellationChargePaise": 100}
+	live, cancelled := account.BuildBooking(), account.BuildBooking().With(fields{"status": "cancelled"})
+	account.Owner.Save(live, cancelled)
 
 	assert.Equal(t, "403 forbidden", accountant.Push(live.Update(charge)).GetOutcome())
 	assert.Equal(t, "200", accountant.Push(cancelled.Update(charge)).GetOutcome())
 }
 
 func TestMemberCannotReachAnotherVenueThroughAReference(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lawn, manager := hall.AddVenue(), hall.AddMember(api.RoleManager)
-	own, foreign, foreignPackage := hall.BuildBooking(), lawn.BuildBooking(), lawn.BuildPackage()
-	hall.Owner.Save(own, foreign, foreignPackage)
+	account := synctest.NewAccount(t)
+	lawn, manager := account.AddVenue(), account.AddMember(api.RoleManager)
+	own, foreign, foreignPackage := account.BuildBooking(), lawn.BuildBooking(), lawn.BuildPackage()
+	account.Owner.Save(own, foreign, foreignPackage)
 	for name, change := range map[string]synctest.Change{
 		"move there":           own.Update(fields{"venueId": lawn.Record.ID, "slotIds": []uuid.UUID{lawn.Morning.ID}}),
-		"move from there":      foreign.Update(fields{"venueId": hall.Record.ID, "slotIds": []uuid.UUID{hall.Morning.ID}}),
+		"move from there":      foreign.Update(fields{"venueId": account.Record.ID, "slotIds": []uuid.UUID{account.Morning.ID}}),
 		"add a function there": lawn.BuildChild(own),
-		"join a wedding there": hall.BuildChild(foreign),
+		"join a wedding there": account.BuildChild(foreign),
 		"use a package of it":  own.Update(fields{"packageId": foreignPackage.ID}),
 	} {
 		t.Run(name, func(t *testing.T) { assert.Equal(t, "403 forbidden", manager.Push(change).GetOutcome()) })
@@ -68,20 +68,20 @@ func TestMemberCannotReachAnotherVenueThroughAReference(t *testing.T) {
 }
 
 func TestFrontDeskCannotChangeTheCancellationChargeOfItsBooking(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	frontDesk := hall.AddMember(api.RoleFrontdesk)
-	wedding := frontDesk.Save(hall.BuildBooking())
-	hall.Owner.Save(wedding.Update(fields{"status": "cancelled", "cancellationChargePaise": 100}))
+	account := synctest.NewAccount(t)
+	frontDesk := account.AddMember(api.RoleFrontdesk)
+	wedding := frontDesk.Save(account.BuildBooking())
+	account.Owner.Save(wedding.Update(fields{"status": "cancelled", "cancellationChargePaise": 100}))
 
 	assert.Equal(t, "403 forbidden", frontDesk.Push(wedding.Update(fields{"cancellationChargePaise": 0})).GetOutcome())
 }
 
 func TestFrontDeskCannotSetACancellationChargeInAdvance(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	frontDesk, charge := hall.AddMember(api.RoleFrontdesk), fields{"cancellationChargePaise": 100}
-	wedding := frontDesk.Save(hall.BuildBooking())
+	account := synctest.NewAccount(t)
+	frontDesk, charge := account.AddMember(api.RoleFrontdesk), fields{"cancellationChargePaise": 100}
+	wedding := frontDesk.Save(account.BuildBooking())
 	for name, change := range map[string]synctest.Change{
-		"create": hall.BuildBooking().With(fields{"date": "2026-12-13"}).With(charge),
+		"create": account.BuildBooking().With(fields{"date": "2026-12-13"}).With(charge),
 		"update": wedding.Update(charge),
 	} {
 		t.Run(name, func(t *testing.T) { assert.Equal(t, "403 forbidden", frontDesk.Push(change).GetOutcome()) })
@@ -89,20 +89,20 @@ func TestFrontDeskCannotSetACancellationChargeInAdvance(t *testing.T) {
 }
 
 func TestFrontDeskCannotEditItsBookingAfterTheOwnerCancelledIt(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	frontDesk, otherCustomer := hall.AddMember(api.RoleFrontdesk), synctest.BuildCustomer()
-	wedding := frontDesk.Save(hall.BuildBooking(), otherCustomer)
-	hall.Owner.Save(wedding.Update(fields{"status": "cancelled"}))
+	account := synctest.NewAccount(t)
+	frontDesk, otherCustomer := account.AddMember(api.RoleFrontdesk), synctest.BuildCustomer()
+	wedding := frontDesk.Save(account.BuildBooking(), otherCustomer)
+	account.Owner.Save(wedding.Update(fields{"status": "cancelled"}))
 
 	assert.Equal(t, "403 forbidden", frontDesk.Push(wedding.Update(fields{"customerId": otherCustomer.ID})).GetOutcome())
 }
 
 func TestFrontDeskCannotChangeTheCustomerOfAConfirmedFunctionThroughItsParent(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	parent, otherCustomer := hall.BuildBooking(), synctest.BuildCustomer()
-	hall.Owner.Save(parent, hall.BuildChild(parent).With(fields{"status": "confirmed"}), otherCustomer)
+	account := synctest.NewAccount(t)
+	parent, otherCustomer := account.BuildBooking(), synctest.BuildCustomer()
+	account.Owner.Save(parent, account.BuildChild(parent).With(fields{"status": "confirmed"}), otherCustomer)
 
-	actual := hall.AddMember(api.RoleFrontdesk).Push(parent.Update(fields{"customerId": otherCustomer.ID}))
+	actual := account.AddMember(api.RoleFrontdesk).Push(parent.Update(fields{"customerId": otherCustomer.ID}))
 
 	assert.Equal(t, "403 forbidden", actual.GetOutcome())
 }

@@ -17,12 +17,12 @@ func listHistory(device *synctest.Device, subject synctest.Change) []api.History
 }
 
 func TestHistoryStartsWithWhoChangedWhatLast(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	wedding := hall.Owner.Save(hall.BuildBooking())
-	hall.Server.Clock.Advance(time.Hour)
-	hall.AddMember(api.RoleManager).Save(wedding.Update(fields{"guests": 320, "eventType": "Wedding"}))
+	account := synctest.NewAccount(t)
+	wedding := account.Owner.Save(account.BuildBooking())
+	account.Server.Clock.Advance(time.Hour)
+	account.AddMember(api.RoleManager).Save(wedding.Update(fields{"guests": 320, "eventType": "Wedding"}))
 
-	actual := listHistory(hall.Owner, wedding)
+	actual := listHistory(account.Owner, wedding)
 
 	require.Len(t, actual, 2)
 	assert.Equal(t, "Meera", actual[0].MemberName)
@@ -34,31 +34,31 @@ func TestHistoryStartsWithWhoChangedWhatLast(t *testing.T) {
 }
 
 func TestMutationOnSeveralFunctionsIsOneEntry(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	parent := hall.BuildBooking()
-	hall.Owner.Save(parent, hall.BuildChild(parent))
+	account := synctest.NewAccount(t)
+	parent := account.BuildBooking()
+	account.Owner.Save(parent, account.BuildChild(parent))
 
-	actual := listHistory(hall.Owner, parent)
+	actual := listHistory(account.Owner, parent)
 
 	require.Len(t, actual, 1)
 	assert.Len(t, actual[0].Changes, 2)
 }
 
 func TestRejectedMutationLeavesNoHistory(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	wedding := hall.Owner.Save(hall.BuildBooking())
+	account := synctest.NewAccount(t)
+	wedding := account.Owner.Save(account.BuildBooking())
 
-	hall.Owner.Push(wedding.Update(fields{"guests": 320}), hall.BuildBooking())
+	account.Owner.Push(wedding.Update(fields{"guests": 320}), account.BuildBooking())
 
-	assert.Len(t, listHistory(hall.Owner, wedding), 1)
+	assert.Len(t, listHistory(account.Owner, wedding), 1)
 }
 
 func TestHistoryLeavesOutEntriesThatHoldOnlyMoneyForStaff(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	wedding := hall.Owner.Save(hall.BuildBooking())
-	hall.Owner.Save(wedding.Update(fields{"discountPaise": 500}))
-	hall.Owner.Save(synctest.BuildPayment(wedding))
+	account := synctest.NewAccount(t)
+	wedding := account.Owner.Save(account.BuildBooking())
+	account.Owner.Save(wedding.Update(fields{"discountPaise": 500}))
+	account.Owner.Save(synctest.BuildPayment(wedding))
 
-	assert.Len(t, listHistory(hall.Owner, wedding), 3)
-	assert.Len(t, listHistory(hall.AddMember(api.RoleStaff), wedding), 1)
+	assert.Len(t, listHistory(account.Owner, wedding), 3)
+	assert.Len(t, listHistory(account.AddMember(api.RoleStaff), wedding), 1)
 }

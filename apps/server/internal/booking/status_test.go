@@ -32,10 +32,10 @@ func TestStatusTransitions(t *testing.T) {
 		{pastDate, "confirmed", "cancelled", refused},
 	} {
 		t.Run(fmt.Sprintf("%s to %s on %s", test.from, test.to, test.date), func(t *testing.T) {
-			hall := synctest.AddAccount(t, server)
-			wedding := hall.Owner.Save(hall.BuildBooking().With(fields{"date": test.date, "status": test.from}))
+			account := synctest.AddAccount(t, server)
+			wedding := account.Owner.Save(account.BuildBooking().With(fields{"date": test.date, "status": test.from}))
 
-			assert.Equal(t, test.expected, hall.Owner.Push(wedding.Update(fields{"status": test.to})).GetOutcome())
+			assert.Equal(t, test.expected, account.Owner.Push(wedding.Update(fields{"status": test.to})).GetOutcome())
 		})
 	}
 }
@@ -51,11 +51,11 @@ func TestReleaseAndBook(t *testing.T) {
 		"is refused once confirmed":        {indianMidnight, "confirmed", "409 hold_not_expired"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			hall := synctest.NewAccount(t)
-			hold := hall.Owner.Save(hall.BuildBooking().With(fields{"holdUntil": "2026-12-10", "status": test.status}))
-			hall.Server.Clock.Set(test.now)
+			account := synctest.NewAccount(t)
+			hold := account.Owner.Save(account.BuildBooking().With(fields{"holdUntil": "2026-12-10", "status": test.status}))
+			account.Server.Clock.Set(test.now)
 
-			actual := hall.Owner.Push(hold.Update(fields{"status": "cancelled", "isHoldRelease": true}), hall.BuildBooking())
+			actual := account.Owner.Push(hold.Update(fields{"status": "cancelled", "isHoldRelease": true}), account.BuildBooking())
 
 			assert.Equal(t, test.expected, actual.GetOutcome())
 		})
@@ -63,65 +63,65 @@ func TestReleaseAndBook(t *testing.T) {
 }
 
 func TestExpiredHoldStillTakesItsSlot(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hall.Owner.Save(hall.BuildBooking().With(fields{"holdUntil": "2026-10-01"}))
+	account := synctest.NewAccount(t)
+	account.Owner.Save(account.BuildBooking().With(fields{"holdUntil": "2026-10-01"}))
 
-	assert.Equal(t, "409 slot_conflict slotIds", hall.Owner.Push(hall.BuildBooking()).GetOutcome())
+	assert.Equal(t, "409 slot_conflict slotIds", account.Owner.Push(account.BuildBooking()).GetOutcome())
 }
 
 func TestCompletePastStoresCompletedTheDayAfterTheEvent(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	yesterday := hall.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"})
-	today := hall.BuildBooking().With(fields{"date": "2026-11-02", "status": "confirmed"})
-	tentative := hall.BuildBooking().With(fields{"date": "2026-10-31"})
-	hall.Owner.Save(yesterday, today, tentative)
+	account := synctest.NewAccount(t)
+	yesterday := account.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"})
+	today := account.BuildBooking().With(fields{"date": "2026-11-02", "status": "confirmed"})
+	tentative := account.BuildBooking().With(fields{"date": "2026-10-31"})
+	account.Owner.Save(yesterday, today, tentative)
 
-	require.NoError(t, booking.CompletePast(t.Context(), hall.Server.Engine))
+	require.NoError(t, booking.CompletePast(t.Context(), account.Server.Engine))
 
-	assert.Equal(t, "completed", hall.Owner.Find(yesterday)["status"])
-	assert.Equal(t, "confirmed", hall.Owner.Find(today)["status"])
-	assert.Equal(t, "tentative", hall.Owner.Find(tentative)["status"])
+	assert.Equal(t, "completed", account.Owner.Find(yesterday)["status"])
+	assert.Equal(t, "confirmed", account.Owner.Find(today)["status"])
+	assert.Equal(t, "tentative", account.Owner.Find(tentative)["status"])
 }
 
 func TestLateConfirmationLeavesACompletedBookingCompleted(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	past := hall.Owner.Save(hall.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"}))
-	require.NoError(t, booking.CompletePast(t.Context(), hall.Server.Engine))
+	account := synctest.NewAccount(t)
+	past := account.Owner.Save(account.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"}))
+	require.NoError(t, booking.CompletePast(t.Context(), account.Server.Engine))
 
-	hall.Owner.Save(past.Update(fields{"status": "confirmed"}))
+	account.Owner.Save(past.Update(fields{"status": "confirmed"}))
 
-	assert.Equal(t, "completed", hall.Owner.Find(past)["status"])
+	assert.Equal(t, "completed", account.Owner.Find(past)["status"])
 }
 
 func TestCancellingFreesRoomsAndTheirLinesOnly(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	wedding, suite := hall.BuildBooking(), hall.AddVenue().BuildRoom("101")
-	stay, hallLine := synctest.BuildAssignment(wedding, suite), synctest.BuildLineItem(wedding)
-	roomLine := synctest.BuildSourcedLine(stay, api.ItemKindRoom)
-	hall.Owner.Save(wedding, suite, stay, roomLine, hallLine)
+	account := synctest.NewAccount(t)
+	wedding, room := account.BuildBooking(), account.AddVenue().BuildRoom("101")
+	assignment, hallLine := synctest.BuildAssignment(wedding, room), synctest.BuildLineItem(wedding)
+	roomLine := synctest.BuildSourcedLine(assignment, api.ItemKindRoom)
+	account.Owner.Save(wedding, room, assignment, roomLine, hallLine)
 
-	hall.AddMember(api.RoleManager).Save(wedding.Update(fields{"status": "cancelled"}))
+	account.AddMember(api.RoleManager).Save(wedding.Update(fields{"status": "cancelled"}))
 
-	assert.Nil(t, hall.Owner.Find(stay))
-	assert.Nil(t, hall.Owner.Find(roomLine))
-	assert.NotNil(t, hall.Owner.Find(hallLine))
+	assert.Nil(t, account.Owner.Find(assignment))
+	assert.Nil(t, account.Owner.Find(roomLine))
+	assert.NotNil(t, account.Owner.Find(hallLine))
 }
 
 func TestPostponedCompletedBookingIsConfirmedAgain(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	past := hall.Owner.Save(hall.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"}))
-	require.NoError(t, booking.CompletePast(t.Context(), hall.Server.Engine))
+	account := synctest.NewAccount(t)
+	past := account.Owner.Save(account.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"}))
+	require.NoError(t, booking.CompletePast(t.Context(), account.Server.Engine))
 
-	hall.Owner.Save(past.Update(fields{"date": synctest.EventDate}))
+	account.Owner.Save(past.Update(fields{"date": synctest.EventDate}))
 
-	assert.Equal(t, "confirmed", hall.Owner.Find(past)["status"])
+	assert.Equal(t, "confirmed", account.Owner.Find(past)["status"])
 }
 
 func TestBookingThatIsPostponedAsCompletedIsConfirmed(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	past := hall.Owner.Save(hall.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"}))
+	account := synctest.NewAccount(t)
+	past := account.Owner.Save(account.BuildBooking().With(fields{"date": "2026-11-01", "status": "confirmed"}))
 
-	hall.Owner.Save(past.Update(fields{"date": synctest.EventDate, "status": "completed"}))
+	account.Owner.Save(past.Update(fields{"date": synctest.EventDate, "status": "completed"}))
 
-	assert.Equal(t, "confirmed", hall.Owner.Find(past)["status"])
+	assert.Equal(t, "confirmed", account.Owner.Find(past)["status"])
 }

@@ -9,78 +9,78 @@ import (
 	"toran/server/internal/sync/synctest"
 )
 
-func buildOrder(hall *synctest.Account) synctest.Change {
-	return synctest.BuildCateringOrder(hall.Owner.Save(hall.BuildBooking()))
+func buildOrder(account *synctest.Account) synctest.Change {
+	return synctest.BuildCateringOrder(account.Owner.Save(account.BuildBooking()))
 }
 
-func addDish(order, dish synctest.Change) synctest.Change {
-	return order.With(fields{"items": []fields{{"menuItemId": dish.ID, "qty": 1.5}}})
+func addMenuItem(order, menuItem synctest.Change) synctest.Change {
+	return order.With(fields{"items": []fields{{"menuItemId": menuItem.ID, "qty": 1.5}}})
 }
 
 func TestVegPlatesMustNotExceedPlates(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 
-	actual := hall.Owner.Push(buildOrder(hall).With(fields{"vegPlates": 320}))
+	actual := account.Owner.Push(buildOrder(account).With(fields{"vegPlates": 320}))
 
 	assert.Equal(t, "422 invalid_field vegPlates", actual.GetOutcome())
 	assert.Equal(t, "vegPlates (320) must not exceed plates (300)", actual.Error.Message)
 }
 
 func TestTwoPhonesCreatingAnOrderChargeForItOnce(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	order := buildOrder(hall)
+	account := synctest.NewAccount(t)
+	order := buildOrder(account)
 	line := synctest.BuildSourcedLine(order, api.ItemKindFood)
-	hall.Owner.Save(order, line)
+	account.Owner.Save(order, line)
 
-	hall.AddMember(api.RoleManager).Save(order.With(fields{"plates": 350}), line.With(fields{"qty": 350}))
+	account.AddMember(api.RoleManager).Save(order.With(fields{"plates": 350}), line.With(fields{"qty": 350}))
 
-	assert.Len(t, hall.Owner.Pull()["lineItem"], 1)
-	assert.EqualValues(t, 350, hall.Owner.Find(order)["plates"])
+	assert.Len(t, account.Owner.Pull()["lineItem"], 1)
+	assert.EqualValues(t, 350, account.Owner.Find(order)["plates"])
 }
 
 func TestOrderNeedsTheIDDerivedFromItsBooking(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 
-	assert.Equal(t, "422 invalid_field id", hall.Owner.Push(synctest.Create("cateringOrder", buildOrder(hall).Fields)).GetOutcome())
+	assert.Equal(t, "422 invalid_field id", account.Owner.Push(synctest.Create("cateringOrder", buildOrder(account).Fields)).GetOutcome())
 }
 
 func TestDeletingAnOrderDeletesItsLine(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	order := buildOrder(hall)
-	line := hall.Owner.Save(synctest.BuildSourcedLine(order, api.ItemKindFood), order)
+	account := synctest.NewAccount(t)
+	order := buildOrder(account)
+	line := account.Owner.Save(synctest.BuildSourcedLine(order, api.ItemKindFood), order)
 
-	hall.Owner.Save(order.Delete())
+	account.Owner.Save(order.Delete())
 
-	assert.Nil(t, hall.Owner.Find(line))
+	assert.Nil(t, account.Owner.Find(line))
 }
 
 func TestOrderedDishCannotBeDeleted(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	dish := hall.BuildMenuItem()
-	hall.Owner.Save(dish, addDish(buildOrder(hall), dish))
+	account := synctest.NewAccount(t)
+	menuItem := account.BuildMenuItem()
+	account.Owner.Save(menuItem, addMenuItem(buildOrder(account), menuItem))
 
-	assert.Equal(t, "409 record_in_use", hall.Owner.Push(dish.Delete()).GetOutcome())
+	assert.Equal(t, "409 record_in_use", account.Owner.Push(menuItem.Delete()).GetOutcome())
 }
 
 func TestOrderRestoresADeletedDishAsArchived(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	dish := hall.Owner.Save(hall.BuildMenuItem())
-	hall.Owner.Save(dish.Delete())
+	account := synctest.NewAccount(t)
+	menuItem := account.Owner.Save(account.BuildMenuItem())
+	account.Owner.Save(menuItem.Delete())
 
-	hall.Owner.Save(addDish(buildOrder(hall), dish))
+	account.Owner.Save(addMenuItem(buildOrder(account), menuItem))
 
-	assert.Equal(t, true, hall.Owner.Find(dish)["archived"])
+	assert.Equal(t, true, account.Owner.Find(menuItem)["archived"])
 }
 
 func TestOrderRefusesAnUnknownDish(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 
-	assert.Equal(t, "422 not_found", hall.Owner.Push(addDish(buildOrder(hall), hall.BuildMenuItem())).GetOutcome())
+	assert.Equal(t, "422 not_found", account.Owner.Push(addMenuItem(buildOrder(account), account.BuildMenuItem())).GetOutcome())
 }
 
 func TestOrderRefusesADishOutsideTheMembersVenues(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	dish := hall.Owner.Save(hall.AddVenue().BuildMenuItem())
+	account := synctest.NewAccount(t)
+	menuItem := account.Owner.Save(account.AddVenue().BuildMenuItem())
 
-	assert.Equal(t, "403 forbidden", hall.AddMember(api.RoleManager).Push(addDish(buildOrder(hall), dish)).GetOutcome())
+	assert.Equal(t, "403 forbidden", account.AddMember(api.RoleManager).Push(addMenuItem(buildOrder(account), menuItem)).GetOutcome())
 }

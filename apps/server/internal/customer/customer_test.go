@@ -10,15 +10,15 @@ import (
 )
 
 func TestTwoCustomersMayShareAPhoneNumber(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 
-	assert.Equal(t, "200", hall.Owner.Push(synctest.BuildCustomer().With(fields{"phone": hall.Customer.Fields["phone"]})).GetOutcome())
+	assert.Equal(t, "200", account.Owner.Push(synctest.BuildCustomer().With(fields{"phone": account.Customer.Fields["phone"]})).GetOutcome())
 }
 
 func TestAccountantCorrectsOnlyBillingDetails(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	accountant := hall.AddMember(api.RoleAccountant)
+	account := synctest.NewAccount(t)
+	accountant := account.AddMember(api.RoleAccountant)
 
-	assert.Equal(t, "200", accountant.Push(hall.Customer.Update(fields{"address": "Surat", "stateCode": "24"})).GetOutcome())
-	assert.Equal(t, "403 forbidden", accountant.Push(hall.Customer.Update(fields{"phone": "9000000002"})).GetOutcome())
+	assert.Equal(t, "200", accountant.Push(account.Customer.Update(fields{"address": "Surat", "stateCode": "24"})).GetOutcome())
+	assert.Equal(t, "403 forbidden", accountant.Push(account.Customer.Update(fields{"phone": "9000000002"})).GetOutcome())
 }

@@ -12,83 +12,83 @@ import (
 	"toran/server/internal/sync/synctest"
 )
 
-func buildConversion(lead, wedding synctest.Change) []synctest.Change {
-	return []synctest.Change{wedding, lead.Update(fields{"stage": "won", "bookingId": wedding.ID})}
+func buildConversion(enquiry, wedding synctest.Change) []synctest.Change {
+	return []synctest.Change{wedding, enquiry.Update(fields{"stage": "won", "bookingId": wedding.ID})}
 }
 
 func TestConvertMarksTheEnquiryWonAndLinksTheBooking(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lead := hall.Owner.Save(hall.BuildEnquiry().With(fields{"stage": "negotiating"}))
+	account := synctest.NewAccount(t)
+	enquiry := account.Owner.Save(account.BuildEnquiry().With(fields{"stage": "negotiating"}))
 
-	wedding := hall.AddMember(api.RoleFrontdesk).Save(buildConversion(lead, hall.BuildBooking())...)
+	wedding := account.AddMember(api.RoleFrontdesk).Save(buildConversion(enquiry, account.BuildBooking())...)
 
-	assert.Subset(t, hall.Owner.Find(lead), fields{"stage": "won", "bookingId": wedding.ID.String()})
+	assert.Subset(t, account.Owner.Find(enquiry), fields{"stage": "won", "bookingId": wedding.ID.String()})
 }
 
 func TestConvertOntoATakenSlotLeavesTheEnquiryOpen(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lead := hall.Owner.Save(hall.BuildEnquiry(), hall.BuildBooking())
+	account := synctest.NewAccount(t)
+	enquiry := account.Owner.Save(account.BuildEnquiry(), account.BuildBooking())
 
-	actual := hall.Owner.Push(buildConversion(lead, hall.BuildBooking())...)
+	actual := account.Owner.Push(buildConversion(enquiry, account.BuildBooking())...)
 
 	assert.Equal(t, "409 slot_conflict slotIds", actual.GetOutcome())
-	assert.Equal(t, "new", hall.Owner.Find(lead)["stage"])
+	assert.Equal(t, "new", account.Owner.Find(enquiry)["stage"])
 }
 
 func TestSecondConversionIsRefusedEvenIfMadeEarlier(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lead := hall.Owner.Save(hall.BuildEnquiry())
-	hall.Server.Clock.Advance(time.Hour)
-	first := hall.Owner.Save(buildConversion(lead, hall.BuildBooking())...)
+	account := synctest.NewAccount(t)
+	enquiry := account.Owner.Save(account.BuildEnquiry())
+	account.Server.Clock.Advance(time.Hour)
+	first := account.Owner.Save(buildConversion(enquiry, account.BuildBooking())...)
 
-	actual := hall.Owner.PushMutations(synctest.NewMutation(apitest.StartTime, buildConversion(lead, hall.BuildBooking())...))
+	actual := account.Owner.PushMutations(synctest.NewMutation(apitest.StartTime, buildConversion(enquiry, account.BuildBooking())...))
 
 	assert.Equal(t, "409 enquiry_converted bookingId", actual.GetOutcome())
 	assert.Equal(t, first.ID.String(), *actual.Error.ConflictingID)
 }
 
 func TestConvertedEnquiryStaysWon(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lead := hall.Owner.Save(hall.BuildEnquiry())
-	hall.Owner.Save(buildConversion(lead, hall.BuildBooking())...)
+	account := synctest.NewAccount(t)
+	enquiry := account.Owner.Save(account.BuildEnquiry())
+	account.Owner.Save(buildConversion(enquiry, account.BuildBooking())...)
 
-	hall.Owner.Save(lead.Update(fields{"stage": "contacted"}))
+	account.Owner.Save(enquiry.Update(fields{"stage": "contacted"}))
 
-	assert.Equal(t, "won", hall.Owner.Find(lead)["stage"])
+	assert.Equal(t, "won", account.Owner.Find(enquiry)["stage"])
 }
 
 func TestDeletingTheBookingReopensItsEnquiry(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lead := hall.Owner.Save(hall.BuildEnquiry())
-	wedding := hall.Owner.Save(buildConversion(lead, hall.BuildBooking())...)
+	account := synctest.NewAccount(t)
+	enquiry := account.Owner.Save(account.BuildEnquiry())
+	wedding := account.Owner.Save(buildConversion(enquiry, account.BuildBooking())...)
 
-	hall.Owner.Save(wedding.Delete())
+	account.Owner.Save(wedding.Delete())
 
-	assert.Subset(t, hall.Owner.Find(lead), fields{"stage": "negotiating", "bookingId": nil})
+	assert.Subset(t, account.Owner.Find(enquiry), fields{"stage": "negotiating", "bookingId": nil})
 }
 
 func TestLinkingABookingNeedsBookingWrite(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lead, wedding := hall.BuildEnquiry(), hall.BuildBooking()
-	hall.Owner.Save(lead, wedding, hall.GetRolePermission(api.RoleStaff).Update(fields{"flags": []string{"enquiry.write"}}))
+	account := synctest.NewAccount(t)
+	enquiry, wedding := account.BuildEnquiry(), account.BuildBooking()
+	account.Owner.Save(enquiry, wedding, account.GetRolePermission(api.RoleStaff).Update(fields{"flags": []string{"enquiry.write"}}))
 
-	assert.Equal(t, "403 forbidden", hall.AddMember(api.RoleStaff).Push(lead.Update(fields{"bookingId": wedding.ID})).GetOutcome())
+	assert.Equal(t, "403 forbidden", account.AddMember(api.RoleStaff).Push(enquiry.Update(fields{"bookingId": wedding.ID})).GetOutcome())
 }
 
 func TestQuotationHoldsNoSlot(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lead := hall.BuildEnquiry().With(fields{"eventDate": synctest.EventDate})
-	hall.Owner.Save(lead, synctest.BuildQuotation(lead).With(fields{"slotIds": []uuid.UUID{hall.Evening.ID}}))
+	account := synctest.NewAccount(t)
+	enquiry := account.BuildEnquiry().With(fields{"eventDate": synctest.EventDate})
+	account.Owner.Save(enquiry, synctest.BuildQuotation(enquiry).With(fields{"slotIds": []uuid.UUID{account.Evening.ID}}))
 
-	assert.Equal(t, "200", hall.Owner.Push(hall.BuildBooking()).GetOutcome())
+	assert.Equal(t, "200", account.Owner.Push(account.BuildBooking()).GetOutcome())
 }
 
 func TestDeletingAnEnquiryDeletesItsQuotation(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lead := hall.BuildEnquiry()
-	quotation := hall.Owner.Save(synctest.BuildQuotation(lead), lead)
+	account := synctest.NewAccount(t)
+	enquiry := account.BuildEnquiry()
+	quotation := account.Owner.Save(synctest.BuildQuotation(enquiry), enquiry)
 
-	hall.Owner.Save(lead.Delete())
+	account.Owner.Save(enquiry.Delete())
 
-	assert.Nil(t, hall.Owner.Find(quotation))
+	assert.Nil(t, account.Owner.Find(quotation))
 }

@@ -77,9 +77,9 @@ func TestRevokedDeviceIsSignedOut(t *testing.T) {
 
 func TestAnotherUsersDeviceCannotBeRevoked(t *testing.T) {
 	s := apitest.NewServer(t)
-	user, stranger := s.SignIn(userPhone), s.SignIn("9000000009")
+	user, otherUser := s.SignIn(userPhone), s.SignIn("9000000009")
 
-	response := stranger.Delete("/devices/" + listDevices(user)[0].ID.String())
+	response := otherUser.Delete("/devices/" + listDevices(user)[0].ID.String())
 
 	assert.Equal(t, http.StatusNotFound, response.Status)
 	assert.Len(t, listDevices(user), 1)

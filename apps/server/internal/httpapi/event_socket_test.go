@@ -59,11 +59,11 @@ func TestSocketStartsWithTheCurrentVersion(t *testing.T) {
 
 func TestSocketAnnouncesOnlyItsOwnAccountsVersions(t *testing.T) {
 	s := apitest.NewServer(t)
-	owner, stranger := s.CreateOwner(accountOwnerPhone), s.CreateOwner(userPhone)
-	renameAccount(stranger)
+	owner, otherUser := s.CreateOwner(accountOwnerPhone), s.CreateOwner(userPhone)
+	renameAccount(otherUser)
 	events := openReadySocket(owner)
 
-	renameAccount(stranger)
+	renameAccount(otherUser)
 	version := renameAccount(owner)
 
 	assert.Equal(t, buildVersionEvent(version), events.ReadEvent())

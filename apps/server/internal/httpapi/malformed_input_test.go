@@ -84,17 +84,17 @@ func listInputRoutes(t *testing.T, samples map[string]any) (routes []inputRoute)
 
 // createFullAccount returns the owner of a small account, and one of its records for each entity.
 func createFullAccount(t *testing.T) (*apitest.Client, map[string]fields) {
-	hall := synctest.NewAccount(t)
-	hall.Owner.Save(hall.Record.Update(fields{"gstin": venueGstin}))
-	hall.SaveEveryEntity(hall.Venue)
-	hall.AddMember(api.RoleStaff)
-	page := apitest.Decode[synctest.Page](hall.Owner.Get("/sync").RequireSuccess())
+	account := synctest.NewAccount(t)
+	account.Owner.Save(account.Record.Update(fields{"gstin": venueGstin}))
+	account.SaveEveryEntity(account.Venue)
+	account.AddMember(api.RoleStaff)
+	page := apitest.Decode[synctest.Page](account.Owner.Get("/sync").RequireSuccess())
 	records := map[string]fields{}
 	for entity, entityRecords := range page.Records {
 		records[entity] = entityRecords[len(entityRecords)-1]
 	}
 	require.Len(t, records, len(schema.GetEntities()))
-	return hall.Owner.Client, records
+	return account.Owner.Client, records
 }
 
 func withValue[Value any](values map[string]Value, name string, value Value) map[string]Value {

@@ -14,9 +14,9 @@ import (
 )
 
 func TestMalformedMutationIsRejectedAlone(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 	buildChanges := func(property string, value any) synctest.Fields {
-		change := synctest.Fields{"entity": "customer", "id": hall.Customer.ID, "operation": "update"}
+		change := synctest.Fields{"entity": "customer", "id": account.Customer.ID, "operation": "update"}
 		change[property] = value
 		return synctest.Fields{"changes": []any{change}}
 	}
@@ -34,7 +34,7 @@ func TestMalformedMutationIsRejectedAlone(t *testing.T) {
 			malformed := synctest.Fields{"id": malformedID, "updatedAt": apitest.StartTime}
 			maps.Copy(malformed, properties)
 
-			response := hall.Owner.Post("/sync/push", synctest.Fields{"mutations": []any{valid, malformed}})
+			response := account.Owner.Post("/sync/push", synctest.Fields{"mutations": []any{valid, malformed}})
 
 			require.Equal(t, 422, response.Status)
 			actual := apitest.Decode[synctest.Result](response)

@@ -19,10 +19,10 @@ type editedBooking struct {
 }
 
 func newEditedBooking(t *testing.T) editedBooking {
-	hall := synctest.NewAccount(t)
-	wedding := hall.Owner.Save(hall.BuildBooking())
-	hall.Server.Clock.Advance(time.Hour)
-	return editedBooking{hall, wedding}
+	account := synctest.NewAccount(t)
+	wedding := account.Owner.Save(account.BuildBooking())
+	account.Server.Clock.Advance(time.Hour)
+	return editedBooking{account, wedding}
 }
 
 // updateAt pushes an edit that was made delay after the booking's creation.
@@ -68,21 +68,21 @@ func TestFieldGroupWinsAsAWhole(t *testing.T) {
 }
 
 func TestPartOfAFieldGroupIsValidatedWithTheStoredRest(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	wedding, suite := hall.BuildBooking(), hall.BuildRoom("101")
-	stay, order := synctest.BuildAssignment(wedding, suite), synctest.BuildCateringOrder(wedding)
-	hall.Owner.Save(wedding, suite, stay, order, hall.BuildBooking().With(fields{"date": "2026-12-13"}))
+	account := synctest.NewAccount(t)
+	wedding, room := account.BuildBooking(), account.BuildRoom("101")
+	assignment, order := synctest.BuildAssignment(wedding, room), synctest.BuildCateringOrder(wedding)
+	account.Owner.Save(wedding, room, assignment, order, account.BuildBooking().With(fields{"date": "2026-12-13"}))
 
 	for name, test := range map[string]struct {
 		change   synctest.Change
 		expected string
 	}{
 		"date":    {wedding.Update(fields{"date": "2026-12-13"}), "409 slot_conflict slotIds"},
-		"venueId": {wedding.Update(fields{"venueId": hall.AddVenue().Record.ID}), "422 invalid_field slotIds"},
-		"checkIn": {stay.Update(fields{"checkIn": "2026-12-20"}), "422 invalid_field checkOut"},
+		"venueId": {wedding.Update(fields{"venueId": account.AddVenue().Record.ID}), "422 invalid_field slotIds"},
+		"checkIn": {assignment.Update(fields{"checkIn": "2026-12-20"}), "422 invalid_field checkOut"},
 		"plates":  {order.Update(fields{"plates": 100}), "422 invalid_field vegPlates"},
 	} {
-		t.Run(name, func(t *testing.T) { assert.Equal(t, test.expected, hall.Owner.Push(test.change).GetOutcome()) })
+		t.Run(name, func(t *testing.T) { assert.Equal(t, test.expected, account.Owner.Push(test.change).GetOutcome()) })
 	}
 }
 
@@ -127,12 +127,12 @@ func TestChangesUnderADeletedOwnerAreAppliedAndChangeNothing(t *testing.T) {
 }
 
 func TestNewBookingRestoresItsDeletedCustomer(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hall.Owner.Save(hall.Customer.Delete())
+	account := synctest.NewAccount(t)
+	account.Owner.Save(account.Customer.Delete())
 
-	hall.Owner.Save(hall.BuildBooking())
+	account.Owner.Save(account.BuildBooking())
 
-	assert.NotNil(t, hall.Owner.Find(hall.Customer))
+	assert.NotNil(t, account.Owner.Find(account.Customer))
 }
 
 func TestPaymentRestoresADeletedBookingAsCancelled(t *testing.T) {

@@ -23,21 +23,21 @@ func TestLargePushesReadFewRowsForEachBooking(t *testing.T) {
 		"with statistics of one-row accounts": {true, 5},
 	} {
 		t.Run(name, func(t *testing.T) {
-			hall := synctest.NewAccount(t)
-			db := hall.Server.DB
+			account := synctest.NewAccount(t)
+			db := account.Server.DB
 			pool, err := db.DB()
 			require.NoError(t, err)
 			// Plans and unflushed row counts belong to one connection.
 			pool.SetMaxOpenConns(1)
 			for range scenario.otherAccountCount {
-				pushWeddings(t, synctest.AddAccount(t, hall.Server), 1, 2)
+				pushWeddings(t, synctest.AddAccount(t, account.Server), 1, 2)
 			}
 			if scenario.isAnalyzed {
 				require.NoError(t, db.Exec("VACUUM ANALYZE").Error)
 			}
 
-			pushWeddings(t, hall, 1, 2)
-			pushWeddings(t, hall, 2, 2+bookingCount)
+			pushWeddings(t, account, 1, 2)
+			pushWeddings(t, account, 2, 2+bookingCount)
 
 			var rowCount int
 			require.NoError(t, db.Exec("SELECT pg_stat_force_next_flush()").Error)
@@ -48,16 +48,16 @@ func TestLargePushesReadFewRowsForEachBooking(t *testing.T) {
 }
 
 // pushWeddings creates a booking for each day from firstDay up to endDay in one push, and edits them in another.
-func pushWeddings(t *testing.T, hall *synctest.Account, firstDay, endDay int) {
+func pushWeddings(t *testing.T, account *synctest.Account, firstDay, endDay int) {
 	var creates, edits []synctest.Mutation
 	for day := firstDay; day < endDay; day++ {
 		customer := synctest.BuildCustomer()
-		wedding := hall.BuildBooking().With(synctest.Fields{"date": synctest.AddDays(day), "customerId": customer.ID})
+		wedding := account.BuildBooking().With(synctest.Fields{"date": synctest.AddDays(day), "customerId": customer.ID})
 		line := synctest.BuildLineItem(wedding)
 		creates = append(creates, synctest.NewMutation(apitest.StartTime, customer, wedding, line, synctest.BuildPayment(wedding)))
 		edits = append(edits, synctest.NewMutation(apitest.StartTime,
 			wedding.Update(synctest.Fields{"guests": 5}), line.Update(synctest.Fields{"qty": 2}), synctest.BuildPayment(wedding)))
 	}
-	require.Nil(t, hall.Owner.PushMutations(creates...).Error)
-	require.Nil(t, hall.Owner.PushMutations(edits...).Error)
+	require.Nil(t, account.Owner.PushMutations(creates...).Error)
+	require.Nil(t, account.Owner.PushMutations(edits...).Error)
 }

@@ -22,10 +22,10 @@ import (
 )
 
 func TestPullWithNothingNewIsEmptyAndKeepsTheCursor(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	first := hall.Owner.PullPage()
+	account := synctest.NewAccount(t)
+	first := account.Owner.PullPage()
 
-	actual := hall.Owner.PullPage()
+	actual := account.Owner.PullPage()
 
 	assert.Empty(t, actual.Records)
 	assert.Equal(t, first.Cursor, actual.Cursor)
@@ -33,12 +33,12 @@ func TestPullWithNothingNewIsEmptyAndKeepsTheCursor(t *testing.T) {
 }
 
 func TestPullReturnsOnlyWhatChanged(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	wedding := hall.Owner.Save(hall.BuildBooking())
-	hall.Owner.Pull()
-	pushed := hall.Owner.Push(hall.Customer.Update(fields{"name": "Asha Joshi"}), wedding.Delete())
+	account := synctest.NewAccount(t)
+	wedding := account.Owner.Save(account.BuildBooking())
+	account.Owner.Pull()
+	pushed := account.Owner.Push(account.Customer.Update(fields{"name": "Asha Joshi"}), wedding.Delete())
 
-	actual := hall.Owner.PullPage()
+	actual := account.Owner.PullPage()
 
 	assert.Equal(t, []string{"customer"}, slices.Collect(maps.Keys(actual.Records)))
 	assert.Equal(t, map[string][]uuid.UUID{"booking": {wedding.ID}}, actual.DeletedIds)
@@ -46,19 +46,19 @@ func TestPullReturnsOnlyWhatChanged(t *testing.T) {
 }
 
 func TestFirstSyncCarriesNoTombstones(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hall.Owner.Save(hall.Customer.Delete())
+	account := synctest.NewAccount(t)
+	account.Owner.Save(account.Customer.Delete())
 
-	assert.Empty(t, hall.Owner.PullPage().DeletedIds)
+	assert.Empty(t, account.Owner.PullPage().DeletedIds)
 }
 
 func TestPulledRecordsMatchTheOpenAPISchema(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hall.SaveEveryEntity(hall.Venue)
+	account := synctest.NewAccount(t)
+	account.SaveEveryEntity(account.Venue)
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	require.NoError(t, err)
 
-	actual := apitest.Decode[fields](hall.Owner.Get("/sync"))
+	actual := apitest.Decode[fields](account.Owner.Get("/sync"))
 
 	require.NoError(t, document.Components.Schemas["PullPage"].Value.VisitJSON(actual, openapi3.VisitAsResponse()))
 	for entity, list := range document.Components.Schemas["Records"].Value.Properties {
@@ -71,12 +71,12 @@ func TestPulledRecordsMatchTheOpenAPISchema(t *testing.T) {
 }
 
 func TestPageEndsOnAVersionBoundary(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 	for pushIndex := range 3 {
-		saveBookings(t, hall, pushIndex*400, 400)
+		saveBookings(t, account, pushIndex*400, 400)
 	}
 
-	actual := hall.Owner.PullPage()
+	actual := account.Owner.PullPage()
 
 	assert.True(t, actual.HasMore)
 	assert.Len(t, actual.Records["booking"], 800)
@@ -84,20 +84,20 @@ func TestPageEndsOnAVersionBoundary(t *testing.T) {
 }
 
 func TestPagingFirstSyncMissesNoChangeMadeBetweenPages(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	early := saveBookings(t, hall, 0, 400)
-	saveBookings(t, hall, 400, 400)
-	late := saveBookings(t, hall, 800, 400)
-	require.True(t, hall.Owner.PullPage().HasMore)
+	account := synctest.NewAccount(t)
+	early := saveBookings(t, account, 0, 400)
+	saveBookings(t, account, 400, 400)
+	late := saveBookings(t, account, 800, 400)
+	require.True(t, account.Owner.PullPage().HasMore)
 
-	hall.Owner.Save(early[0].Update(fields{"guests": 7}), early[1].Delete(), late[0].Update(fields{"guests": 7}), late[1].Delete())
+	account.Owner.Save(early[0].Update(fields{"guests": 7}), early[1].Delete(), late[0].Update(fields{"guests": 7}), late[1].Delete())
 
-	assert.True(t, reflect.DeepEqual(hall.Owner.Reinstall().Pull(), hall.Owner.Pull()), "the records differ from a fresh pull")
-	assert.Len(t, hall.Owner.Pull()["booking"], 1198)
+	assert.True(t, reflect.DeepEqual(account.Owner.Reinstall().Pull(), account.Owner.Pull()), "the records differ from a fresh pull")
+	assert.Len(t, account.Owner.Pull()["booking"], 1198)
 }
 
 func TestPullDuringConcurrentWritesMissesNoRecord(t *testing.T) {
-	hall := synctest.NewAccount(t)
+	account := synctest.NewAccount(t)
 	customers := make([]synctest.Change, 100)
 	for index := range customers {
 		customers[index] = synctest.BuildCustomer()
@@ -107,21 +107,21 @@ func TestPullDuringConcurrentWritesMissesNoRecord(t *testing.T) {
 
 	go func() {
 		defer isWriting.Store(false)
-		hall.Owner.PushConcurrently(customers)
+		account.Owner.PushConcurrently(customers)
 	}()
 	for isWriting.Load() {
-		hall.Owner.PullPage()
+		account.Owner.PullPage()
 	}
 
-	assert.Len(t, hall.Owner.Pull()["customer"], 101)
+	assert.Len(t, account.Owner.Pull()["customer"], 101)
 }
 
 func TestNewEpochResetsEveryCursor(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	before := hall.Owner.PullPage()
+	account := synctest.NewAccount(t)
+	before := account.Owner.PullPage()
 
-	require.NoError(t, sync.RenewEpochs(t.Context(), hall.Server.DB))
-	actual := hall.Owner.PullPage()
+	require.NoError(t, sync.RenewEpochs(t.Context(), account.Server.DB))
+	actual := account.Owner.PullPage()
 
 	assert.True(t, actual.IsReset)
 	assert.NotEqual(t, before.Epoch, actual.Epoch)
@@ -129,33 +129,33 @@ func TestNewEpochResetsEveryCursor(t *testing.T) {
 }
 
 func TestCursorAheadOfTheAccountResets(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hall.Owner.Push(hall.Customer.Update(fields{"name": "Asha Joshi"}))
-	hall.Owner.Pull()
+	account := synctest.NewAccount(t)
+	account.Owner.Push(account.Customer.Update(fields{"name": "Asha Joshi"}))
+	account.Owner.Pull()
 
-	require.NoError(t, hall.Server.DB.Exec("UPDATE account_versions SET version = version - 1").Error)
+	require.NoError(t, account.Server.DB.Exec("UPDATE account_versions SET version = version - 1").Error)
 
-	assert.True(t, hall.Owner.PullPage().IsReset)
+	assert.True(t, account.Owner.PullPage().IsReset)
 }
 
 func TestCursorOfAnotherAccountResets(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hall.Owner.Cursor = synctest.AddAccount(t, hall.Server).Owner.PullPage().Cursor
+	account := synctest.NewAccount(t)
+	account.Owner.Cursor = synctest.AddAccount(t, account.Server).Owner.PullPage().Cursor
 
-	assert.True(t, hall.Owner.PullPage().IsReset)
+	assert.True(t, account.Owner.PullPage().IsReset)
 }
 
 func FuzzPullAcceptsAnyCursor(f *testing.F) {
-	hall := synctest.NewAccount(f)
-	valid := hall.Owner.PullPage().Cursor
+	account := synctest.NewAccount(f)
+	valid := account.Owner.PullPage().Cursor
 	for _, seed := range []string{valid, valid[:len(valid)-1], valid[:22] + strings.Repeat("_", 21), "", "\x00", "not a cursor"} {
 		f.Add(seed)
 	}
-	actor, err := access.Load(f.Context(), hall.Server.DB, hall.Owner.AccountID(), hall.Owner.Session.UserID)
+	actor, err := access.Load(f.Context(), account.Server.DB, account.Owner.AccountID(), account.Owner.Session.UserID)
 	require.NoError(f, err)
 
 	f.Fuzz(func(t *testing.T, cursor string) {
-		body, err := hall.Server.Engine.Pull(t.Context(), actor, cursor)
+		body, err := account.Server.Engine.Pull(t.Context(), actor, cursor)
 
 		require.NoError(t, err)
 		var actual api.PullPage

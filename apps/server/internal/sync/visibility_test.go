@@ -15,8 +15,8 @@ import (
 )
 
 func TestEachRolePullsOnlyItsEntities(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hall.SaveEveryEntity(hall.Venue)
+	account := synctest.NewAccount(t)
+	account.SaveEveryEntity(account.Venue)
 	for role, expectedHidden := range map[api.Role][]string{
 		api.RoleManager:    nil,
 		api.RoleAccountant: nil,
@@ -24,7 +24,7 @@ func TestEachRolePullsOnlyItsEntities(t *testing.T) {
 		api.RoleStaff:      {"payment", "invoice", "creditNote", "enquiry", "quotation"},
 	} {
 		t.Run(string(role), func(t *testing.T) {
-			records := hall.AddMember(role).Pull()
+			records := account.AddMember(role).Pull()
 
 			actualHidden := slices.DeleteFunc(slices.Collect(maps.Keys(schema.GetEntities())), func(name string) bool { return records[name] != nil })
 			assert.ElementsMatch(t, expectedHidden, actualHidden)
@@ -33,24 +33,24 @@ func TestEachRolePullsOnlyItsEntities(t *testing.T) {
 }
 
 func TestStaffPhoneHoldsNoAmountOrContactDetail(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	wedding := hall.SaveEveryEntity(hall.Venue)
-	staff := hall.AddMember(api.RoleStaff)
+	account := synctest.NewAccount(t)
+	wedding := account.SaveEveryEntity(account.Venue)
+	staff := account.AddMember(api.RoleStaff)
 
 	for _, path := range []string{"/sync", "/bookings/" + wedding.ID.String() + "/history"} {
 		actual := string(staff.Get(path).RequireSuccess().Body)
 
 		assert.NotContains(t, actual, "Paise", path)
-		assert.NotContains(t, actual, hall.Customer.Fields["phone"], path)
+		assert.NotContains(t, actual, account.Customer.Fields["phone"], path)
 	}
 }
 
 func TestMemberPullsNothingOfAnotherVenueButItsCustomers(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	other := hall.AddVenue()
-	hall.SaveEveryEntity(other)
+	account := synctest.NewAccount(t)
+	other := account.AddVenue()
+	account.SaveEveryEntity(other)
 
-	actual := hall.AddMember(api.RoleManager).Pull()
+	actual := account.AddMember(api.RoleManager).Pull()
 
 	expected := []string{"account", "member", "rolePermission", "auspiciousDate", "customer", "venue", "slot"}
 	assert.ElementsMatch(t, expected, slices.Collect(maps.Keys(actual)))
@@ -60,21 +60,21 @@ func TestMemberPullsNothingOfAnotherVenueButItsCustomers(t *testing.T) {
 }
 
 func TestPullHoldsNothingOfAnotherAccount(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	expected := hall.Owner.Reinstall().Pull()
-	other := synctest.AddAccount(t, hall.Server)
+	account := synctest.NewAccount(t)
+	expected := account.Owner.Reinstall().Pull()
+	other := synctest.AddAccount(t, account.Server)
 
 	other.SaveEveryEntity(other.Venue)
 
-	assert.Equal(t, expected, hall.Owner.Pull())
+	assert.Equal(t, expected, account.Owner.Pull())
 }
 
 func TestTombstoneOfAnotherVenueIsNotPulled(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	wedding, manager := hall.Owner.Save(hall.AddVenue().BuildBooking()), hall.AddMember(api.RoleManager)
+	account := synctest.NewAccount(t)
+	wedding, manager := account.Owner.Save(account.AddVenue().BuildBooking()), account.AddMember(api.RoleManager)
 	manager.Pull()
 
-	hall.Owner.Save(wedding.Delete())
+	account.Owner.Save(wedding.Delete())
 
 	assert.Empty(t, manager.PullPage().DeletedIds)
 }
@@ -86,22 +86,22 @@ func TestMemberWithoutPaymentReadPullsOnlyTheirOwnMemberRecord(t *testing.T) {
 }
 
 func TestWeddingVisibility(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	lawn := hall.AddVenue()
-	parent := hall.BuildBooking()
+	account := synctest.NewAccount(t)
+	lawn := account.AddVenue()
+	parent := account.BuildBooking()
 	child := lawn.BuildChild(parent)
 	childLine, advance := synctest.BuildLineItem(child), synctest.BuildPayment(parent)
-	hall.Owner.Save(parent, child, childLine, advance)
+	account.Owner.Save(parent, child, childLine, advance)
 
 	t.Run("the parent's venue shows the whole wedding", func(t *testing.T) {
-		manager := hall.AddMember(api.RoleManager)
+		manager := account.AddMember(api.RoleManager)
 
 		assert.NotNil(t, manager.Find(child))
 		assert.NotNil(t, manager.Find(childLine))
 		assert.NotNil(t, manager.Find(advance))
 	})
 	t.Run("a child's venue shows that function without the wedding's money", func(t *testing.T) {
-		manager := hall.AddMember(api.RoleManager, lawn)
+		manager := account.AddMember(api.RoleManager, lawn)
 
 		assert.NotNil(t, manager.Find(child))
 		assert.Nil(t, manager.Find(parent))
@@ -110,50 +110,50 @@ func TestWeddingVisibility(t *testing.T) {
 }
 
 func TestRoomAssignmentIsVisibleFromBothVenues(t *testing.T) {
-	hall := synctest.NewAccount(t)
-	hotel := hall.AddVenue()
-	wedding, suite := hall.BuildBooking(), hotel.BuildRoom("101")
+	account := synctest.NewAccount(t)
+	otherVenue := account.AddVenue()
+	wedding, room := account.BuildBooking(), otherVenue.BuildRoom("101")
 
-	stay := hall.Owner.Save(synctest.BuildAssignment(wedding, suite), wedding, suite)
+	assignment := account.Owner.Save(synctest.BuildAssignment(wedding, room), wedding, room)
 
-	assert.NotNil(t, hall.AddMember(api.RoleStaff).Find(stay))
-	assert.NotNil(t, hall.AddMember(api.RoleStaff, hotel).Find(stay))
+	assert.NotNil(t, account.AddMember(api.RoleStaff).Find(assignment))
+	assert.NotNil(t, account.AddMember(api.RoleStaff, otherVenue).Find(assignment))
 }
 
 func TestPullResetsWhenWhatTheMemberMaySeeChanges(t *testing.T) {
 	server := apitest.NewServer(t)
-	type scene struct {
+	type fixture struct {
 		*synctest.Account
-		lawn                  *synctest.Venue
-		member, here, another synctest.Change
+		lawn                             *synctest.Venue
+		member, ownBooking, otherBooking synctest.Change
 	}
-	moveTo := func(location *synctest.Venue) fields {
-		return fields{"venueId": location.Record.ID, "date": synctest.EventDate, "slotIds": []uuid.UUID{location.Morning.ID}}
+	moveTo := func(venue *synctest.Venue) fields {
+		return fields{"venueId": venue.Record.ID, "date": synctest.EventDate, "slotIds": []uuid.UUID{venue.Morning.ID}}
 	}
 	for name, test := range map[string]struct {
-		buildChange     func(s scene) synctest.Change
+		buildChange     func(s fixture) synctest.Change
 		expectedIsReset bool
 	}{
-		"role": {func(s scene) synctest.Change { return s.member.Update(fields{"role": "staff"}) }, true},
-		"venues": {func(s scene) synctest.Change {
+		"role": {func(s fixture) synctest.Change { return s.member.Update(fields{"role": "staff"}) }, true},
+		"venues": {func(s fixture) synctest.Change {
 			return s.member.Update(fields{"venueIds": []uuid.UUID{s.lawn.Record.ID}})
 		}, true},
-		"permissions": {func(s scene) synctest.Change {
+		"permissions": {func(s fixture) synctest.Change {
 			return s.GetRolePermission(api.RoleManager).Update(fields{"flags": []string{}})
 		}, true},
-		"booking moved out": {func(s scene) synctest.Change { return s.here.Update(moveTo(s.lawn)) }, true},
-		"booking moved in":  {func(s scene) synctest.Change { return s.another.Update(moveTo(s.Venue)) }, true},
-		"not for a name":    {func(s scene) synctest.Change { return s.member.Update(fields{"name": "Mira"}) }, false},
-		"not for a slot":    {func(s scene) synctest.Change { return s.here.Update(moveTo(s.Venue)) }, false},
+		"booking moved out": {func(s fixture) synctest.Change { return s.ownBooking.Update(moveTo(s.lawn)) }, true},
+		"booking moved in":  {func(s fixture) synctest.Change { return s.otherBooking.Update(moveTo(s.Venue)) }, true},
+		"not for a name":    {func(s fixture) synctest.Change { return s.member.Update(fields{"name": "Mira"}) }, false},
+		"not for a slot":    {func(s fixture) synctest.Change { return s.ownBooking.Update(moveTo(s.Venue)) }, false},
 	} {
 		t.Run(name, func(t *testing.T) {
-			hall := synctest.AddAccount(t, server)
-			lawn, manager := hall.AddVenue(), hall.AddMember(api.RoleManager)
-			here, another := hall.BuildBooking(), lawn.BuildBooking()
-			hall.Owner.Save(here, another, synctest.BuildLineItem(here), synctest.BuildLineItem(another))
+			account := synctest.AddAccount(t, server)
+			lawn, manager := account.AddVenue(), account.AddMember(api.RoleManager)
+			ownBooking, otherBooking := account.BuildBooking(), lawn.BuildBooking()
+			account.Owner.Save(ownBooking, otherBooking, synctest.BuildLineItem(ownBooking), synctest.BuildLineItem(otherBooking))
 			manager.Pull()
 
-			hall.Owner.Save(test.buildChange(scene{hall, lawn, synctest.GetMember(manager), here, another}))
+			account.Owner.Save(test.buildChange(fixture{account, lawn, synctest.GetMember(manager), ownBooking, otherBooking}))
 
 			assert.Equal(t, test.expectedIsReset, manager.PullPage().IsReset)
 			assert.Equal(t, manager.Reinstall().Pull(), manager.Pull())

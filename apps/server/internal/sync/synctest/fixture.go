@@ -99,14 +99,14 @@ func (a *Account) GetRolePermission(role api.Role) Change {
 	return Change{Entity: "rolePermission", ID: model.DeriveID(a.Owner.AccountID(), string(role))}
 }
 
-// SaveEveryEntity gives location a confirmed booking and one record of each other entity. It returns the booking.
-func (a *Account) SaveEveryEntity(location *Venue) Change {
-	wedding := location.BuildBooking().With(Fields{"status": "confirmed", "discountPaise": 100})
-	suite, lead := location.BuildRoom("101"), location.BuildEnquiry()
+// SaveEveryEntity gives venue a confirmed booking and one record of each other entity. It returns the booking.
+func (a *Account) SaveEveryEntity(venue *Venue) Change {
+	wedding := venue.BuildBooking().With(Fields{"status": "confirmed", "discountPaise": 100})
+	room, enquiry := venue.BuildRoom("101"), venue.BuildEnquiry()
 	a.Owner.Save(
 		wedding, BuildLineItem(wedding), BuildCateringOrder(wedding), BuildPayment(wedding),
-		suite, BuildAssignment(wedding, suite), lead, BuildQuotation(lead),
-		location.BuildPackage(), location.BuildMenuItem(),
+		room, BuildAssignment(wedding, room), enquiry, BuildQuotation(enquiry),
+		venue.BuildPackage(), venue.BuildMenuItem(),
 		Create("auspiciousDate", Fields{"date": EventDate, "name": "Muhurat", "kind": "muhurtam"}),
 	)
 	invoiceID := uuid.New()
