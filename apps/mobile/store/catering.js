@@ -92,13 +92,17 @@ export function buildCateringChanges(records, { booking, order }, values) {
   ].filter(Boolean);
 }
 
-/** Builds the changes that record the plates served and bill them; none without an order. */
+/** Builds the changes that record the plates served and bill them. A missing order is created to hold them. */
 export function buildActualPlatesChanges(records, bookingId, actualPlates) {
   const booking = records.get('booking', bookingId);
   const order = selectCateringOrder(records, bookingId);
-  if (!order) return [];
+  const plateCounts = order ? {} : { plates: booking.guests, vegPlates: booking.guests };
   const plateRatePaise = selectFoodLines(records, booking).orderLine?.unitPaise ?? null;
-  return buildCateringChanges(records, { booking, order }, { actualPlates, plateRatePaise });
+  return buildCateringChanges(
+    records,
+    { booking, order },
+    { ...plateCounts, actualPlates, plateRatePaise },
+  );
 }
 
 /** Builds the change that marks the line of a booking's order as an extra. */

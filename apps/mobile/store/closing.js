@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 
 import { calculateBalance, sortLineItems } from '../lib/domain/balance';
 import { buildCreate, buildDelete, buildUpdate } from '../lib/sync/changes';
-import { buildActualPlatesChanges, selectCateringOrder } from './catering';
+import { buildActualPlatesChanges, isBilledPerPlate, selectCateringOrder } from './catering';
 import { buildPaymentChange } from './payments';
 
 /**
@@ -19,15 +19,16 @@ import { buildPaymentChange } from './payments';
 const ITEM_FIELDS = ['kind', 'description', 'qty', 'unitPaise', 'gstRatePct', 'hsnSac'];
 
 /**
- * Lists the functions that have a food order, with it.
+ * Lists the functions whose plates are counted: those with a food order, and those whose food is
+ * priced for each guest.
  * @param {object} records
  * @param {Bill} bill
- * @returns {{ booking: Schemas['Booking'], order: Schemas['CateringOrder'] }[]}
+ * @returns {{ booking: Schemas['Booking'], order?: Schemas['CateringOrder'] }[]}
  */
 export function selectMeals(records, { functions }) {
   return functions
     .map((booking) => ({ booking, order: selectCateringOrder(records, booking.id) }))
-    .filter(({ order }) => order);
+    .filter(({ booking, order }) => order || isBilledPerPlate(records, booking));
 }
 
 /**

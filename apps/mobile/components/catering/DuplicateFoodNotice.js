@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatEventType } from '../../lib/domain/bookings';
 import { canEditCatering } from '../../lib/domain/catering';
+import { formatLineDescription } from '../../lib/domain/lineDescriptions';
 import { formatRupees } from '../../lib/domain/money';
 import { calculateGrossPaise } from '../../lib/domain/tax';
 import { selectBill } from '../../store/billing';
@@ -12,7 +13,6 @@ import {
 } from '../../store/catering';
 import { useActions, usePermissions, useRecords } from '../../store/hooks';
 import { useAsyncAction } from '../form';
-import { formatLineDescription } from '../lineItems/lineDescriptions';
 import { Chip, ChipRow, Notice, Text, useConfirm } from '../ui';
 
 /** Warns, until the invoice is issued, of each function of a wedding that has two charges for one meal. */

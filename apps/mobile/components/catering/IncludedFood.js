@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { countBilledPlates } from '../../lib/domain/catering';
+import { formatLineDescription } from '../../lib/domain/lineDescriptions';
 import { joinFacts } from '../bookings/bookingText';
 import { SwitchField, useField } from '../form';
-import { formatLineDescription } from '../lineItems/lineDescriptions';
 import { formatItemPricing } from '../lineItems/lineItemText';
 import { Notice, SwitchRow } from '../ui';
 

@@ -18,6 +18,7 @@ import {
 import { EmptyState, NotFoundState, NotPermittedState, Screen } from '../../components/ui';
 import { formatBookingTitle } from '../../lib/domain/bookings';
 import { canEditCatering, countBilledPlates } from '../../lib/domain/catering';
+import { groupDigits } from '../../lib/domain/money';
 import { useServices } from '../../lib/services/ServicesContext';
 import {
   buildCateringChanges,
@@ -61,7 +62,7 @@ function CateringOrderForm({ booking }) {
     defaultValues: buildCateringValues({ booking, order, ...foodLines }),
   });
   const values = useWatch({ control: form.control });
-  const billedPlates = countBilledPlates(values);
+  const billedPlates = countBilledPlates(values) ?? 0;
   const chargesGst = records.get('venue', booking.venueId)?.chargesGst !== false;
   useDiscardGuard(form);
 
@@ -82,7 +83,9 @@ function CateringOrderForm({ booking }) {
       footer={
         <AmountFooter
           amountLabel={
-            chargesGst ? t('catering.charge', { count: billedPlates }) : t('items.amount')
+            chargesGst
+              ? t('catering.charge', { count: billedPlates, plates: groupDigits(billedPlates) })
+              : t('items.amount')
           }
           amountPaise={values.isCharged ? billedPlates * values.plateRatePaise : 0}
           label={t('catering.save')}

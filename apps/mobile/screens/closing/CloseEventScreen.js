@@ -9,6 +9,7 @@ import {
   Card,
   EmptyState,
   NotFoundState,
+  Notice,
   Screen,
   SectionHeader,
 } from '../../components/ui';
@@ -51,6 +52,9 @@ function CloseEventForm({ statement }) {
       }
     >
       <DuplicateFoodNotice bookingId={booking.id} />
+      {!canEditCharges && (
+        <Notice icon="information-outline" message={t('catering.managerCloses')} />
+      )}
       {canEditCharges && (
         <PlateFields control={control} meals={loadedMeals} values={values.meals} />
       )}

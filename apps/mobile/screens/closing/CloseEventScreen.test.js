@@ -76,6 +76,13 @@ test('warns when more of the deposit is applied than is due', async () => {
   expect(screen.getByText('This is ₹2,000 more than is due.')).toBeTruthy();
 });
 
+test("bills a package's food for the plates served when no order was taken", async () => {
+  const listRecords = await renderClosing({ lineItems: [{ kind: 'food', qty: 300 }] });
+  await fill('Wedding plates', '340');
+  await press('Save and review invoice');
+  expect(listRecords('lineItem')).toMatchObject([{ qty: 340 }]);
+});
+
 test.each([
   [300, '340 will be billed.'],
   [1, 'Food is not charged per plate, so this count does not change the bill.'],

@@ -1,4 +1,3 @@
-import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +5,13 @@ import { useField } from '../../components/form';
 import { LineItemSheet } from '../../components/lineItems/LineItemSheet';
 import { LineItemsField } from '../../components/lineItems/LineItemsField';
 import { Chip, ChipRow } from '../../components/ui';
-import { STANDARD_EXTRAS } from '../../lib/domain/extras';
+import { listExtraPresets } from '../../lib/domain/extras';
+import { formatLineDescription } from '../../lib/domain/lineDescriptions';
 import { formatRupees } from '../../lib/domain/money';
-import { findPresetKey } from '../../lib/domain/presets';
 import { getTaxDefault } from '../../lib/domain/taxDefaults';
 
 function formatPreset(t, { description, unitPaise }) {
-  const key = findPresetKey(STANDARD_EXTRAS, description);
-  const name = key ? t(`invoices.closing.presets.${key}`) : description;
+  const name = formatLineDescription(t, { description });
   return unitPaise ? `${name} · ${formatRupees(unitPaise)}` : name;
 }
 
@@ -22,10 +20,6 @@ export function ExtrasField({ control, venue }) {
   const { t } = useTranslation();
   const { value: extras, setValue } = useField({ control, name: 'extras' });
   const [unpricedPreset, setUnpricedPreset] = useState(null);
-  const standardPresets = Object.values(STANDARD_EXTRAS).map((description) => ({ description }));
-  const presets = uniqBy([...venue.extraPresets, ...standardPresets], ({ description }) =>
-    description.toLowerCase(),
-  );
   const addExtra = (fields) =>
     setValue([
       ...extras,
@@ -41,7 +35,7 @@ export function ExtrasField({ control, venue }) {
       onChange={setValue}
     >
       <ChipRow>
-        {presets.map((preset) => (
+        {listExtraPresets(venue).map((preset) => (
           <Chip
             key={preset.description}
             icon="plus"

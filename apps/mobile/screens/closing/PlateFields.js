@@ -16,8 +16,10 @@ export function PlateFields({ control, meals, values }) {
 
   function describeBilling({ booking, order }, actualPlates) {
     if (!isBilledPerPlate(records, booking)) return t('catering.notBilledPerPlate');
-    const billed = groupDigits(countBilledPlates({ ...order, actualPlates }));
-    if (!order.guaranteedPlates) return t('invoices.closing.billed', { billed });
+    const billed = groupDigits(
+      countBilledPlates({ plates: booking.guests, ...order, actualPlates }),
+    );
+    if (!order?.guaranteedPlates) return t('invoices.closing.billed', { billed });
     return t('invoices.closing.guaranteed', {
       billed,
       guaranteed: groupDigits(order.guaranteedPlates),
@@ -29,7 +31,7 @@ export function PlateFields({ control, meals, values }) {
       <SectionHeader title={t('invoices.closing.plates')} />
       {meals.map(({ booking, order }, index) => (
         <NumberField
-          key={order.id}
+          key={booking.id}
           control={control}
           name={`meals.${index}.actualPlates`}
           label={t('invoices.closing.platesLabel', {

@@ -52,7 +52,7 @@ export function useClosingForm({ bill, balance: { depositHeldPaise } }) {
     defaultValues: {
       meals: loadedMeals.map(({ booking, order }) => ({
         bookingId: booking.id,
-        actualPlates: order.actualPlates ?? null,
+        actualPlates: order?.actualPlates ?? null,
       })),
       extras: loadedExtras,
       // Money is recorded as returned only when the user says so.
