@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { selectPackages } from '../../store/catalog';
 import { useRecords } from '../../store/hooks';
 import { Select } from '../form';
+import { formatPackageContents } from './packageText';
 
 /** Chooses one of a venue's packages. `onChange` receives the package, or null for none. */
 export function PackageField({ venueId, value, onChange }) {
@@ -16,7 +17,7 @@ export function PackageField({ venueId, value, onChange }) {
   const options = packages.map(({ id, name, components }) => ({
     value: id,
     label: name,
-    description: components?.map(({ description }) => description).join(', '),
+    description: formatPackageContents(t, components),
   }));
   return (
     <Select

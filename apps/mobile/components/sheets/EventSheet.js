@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listEventSections } from '../../lib/documents/sheetContent';
+import { formatEventGuests, listEventSections } from '../../lib/documents/sheetContent';
 import { spacing } from '../../theme';
 import { Card, Divider, Row, Stack, Text } from '../ui';
 import { EventHeading } from './EventHeading';
@@ -12,10 +12,7 @@ export function EventSheet({ events }) {
   const { t } = useTranslation();
   return events.map((event) => (
     <Card key={event.booking.id} style={styles.card}>
-      <EventHeading
-        event={event}
-        summary={t('sheets.guestCount', { count: event.booking.guests })}
-      />
+      <EventHeading event={event} summary={formatEventGuests(t, event)} />
       {listEventSections(t, event).map(({ heading, rows }) => (
         <Fragment key={heading}>
           <Divider />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatPlateSplit, listPlateCounts } from '../../lib/documents/sheetContent';
 import { calculateKitchenQuantities, formatCourse } from '../../lib/domain/catering';
+import { groupDigits } from '../../lib/domain/money';
 import { spacing } from '../../theme';
 import { VegMark } from '../catering/VegMark';
 import { Card, ListCard, ListRow, Notice, Row, SectionHeader, Text } from '../ui';
@@ -37,7 +38,7 @@ export function KitchenSheet({ events }) {
                 key={menuItem.id}
                 leading={<VegMark isVeg={menuItem.veg} />}
                 title={menuItem.name}
-                value={t('sheets.portions', { count: portions })}
+                value={t('sheets.portions', { count: portions, portions: groupDigits(portions) })}
               />
             ))}
           </ListCard>

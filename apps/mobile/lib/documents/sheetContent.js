@@ -3,6 +3,7 @@
 import { formatBookingTitle } from '../domain/bookings';
 import { formatDateRange, formatTimeRange } from '../domain/dateFormat';
 import { preventWrap } from '../domain/lineBreaks';
+import { formatLineDescription } from '../domain/lineDescriptions';
 import { groupDigits } from '../domain/money';
 import { formatRoomNumber } from '../domain/rooms';
 
@@ -29,8 +30,18 @@ export function formatEventVenueAndTime(t, { venue, slots, span }) {
 
 /** Formats an order's split, as in "450 plates · 380 veg, 70 non-veg". */
 export function formatPlateSplit(t, { plates, vegPlates }) {
-  if (plates === vegPlates) return t('catering.platesAllVeg', { count: plates });
-  return t('catering.platesSplit', { count: plates, veg: vegPlates, nonVeg: plates - vegPlates });
+  const total = { count: plates, plates: groupDigits(plates) };
+  if (plates === vegPlates) return t('catering.platesAllVeg', total);
+  return t('catering.platesSplit', {
+    ...total,
+    veg: groupDigits(vegPlates),
+    nonVeg: groupDigits(plates - vegPlates),
+  });
+}
+
+/** Formats a function's guest count, as in "1,200 guests". */
+export function formatEventGuests(t, { booking: { guests } }) {
+  return t('bookings.guests', { count: guests, guests: groupDigits(guests) });
 }
 
 /**
@@ -73,7 +84,7 @@ function buildStayRow(t, { room, assignment }) {
 export function listEventSections(t, event) {
   const { booking, services, stays } = event;
   const serviceRows = services.map(({ description, qty }) => ({
-    label: description,
+    label: formatLineDescription(t, { description }),
     value: qty === 1 ? undefined : `× ${qty}`,
   }));
   return [

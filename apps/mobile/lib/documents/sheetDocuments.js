@@ -11,6 +11,7 @@ import {
   renderTable,
 } from './layout';
 import {
+  formatEventGuests,
   formatEventTitle,
   formatEventVenueAndTime,
   formatPlateSplit,
@@ -125,7 +126,7 @@ export function buildEventSheetDocument(locale, events) {
     events,
     title: t('sheets.eventTitle'),
     body: events.map((event) => [
-      renderEventHeading(t, event, t('sheets.guestCount', { count: event.booking.guests })),
+      renderEventHeading(t, event, formatEventGuests(t, event)),
       listEventSections(t, event).map(renderEventSection),
     ]),
   });

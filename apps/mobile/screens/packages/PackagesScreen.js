@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatPackagePrice } from '../../components/packages/packageText';
+import { formatPackageContents, formatPackagePrice } from '../../components/packages/packageText';
 import { EmptyState, FloatingButton, List, ListRow, Screen, Text } from '../../components/ui';
 import { useVenueSelection, VenuePicker } from '../../components/venues';
 import { selectPackages } from '../../store/catalog';
@@ -35,7 +35,7 @@ export function PackagesScreen({ navigation }) {
             icon="gift-outline"
             tone={archived ? 'neutral' : 'primary'}
             title={name}
-            subtitle={components?.map(({ description }) => description).join(', ')}
+            subtitle={formatPackageContents(t, components)}
             onPress={canEdit ? () => openForm(id) : undefined}
           >
             {components && (
