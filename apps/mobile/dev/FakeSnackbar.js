@@ -1,3 +1,4 @@
+import uniqueId from 'lodash/uniqueId';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -11,7 +12,7 @@ const DURATION_MS = 4000;
 const hideSnackbar = () => useDevStore.setState({ snackbar: null });
 
 export const fakeSnackbar = {
-  show: (text, action) => useDevStore.setState({ snackbar: { text, ...action } }),
+  show: (text, action) => useDevStore.setState({ snackbar: { id: uniqueId(), text, ...action } }),
 };
 
 /** Draws what `fakeSnackbar` was last asked to show. */
@@ -29,8 +30,9 @@ export function FakeSnackbar() {
     snackbar.onAction();
   }
 
+  // A new portal for each message keeps it above a sheet that opened after the previous one.
   return (
-    <Portal>
+    <Portal key={snackbar.id}>
       <View role="status" style={[styles.bar, { backgroundColor: colors.banner }]}>
         <Text color="onBanner" style={styles.text}>
           {snackbar.text}
