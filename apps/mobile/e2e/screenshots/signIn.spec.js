@@ -31,10 +31,14 @@ test('expired link and language picker', async ({ app, capture }) => {
   await capture('language-picker');
 });
 
-test('setup', async ({ app, capture }) => {
+test('setup with empty fields', async ({ app, capture }) => {
   await app.signIn(await ApiClient.signIn());
   await app.press('Next: time slots');
   await capture('setup-errors');
+});
+
+test('setup', async ({ app, capture }) => {
+  await app.signIn(await ApiClient.signIn());
   await app.fill('Venue name', 'Lotus Hall');
   await app.fill('Guest capacity', '500');
   await capture('setup-details');

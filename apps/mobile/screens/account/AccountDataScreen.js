@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../components/form';
 import { useWorkbookSharing } from '../../components/sharing/useWorkbookSharing';
-import { Button, Card, IconTile, Row, Screen, Stack, Text, useConfirm } from '../../components/ui';
+import {
+  Button,
+  Card,
+  IconTile,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useConfirm,
+  useIsNarrow,
+} from '../../components/ui';
 import { useAccount, useActions, useAppStore, usePermissions, useToday } from '../../store/hooks';
 import { selectWaitingCount } from '../../store/queue';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -21,10 +31,11 @@ export function AccountDataScreen() {
 }
 
 function ActionCard({ icon, tone, title, message, children }) {
+  const isNarrow = useIsNarrow();
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} />
+        {!isNarrow && <IconTile icon={icon} tone={tone} />}
         <Stack grow>
           <Text role="heading" variant="section">
             {title}

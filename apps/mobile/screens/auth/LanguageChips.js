@@ -4,23 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LanguagePicker } from '../../components/language/LanguagePicker';
-import { Chip, ChipRow } from '../../components/ui';
+import { Chip, ChipRow, useIsNarrow } from '../../components/ui';
 import { LANGUAGES } from '../../locales';
 import { usePreferences } from '../../store/preferences';
-
-const CHIP_COUNT = 3;
 
 /** The first languages and the current one as chips, and the rest behind More. */
 export function LanguageChips() {
   const { t, i18n } = useTranslation();
   const { updatePreferences } = usePreferences();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [first, second, ...others] = Object.keys(LANGUAGES);
-  const languages = uniq([first, second, i18n.language, ...others]).filter(Boolean);
+  const chipCount = useIsNarrow() ? 2 : 3;
+  const codes = Object.keys(LANGUAGES);
+  const languages = uniq([...codes.slice(0, chipCount - 1), i18n.language, ...codes]);
 
   return (
     <ChipRow style={styles.row}>
-      {languages.slice(0, CHIP_COUNT).map((language) => (
+      {languages.slice(0, chipCount).map((language) => (
         <Chip
           key={language}
           label={LANGUAGES[language].name}

@@ -38,7 +38,7 @@ export function AccountCard() {
           tone="warning"
           title={account.name}
           subtitle={[member.name, t(`team.roles.${member.role}`)].filter(Boolean).join(' · ')}
-          action={
+          trailing={
             memberships.length > 1 && (
               <Button
                 compact

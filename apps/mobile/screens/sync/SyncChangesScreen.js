@@ -19,7 +19,8 @@ export function SyncChangesScreen() {
   const { syncNow } = useActions();
   const manualSync = useAsyncAction(async () => {
     await syncNow();
-    snackbar.show(t('sync.finished'));
+    // With changes listed, the list itself shows the result.
+    if (changes.length === 0) snackbar.show(t('sync.finished'));
   });
 
   return (

@@ -49,7 +49,7 @@ it('shows no banner and no change once the queue is sent', async () => {
   expect(screen.queryByText(/Offline/)).toBeNull();
 });
 
-it('reports the end of a sync that the user started', async () => {
+it('reports the end of a manual sync when no change is listed', async () => {
   const { services } = await renderApp({ route: 'SyncChanges' });
 
   await press('Sync now');

@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useAppForm, useDiscardGuard, useSubmit } from '../../components/form';
-import { Button, ChipGroup, ListCard, Screen, SwitchRow, Text } from '../../components/ui';
+import {
+  Button,
+  ChipGroup,
+  ListCard,
+  Screen,
+  SwitchRow,
+  Text,
+  useIsNarrow,
+} from '../../components/ui';
 import { DEFAULT_ROLE_FLAGS, PERMISSIONS } from '../../lib/domain/permissions';
 import { useServices } from '../../lib/services/ServicesContext';
 import { buildUpdate } from '../../lib/sync/changes';
@@ -17,6 +25,7 @@ const schema = z.record(z.string(), z.array(z.enum(PERMISSIONS)));
 /** Lets the owner choose what each role may do. */
 export function RolePermissionsScreen({ navigation }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { snackbar } = useServices();
   const { saveMutation } = useActions();
   const [rolePermissions] = useState(useRecords().list('rolePermission'));
@@ -39,20 +48,24 @@ export function RolePermissionsScreen({ navigation }) {
     navigation.goBack();
   });
 
+  // In a narrow window a scrolling row would hide the last roles, so the chips wrap in the body.
+  const roleChips = (
+    <ChipGroup
+      scroll={!isNarrow}
+      options={STAFF_ROLES.map((value) => ({ value, label: t(`team.roles.${value}`) }))}
+      value={role}
+      onChange={setRole}
+    />
+  );
+
   return (
     <Screen
       leading="close"
       title={t('team.permissionsTitle')}
-      toolbar={
-        <ChipGroup
-          scroll
-          options={STAFF_ROLES.map((value) => ({ value, label: t(`team.roles.${value}`) }))}
-          value={role}
-          onChange={setRole}
-        />
-      }
+      toolbar={!isNarrow && roleChips}
       footer={<Button label={t('common.save')} loading={isSubmitting} onPress={submit} />}
     >
+      {isNarrow && roleChips}
       <Text color="secondaryText">{t('team.permissionsMessage')}</Text>
       <ListCard>
         {PERMISSIONS.map((permission) => {
