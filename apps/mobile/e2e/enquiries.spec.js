@@ -1,4 +1,4 @@
-import { buildEnquiry, buildPackage } from '../test/factories';
+import { buildBooking, buildEnquiry, buildPackage } from '../test/factories';
 import { buildHall } from '../test/hall';
 import { ApiClient, expect, test } from './support/fixtures';
 
@@ -73,4 +73,26 @@ test('sends a quotation for an agreed figure, and Convert carries it over', asyn
   expect(shared.html).toContain('₹3,50,000.00');
   await expect(app.getControl('Record payment')).toBeVisible();
   await expect(app.getText('₹3,50,000')).toBeVisible();
+});
+
+test('leads to the booking of a conversion that conflicts, and offers no second one', async ({
+  app,
+}) => {
+  const { venue, enquiry, records } = buildEnquiryRecords();
+  const owner = await ApiClient.createAccount(records);
+  await app.signIn(owner, 'EnquiryDetail', { enquiryId: enquiry.id });
+  await app.press('Convert to booking');
+  await app.goOffline();
+  await app.press(/^Evening/, 'checkbox');
+  await app.press('Save booking');
+  const slotIds = records.slot.map(({ id }) => id);
+  const fields = { venueId: venue.id, customerId: enquiry.customerId, date: enquiry.eventDate };
+  await owner.createRecords({ booking: [buildBooking({ ...fields, slotIds })] });
+  await app.goOnline();
+  await expect(app.getText('1 change needs your attention')).toBeVisible();
+
+  await app.press('Back');
+
+  await expect(app.getControl(/Anil Kulkarni wedding.*Conflict/)).toBeVisible();
+  await expect(app.getControl('Convert to booking')).toBeHidden();
 });

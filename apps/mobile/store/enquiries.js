@@ -105,6 +105,14 @@ export function selectConversionDraft(records, enquiryId) {
   };
 }
 
+/** Returns the booking of an enquiry's conversion that the server rejected, if `queue` has one. */
+export function selectRejectedBookingId(queue, enquiryId) {
+  return queue
+    .filter(({ rejection }) => rejection)
+    .flatMap(({ mutation }) => mutation.changes)
+    .find(({ id, fields }) => id === enquiryId && fields?.bookingId)?.fields.bookingId;
+}
+
 /** Builds the deletion of an enquiry and of its quotation. */
 export function buildEnquiryRemoval(records, enquiryId) {
   const quotation = selectQuotation(records, enquiryId);

@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { canConvertEnquiry, formatLostReason } from '../../lib/domain/enquiries';
-import { usePermissions, useRecords, useToday } from '../../store/hooks';
+import { formatLostReason } from '../../lib/domain/enquiries';
+import { useRecords, useToday } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { useContactActions } from '../customers/useContactActions';
 import { Button, Card, Icon, IconButton, Row, Text, Touchable } from '../ui';
 import { formatEnquirySummary, SOURCE_ICONS } from './enquiryText';
 import { FollowUpLabel } from './FollowUpLabel';
 import { StagePill } from './StagePill';
+import { useConversion } from './useConversion';
 
 /** An enquiry in the list, with Call, WhatsApp and Convert. */
 export function EnquiryCard({ enquiry }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { can } = usePermissions();
+  const { canConvert } = useConversion(enquiry);
   const today = useToday();
   const customer = useRecords().get('customer', enquiry.customerId);
   const { dialNumber, openChat } = useContactActions(customer);
@@ -25,8 +26,8 @@ export function EnquiryCard({ enquiry }) {
   return (
     <Card padded={false} style={styles.card}>
       <Touchable onPress={() => navigate('EnquiryDetail', params)} style={styles.summary}>
-        <Row align="flex-start">
-          <Text variant="section" color="text" style={styles.fill}>
+        <Row wrap gap="xs" align="flex-start" justify="space-between">
+          <Text variant="section" color="text" style={styles.name}>
             {name}
           </Text>
           <StagePill enquiry={enquiry} />
@@ -64,7 +65,7 @@ export function EnquiryCard({ enquiry }) {
               />
             </View>
           ) : null}
-          {canConvertEnquiry(enquiry, can) && (
+          {canConvert && (
             <Button
               compact
               variant="secondary"
@@ -82,6 +83,7 @@ export function EnquiryCard({ enquiry }) {
 const styles = StyleSheet.create({
   card: { gap: 0 },
   summary: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.xs },
+  name: { maxWidth: '100%' },
   source: { paddingTop: 3 },
   actions: {
     flexDirection: 'row',

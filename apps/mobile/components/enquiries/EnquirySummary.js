@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatEventType } from '../../lib/domain/bookings';
 import { formatDate } from '../../lib/domain/dateFormat';
@@ -9,7 +9,7 @@ import { useRecords } from '../../store/hooks';
 import { AuspiciousDateNames } from '../bookings/AuspiciousDateNames';
 import { joinFacts } from '../bookings/bookingText';
 import { DateAvailability } from '../bookings/DateAvailability';
-import { Card, Columns, Divider, Row, Stack, Stat, Text } from '../ui';
+import { Card, Divider, Row, Stack, Stat, Text } from '../ui';
 import { FollowUpLabel } from './FollowUpLabel';
 import { StagePill } from './StagePill';
 
@@ -41,11 +41,13 @@ export function EnquirySummary({ enquiry }) {
         </Stack>
         <StagePill enquiry={enquiry} />
       </Row>
-      <Columns>
+      <Row wrap gap="md" align="flex-start">
         {facts.map(([label, value]) => (
-          <Stat key={label} label={label} value={value} variant="bodyStrong" />
+          <View key={label} style={styles.fact}>
+            <Stat label={label} value={value} variant="bodyStrong" />
+          </View>
         ))}
-      </Columns>
+      </Row>
       {eventDate ? <AuspiciousDateNames date={eventDate} venueId={venueId} /> : null}
       {eventDate && isEnquiryOpen(enquiry) ? (
         <DateAvailability date={eventDate} venueId={venueId} />
@@ -60,4 +62,7 @@ export function EnquirySummary({ enquiry }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { flexGrow: 1, flexBasis: 180 } });
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexBasis: 180 },
+  fact: { minWidth: '46%', maxWidth: '100%' },
+});

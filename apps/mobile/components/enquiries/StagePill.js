@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { SyncStatePill } from '../sync/SyncStatePill';
 import { Pill } from '../ui';
 
 const STAGE_TONES = {
@@ -12,10 +13,10 @@ const STAGE_TONES = {
 };
 
 /** An enquiry's stage, with a cloud while it waits to sync. */
-export function StagePill({ enquiry: { stage, syncState, rejection } }) {
+export function StagePill({ enquiry }) {
   const { t } = useTranslation();
-  if (rejection)
-    return <Pill tone="danger" icon="alert-outline" label={t('enquiries.notSynced')} />;
+  const { stage, syncState, rejection } = enquiry;
+  if (rejection) return <SyncStatePill record={enquiry} />;
   return (
     <Pill
       tone={STAGE_TONES[stage]}

@@ -4,6 +4,7 @@ import { BookingRow } from '../../components/bookings/BookingRow';
 import { ContactTiles } from '../../components/customers/ContactTiles';
 import { EnquiryProgress } from '../../components/enquiries/EnquiryProgress';
 import { EnquirySummary } from '../../components/enquiries/EnquirySummary';
+import { useConversion } from '../../components/enquiries/useConversion';
 import { useAsyncAction } from '../../components/form';
 import { QuotationRow } from '../../components/quotations/QuotationRow';
 import {
@@ -17,7 +18,7 @@ import {
   SectionHeader,
   useConfirm,
 } from '../../components/ui';
-import { canConvertEnquiry, isEnquiryOpen } from '../../lib/domain/enquiries';
+import { isEnquiryOpen } from '../../lib/domain/enquiries';
 import { formatPhone } from '../../lib/domain/phone';
 import { buildEnquiryRemoval } from '../../store/enquiries';
 import { useActions, usePermissions, useRecords } from '../../store/hooks';
@@ -31,6 +32,7 @@ export function EnquiryDetailScreen({ navigation, route }) {
   const records = useRecords();
   const { enquiryId } = route.params;
   const enquiry = records.get('enquiry', enquiryId);
+  const { bookingId, canConvert } = useConversion(enquiry);
 
   const { run: deleteEnquiry } = useAsyncAction(async () => {
     const isConfirmed = await confirm({
@@ -54,7 +56,7 @@ export function EnquiryDetailScreen({ navigation, route }) {
 
   const { customerId } = enquiry;
   const customer = records.get('customer', customerId);
-  const booking = records.get('booking', enquiry.bookingId);
+  const booking = records.get('booking', bookingId);
   const canWrite = can('enquiry.write');
   const deleteItem = can('booking.delete') && {
     label: t('common.delete'),
@@ -81,7 +83,7 @@ export function EnquiryDetailScreen({ navigation, route }) {
         </>
       }
       footer={
-        canConvertEnquiry(enquiry, can) && (
+        canConvert && (
           <Button
             label={t('enquiries.convertToBooking')}
             onPress={() => navigation.navigate('BookingForm', { enquiryId })}
@@ -97,12 +99,12 @@ export function EnquiryDetailScreen({ navigation, route }) {
           onPress={() => navigation.navigate('CustomerDetail', { customerId })}
         />
       </ContactTiles>
-      {canWrite && isEnquiryOpen(enquiry) && (
+      {canWrite && !bookingId && isEnquiryOpen(enquiry) && (
         <ListCard>
           <QuotationRow enquiry={enquiry} />
         </ListCard>
       )}
-      {canWrite && !enquiry.bookingId && <EnquiryProgress enquiry={enquiry} />}
+      {canWrite && !bookingId && <EnquiryProgress enquiry={enquiry} />}
       {booking && (
         <>
           <SectionHeader title={t('enquiries.booking')} />

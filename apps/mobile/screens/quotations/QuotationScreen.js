@@ -93,7 +93,7 @@ function QuotationForm({ enquiry }) {
   return (
     <Screen
       title={t('quotations.title')}
-      subtitle={joinFacts([customer.name, enquiry.eventDate && formatDate(t, enquiry.eventDate)])}
+      subtitle={joinFacts([enquiry.eventDate && formatDate(t, enquiry.eventDate), customer.name])}
       leading="close"
       footer={
         <Row wrap>
