@@ -13,7 +13,7 @@ import {
   useDiscardGuard,
   useSubmit,
 } from '../../components/form';
-import { Button, Screen } from '../../components/ui';
+import { Button, NotPermittedState, Screen } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import { buildCustomerValues } from '../../lib/domain/customers';
 import { getGstinStateCode, isWellFormedGstin } from '../../lib/domain/gstin';
@@ -63,6 +63,15 @@ export function CustomerFormScreen({ navigation, route }) {
     if (stateCode) form.setValue('stateCode', stateCode, { shouldDirty: true });
   }
 
+  const canCreate = canAny(CUSTOMER_CREATE_PERMISSIONS);
+  if (!customer && !canCreate) {
+    return (
+      <Screen title={t('customers.add')}>
+        <NotPermittedState />
+      </Screen>
+    );
+  }
+
   const samePhoneCustomer = records
     .listBy('customer', 'phone', phone)
     .find(({ id }) => id !== customer?.id);
@@ -79,7 +88,7 @@ export function CustomerFormScreen({ navigation, route }) {
         autoCapitalize="words"
         autoFocus={!customer}
       />
-      {canAny(CUSTOMER_CREATE_PERMISSIONS) && (
+      {canCreate && (
         <PhoneField
           control={control}
           name="phone"

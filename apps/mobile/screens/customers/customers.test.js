@@ -33,3 +33,9 @@ test("does not let an accountant change a customer's number", async () => {
 
   expect(screen.queryByLabelText('Mobile number')).toBeNull();
 });
+
+test('does not let an accountant add a customer', async () => {
+  await renderApp({ records, role: 'accountant', route: 'CustomerForm' });
+
+  expect(screen.getByText('This is not part of your role')).toBeOnTheScreen();
+});
