@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +5,7 @@ import { formatShortWeekday } from '../../lib/domain/dateFormat';
 import { splitDate } from '../../lib/domain/dates';
 import { useToday } from '../../store/hooks';
 import { radii, spacing, useTheme } from '../../theme';
-import { Text } from '../ui';
+import { Text, VirtualList } from '../ui';
 import { useRefreshControl } from '../ui/useRefreshControl';
 import { ROOM_COLUMN_WIDTH, RoomGridRow } from './RoomGridRow';
 
@@ -18,9 +17,8 @@ export function RoomGrid({ grid: { nights, rows }, onPressNight, onPressStay }) 
   return (
     <View style={styles.grid}>
       <NightHeadings nights={nights} />
-      <FlashList
+      <VirtualList
         data={rows}
-        tabIndex={0}
         keyExtractor={({ room }) => room.id}
         refreshControl={refreshControl}
         renderItem={({ item, index }) => (
@@ -78,7 +76,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  night: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
+  night: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
   today: { textDecorationLine: 'underline' },
   hint: { paddingTop: spacing.md, paddingBottom: spacing.xl },
 });

@@ -9,6 +9,7 @@ import { Icon, Text, Touchable } from '../ui';
 import { GUEST_TYPE_STYLES } from './guestTypes';
 
 export const ROOM_COLUMN_WIDTH = 76;
+const MAX_LARGE_NUMBER_LENGTH = 5;
 
 /** One room of the grid: a cell for each night, and a bar over the nights of each stay. */
 export function RoomGridRow(props) {
@@ -28,7 +29,9 @@ export function RoomGridRow(props) {
       )}
       <View style={styles.row}>
         <View accessible style={styles.room}>
-          <Text variant="bodyStrong">{room.number}</Text>
+          <Text variant={room.number.length > MAX_LARGE_NUMBER_LENGTH ? 'small' : 'bodyStrong'}>
+            {room.number}
+          </Text>
           <Text variant="small" color="secondaryText" numberOfLines={1}>
             {formatRoomType(t, room.type)}
           </Text>
@@ -106,7 +109,13 @@ const styles = StyleSheet.create({
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   venue: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', minHeight: 54 },
-  room: { width: ROOM_COLUMN_WIDTH, justifyContent: 'center', paddingLeft: spacing.md },
+  room: {
+    width: ROOM_COLUMN_WIDTH,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: 2,
+    paddingVertical: spacing.xs,
+  },
   nights: { flex: 1, flexDirection: 'row' },
   cell: { flex: 1, borderLeftWidth: 1 },
   target: { position: 'absolute', top: 0, bottom: 0, paddingVertical: 6, paddingHorizontal: 2 },

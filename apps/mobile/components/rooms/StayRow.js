@@ -21,7 +21,7 @@ export function StayRow({ assignment, room, onPress }) {
     syncState === 'pending' && t('rooms.pending'),
   ];
   const rejectionLabel =
-    syncState === 'conflict' ? t('rooms.resolve.action') : t('enquiries.notSynced');
+    syncState === 'conflict' ? t('rooms.resolve.action') : t('common.rejected');
   return (
     <ListRow
       icon={rejection ? 'alert-circle-outline' : icon}

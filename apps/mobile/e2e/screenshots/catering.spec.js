@@ -39,6 +39,7 @@ test('menu and packages', async ({ app, capture }) => {
   await capture('menu');
   await app.page.getByPlaceholder('Search dishes').fill('pizza');
   await capture('menu-no-results');
+  await app.page.getByPlaceholder('Search dishes').clear();
   await app.press('Add dish');
   await capture('menu-dish');
   await app.open('Packages');
