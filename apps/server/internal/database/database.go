@@ -32,7 +32,7 @@ var SnapshotOptions = &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnl
 func Open(databaseURL string, maxConnections int) (*gorm.DB, error) {
 	connectionConfig, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
-		return nil, fmt.Errorf("parse database URL: %w", err)
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = connectTimeout
@@ -49,7 +49,7 @@ func Open(databaseURL string, maxConnections int) (*gorm.DB, error) {
 		Logger: logger.Discard,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
 	}
 	return db, nil
 }

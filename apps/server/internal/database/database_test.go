@@ -29,3 +29,9 @@ func TestTwoInstancesMigrateOneDatabaseConcurrently(t *testing.T) {
 func TestMigrateAcceptsAnUpToDateDatabase(t *testing.T) {
 	assert.NoError(t, database.Migrate(t.Context(), testdb.Open(t)))
 }
+
+func TestOpenNamesTheSettingOfAMalformedURL(t *testing.T) {
+	_, err := database.Open("toran", 2)
+
+	assert.ErrorContains(t, err, "DATABASE_URL")
+}
