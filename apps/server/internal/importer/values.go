@@ -24,6 +24,7 @@ var (
 	currencyPattern = regexp.MustCompile(`^(₹|rs\.?|inr|रु\.?) ?| ?(/[-–=]|=00|only|₹|rs\.?|inr|rupees)$`)
 	// lostRupeeSignPattern matches "? 5,000": Excel's plain CSV has no ₹, and writes "?" in its place.
 	lostRupeeSignPattern = regexp.MustCompile(`^\? *([\d-])`)
+	lostWordPattern      = regexp.MustCompile(`(^|\s)\?{3,}(\s|$)`)
 	amountPattern        = regexp.MustCompile(`^([\d,. ]*\d) ?([a-z]*)$`)
 	// groupedPattern admits Indian and international digit grouping.
 	groupedPattern    = regexp.MustCompile(`^(\d+|[1-9]\d{0,2}([, ]\d{2,3})*[, ]\d{3})(\.\d+)?$`)
@@ -48,6 +49,9 @@ var (
 	// zeroDigits holds the digit zero of each Indian script.
 	zeroDigits = []rune("०০੦૦୦௦౦೦൦")
 )
+
+// errLostCharacters reports text from a legacy code page, which has "?" for each character of an Indian script.
+var errLostCharacters = newInvalidValue("has lost characters; save the file as CSV UTF-8 or .xlsx")
 
 func isBlank(text string) bool {
 	return slices.Contains(blankValues, strings.ToLower(text))
@@ -166,14 +170,17 @@ func parseStatus(text string) (api.BookingStatus, error) {
 }
 
 func parseName(text string) (string, error) {
-	// A program that saves in a legacy code page writes "?" for each Devanagari character.
 	if strings.Contains(text, "??") {
-		return "", newInvalidValue("has lost characters; save the file as CSV UTF-8 or .xlsx")
+		return "", errLostCharacters
 	}
 	return parseText(strings.Join(strings.Fields(text), " "), maxNameLength)
 }
 
+// parseNote accepts "confirmed??", and refuses only a whole word of question marks.
 func parseNote(text string) (string, error) {
+	if lostWordPattern.MatchString(text) {
+		return "", errLostCharacters
+	}
 	return parseText(text, maxNoteLength)
 }
 

@@ -121,6 +121,14 @@ func TestParseNameRefusesCharactersLostInLegacyEncoding(t *testing.T) {
 	assertRefused(t, parseName, problemCodes{"?????? ????": invalidValue})
 }
 
+func TestParseNoteRefusesWordLostInLegacyEncoding(t *testing.T) {
+	assertRefused(t, parseNote, problemCodes{"40 ??? ????": invalidValue})
+}
+
+func TestParseNoteKeepsQuestion(t *testing.T) {
+	assertParsed(t, parseNote, map[string]string{"DJ confirmed???": "DJ confirmed???"})
+}
+
 func TestMatchSlots(t *testing.T) {
 	morningID, eveningID := uuid.New(), uuid.New()
 	parse := func(text string) ([]uuid.UUID, error) {
