@@ -26,7 +26,8 @@ export function useFocusedInputScroll() {
     const viewport = viewportRef.current;
     const hasShrunk = layout.height < viewport.height;
     viewport.height = layout.height;
-    if (!hasShrunk) return;
+    // A sheet's scroll view has no height until its content is measured.
+    if (!hasShrunk || layout.height < INPUT_MARGIN) return;
     inputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minOffset = Math.min(top, top + height + INPUT_MARGIN - viewport.height);
       if (minOffset > viewport.offset)
