@@ -14,9 +14,6 @@ const sharedColors = {
   heroDivider: '#3A4A85',
   banner: '#2B3147',
   onBanner: '#FFFFFF',
-  // A QR code scans only as dark modules on a light background.
-  qrForeground: '#000000',
-  qrBackground: '#FFFFFF',
   shadow: '#0E1F5B40',
 };
 

@@ -53,7 +53,12 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   pill: {
     minHeight: sizes.control,
     flexDirection: 'row',

@@ -47,7 +47,7 @@ export function EmptyState({
           icon={actionIcon}
           label={actionLabel}
           onPress={onAction}
-          style={[styles.action, compact && styles.compactAction]}
+          style={compact && styles.compactAction}
         />
       ) : null}
       {children}
@@ -69,5 +69,4 @@ const styles = StyleSheet.create({
   },
   text: { maxWidth: '100%', paddingHorizontal: spacing.sm },
   compactAction: { marginTop: spacing.sm },
-  action: { maxWidth: '100%' },
 });

@@ -20,17 +20,15 @@ export function Stat({ label, value, color, labelColor, variant = 'amount' }) {
   );
 }
 
-/** A card with a count. With a `tone` it is tinted and centred. */
-export function StatTile({ icon, label, value, tone, onPress }) {
+/** A card with a count. */
+export function StatTile({ icon, label, value, onPress }) {
   return (
-    <Card tone={tone} onPress={onPress} style={[styles.tile, tone && styles.centered]}>
-      {icon ? <Icon name={icon} color={tone ?? 'primary'} /> : null}
-      <Text variant={tone ? 'display' : 'title'} color={tone ?? 'text'}>
+    <Card onPress={onPress} style={styles.tile}>
+      <Icon name={icon} color="primary" />
+      <Text variant="title" color="text">
         {value}
       </Text>
-      <Text variant={tone ? 'captionStrong' : 'caption'} color={tone}>
-        {label}
-      </Text>
+      <Text variant="caption">{label}</Text>
     </Card>
   );
 }

@@ -38,7 +38,11 @@ export function ScreenHeader({ title, subtitle, leading, onBack, picker, actions
             {title}
           </Text>
         ) : null}
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
         {isNarrow && picker}
       </View>
       {!isNarrow && picker}

@@ -12,14 +12,7 @@ export function SectionHeader({ title, actionLabel, actionIcon, onAction }) {
         {title}
       </Text>
       {actionLabel && onAction ? (
-        <Button
-          compact
-          variant="text"
-          icon={actionIcon}
-          label={actionLabel}
-          onPress={onAction}
-          style={styles.action}
-        />
+        <Button compact variant="text" icon={actionIcon} label={actionLabel} onPress={onAction} />
       ) : null}
     </Row>
   );
@@ -29,5 +22,4 @@ const styles = StyleSheet.create({
   header: { minHeight: 48, rowGap: 0, alignContent: 'center', marginTop: -4, marginBottom: -8 },
   // Yoga never wraps beside a child that is the only one to both grow and shrink.
   title: { flexGrow: 1, flexShrink: 0, maxWidth: '100%', paddingVertical: 8 },
-  action: { maxWidth: '100%' },
 });
