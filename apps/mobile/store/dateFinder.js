@@ -1,6 +1,6 @@
 import { isTakingSlots } from '../lib/domain/availability';
 import { isWeekend, listMonthDates } from '../lib/domain/dates';
-import { getSlotRatePaise } from '../lib/domain/slots';
+import { getSlotRatePaise, isOvernightSlot } from '../lib/domain/slots';
 import { selectIsMuhurat } from './auspiciousDates';
 import { selectSortedSlots } from './calendar';
 
@@ -24,15 +24,18 @@ function selectTakenSlotIds(records, date) {
  * Lists the dates from `today` on that match `criteria` and have a free slot, earliest first.
  * @param {object} records
  * @param {DateCriteria} criteria
- * @param {{ venues: object[], today: string }} scope
+ * @param {{ venues: object[], today: string, timeOfDay: string }} scope Today's slots that have ended
+ *   by `timeOfDay` (`HH:MM`) are left out.
  * @returns {{ date: string, isMuhurat: boolean, offers: { venue: object, slot: object, ratePaise?: number }[] }[]}
  */
-export function selectFreeDates(records, criteria, { venues, today }) {
+export function selectFreeDates(records, criteria, { venues, today, timeOfDay }) {
   const { monthKeys, guests, isMuhuratOnly, isWeekendOnly } = criteria;
   const venueSlots = venues
     .filter((venue) => !guests || venue.capacity >= guests)
     .flatMap((venue) => selectSortedSlots(records, venue.id).map((slot) => ({ venue, slot })))
     .filter(({ slot }) => !slot.archived);
+  const hasEnded = (slot, date) =>
+    date === today && !isOvernightSlot(slot) && slot.end <= timeOfDay;
 
   return [...monthKeys]
     .sort()
@@ -43,7 +46,7 @@ export function selectFreeDates(records, criteria, { venues, today }) {
     .map(({ date, isMuhurat }) => {
       const takenSlotIds = selectTakenSlotIds(records, date);
       const offers = venueSlots
-        .filter(({ slot }) => !takenSlotIds.has(slot.id))
+        .filter(({ slot }) => !takenSlotIds.has(slot.id) && !hasEnded(slot, date))
         .map(({ venue, slot }) => ({
           venue,
           slot,

@@ -4,11 +4,11 @@ import { selectFreeDates } from './dateFinder';
 
 const hall = buildHall();
 
-function findDates(criteria, records) {
+function findDates(criteria, records, timeOfDay = '09:00') {
   return selectFreeDates(
     buildRecords({ ...hall.records, ...records }),
     { monthKeys: ['2040-12'], guests: null, ...criteria },
-    { venues: [hall.venue], today: '2040-12-28' },
+    { venues: [hall.venue], today: '2040-12-28', timeOfDay },
   );
 }
 
@@ -29,6 +29,19 @@ it('offers only the free slot of a partly booked date', () => {
   const [{ offers }] = findDates({}, { booking: [hall.buildBooking({ date: '2040-12-28' })] });
 
   expect(offers).toEqual([{ venue: hall.venue, slot: hall.morning, ratePaise: 100_000_00 }]);
+});
+
+it("leaves out today's slots that have ended", () => {
+  const [today, tomorrow] = findDates({}, {}, '14:00');
+
+  expect(today.offers.map(({ slot }) => slot.label)).toEqual(['Evening']);
+  expect(tomorrow.offers.map(({ slot }) => slot.label)).toEqual(['Morning', 'Evening']);
+});
+
+it('offers a slot that ends after midnight until the end of the day', () => {
+  const slot = [{ ...hall.evening, end: '01:00' }];
+
+  expect(listDays(findDates({}, { slot }, '23:30'))).toContain(28);
 });
 
 it('keeps only weekends on request', () => {

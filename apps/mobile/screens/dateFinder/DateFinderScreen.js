@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { NoVenueState } from '../../components/bookings/NoVenueState';
 import { useSharing } from '../../components/sharing/useSharing';
 import { Button, EmptyState, List, Screen } from '../../components/ui';
-import { addMonths, getMonthKey } from '../../lib/domain/dates';
+import { addMonths, getIndianTime, getMonthKey } from '../../lib/domain/dates';
 import { selectFreeDates } from '../../store/dateFinder';
-import { usePermittedVenues, useRecords, useToday } from '../../store/hooks';
+import { useActions, usePermittedVenues, useRecords, useToday } from '../../store/hooks';
 import { DateCriteriaFields } from './DateCriteriaFields';
 import { FreeDateCard } from './FreeDateCard';
 import { formatFreeDatesMessage, MAX_SHARED_DATE_COUNT } from './freeDatesMessage';
@@ -17,6 +17,7 @@ export function DateFinderScreen() {
   const records = useRecords();
   const venues = usePermittedVenues();
   const today = useToday();
+  const timeOfDay = getIndianTime(useActions().getNowMs());
   const { sendText } = useSharing();
   const [criteria, setCriteria] = useState({
     monthKeys: [getMonthKey(today), addMonths(getMonthKey(today), 1)],
@@ -25,8 +26,8 @@ export function DateFinderScreen() {
     isWeekendOnly: false,
   });
   const freeDates = useMemo(
-    () => selectFreeDates(records, criteria, { venues, today }),
-    [records, criteria, venues, today],
+    () => selectFreeDates(records, criteria, { venues, today, timeOfDay }),
+    [records, criteria, venues, today, timeOfDay],
   );
   const isTooLarge =
     Boolean(criteria.guests) && venues.every(({ capacity }) => capacity < criteria.guests);
