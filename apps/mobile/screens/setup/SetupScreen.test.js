@@ -1,6 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fill, pickDateTime, press, renderApp, selectOption } from '../../test/renderApp';
+import {
+  fill,
+  flushUpdates,
+  pickDateTime,
+  press,
+  renderApp,
+  selectOption,
+} from '../../test/renderApp';
 
 async function signInAsNewUser() {
   const context = await renderApp({ isSignedIn: false });
@@ -10,10 +17,14 @@ async function signInAsNewUser() {
   return context;
 }
 
-async function completeDetailsStep() {
+async function fillDetailsStep() {
   await fill('Venue name', 'Lotus Hall');
   await fill('Guest capacity', '500');
   await selectOption('State', 'Maharashtra');
+}
+
+async function completeDetailsStep() {
+  await fillDetailsStep();
   await press('Next: time slots');
 }
 
@@ -35,6 +46,19 @@ test('creates the venue and its slots with their rates', async () => {
     { label: 'Morning', start: '07:00', end: '15:00', baseRatePaise: 7_500_000 },
     { label: 'Evening', start: '18:00', end: '01:00', baseRatePaise: 10_000_000 },
   ]);
+});
+
+test('advances one step on a double tap', async () => {
+  await signInAsNewUser();
+  await fillDetailsStep();
+
+  for (const timestamp of [5000, 5150]) {
+    const nativeEvent = { timestamp, pageX: 200, pageY: 780 };
+    fireEvent.press(screen.getByRole('button', { name: /^Next: / }), { nativeEvent });
+    await flushUpdates();
+  }
+
+  expect(screen.getByRole('button', { name: 'Next: set rates' })).toBeOnTheScreen();
 });
 
 test('stays on the first step while required fields are empty', async () => {

@@ -60,7 +60,13 @@ export function VenueWizard({ title, stateCode = null, onExit, onFinish, childre
       onBack={stepIndex > 0 ? showPreviousStep : onExit}
       toolbar={<StepProgress stepIndex={stepIndex} />}
       footer={
-        <Button label={t(`setup.${stepName}.next`)} loading={isSubmitting} onPress={submit} />
+        // Each step has a button of its own, so that a double tap does not skip a step.
+        <Button
+          key={stepName}
+          label={t(`setup.${stepName}.next`)}
+          loading={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <Stack gap="xs">
