@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatShortDate } from '../../lib/domain/dateFormat';
 import { formatRupees } from '../../lib/domain/money';
-import { formatPaymentMode } from '../../lib/domain/payments';
+import { formatPaymentMode, hasReceipt } from '../../lib/domain/payments';
 import { useToday } from '../../store/hooks';
 import { IconButton, ListRow } from '../ui';
 import { getPaymentAppearance } from './paymentAppearance';
@@ -30,7 +30,7 @@ export function PaymentRow({ payment }) {
       onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
       action={
         !payment.voidedAt &&
-        !payment.isOpening && (
+        hasReceipt(payment) && (
           <IconButton
             icon="whatsapp"
             color="primary"

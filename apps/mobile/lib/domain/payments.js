@@ -1,5 +1,6 @@
 import { calculateBalance } from './balance';
 import { sumPaise } from './money';
+import { isRejected } from './syncState';
 
 /**
  * @typedef {import('../api/schema').components['schemas']} Schemas
@@ -36,6 +37,16 @@ export function isRefundKind(kind) {
  */
 export function isPaidFromDeposit(kind) {
   return SOURCE_KINDS[kind] === 'deposit';
+}
+
+/**
+ * Tests whether a payment has a receipt. An imported advance has none, nor has a new payment that the
+ * server refused.
+ * @param {Schemas['Payment']} payment
+ * @returns {boolean}
+ */
+export function hasReceipt(payment) {
+  return !payment.isOpening && (Boolean(payment.receiptNo) || !isRejected(payment));
 }
 
 /**

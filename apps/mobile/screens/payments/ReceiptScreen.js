@@ -18,7 +18,7 @@ import {
   Text,
 } from '../../components/ui';
 import { getErrorKey } from '../../lib/api/errors';
-import { isRefundKind } from '../../lib/domain/payments';
+import { hasReceipt, isRefundKind } from '../../lib/domain/payments';
 import { isRejected } from '../../lib/domain/syncState';
 import { useActions, usePermissions, useRecords } from '../../store/hooks';
 import { buildVoidPaymentChange, selectReceipt } from '../../store/payments';
@@ -34,7 +34,7 @@ function Receipt({ receipt }) {
   const { payment } = receipt;
   const sharing = useRecordSharing('payment', payment);
   const menuItems = [
-    !payment.isOpening && {
+    hasReceipt(payment) && {
       label: t('common.print'),
       icon: 'printer-outline',
       onPress: sharing.printPdf,
@@ -54,7 +54,7 @@ function Receipt({ receipt }) {
         isRefundKind(payment.kind) ? t('payments.receipt.refundTitle') : t('payments.receipt.title')
       }
       actions={<OverflowMenu items={menuItems} />}
-      footer={!payment.isOpening && <ShareFooter sharing={sharing} />}
+      footer={hasReceipt(payment) && <ShareFooter sharing={sharing} />}
     >
       {isRejected(payment) && (
         <Notice

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBilledBooking } from '../../test/bills';
+import { buildPaymentCreate } from '../../test/hall';
 import { fill, press, renderApp } from '../../test/renderApp';
 
 function renderReceipt(paymentFields) {
@@ -66,5 +67,23 @@ test('uploads an old receipt that the server lacks when it is shared', async () 
 test('offers no receipt for an imported advance', async () => {
   await renderReceipt({ isOpening: true, mode: 'cash', receiptNo: '' });
   expect(screen.getByText('Imported')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Share PDF' })).toBeNull();
+});
+
+test('offers no receipt for a payment that the server refused', async () => {
+  const { recordsByEntity, booking } = buildBilledBooking();
+  const change = buildPaymentCreate(booking, { amountPaise: 0 });
+  const { actions } = await renderApp({
+    route: 'Receipt',
+    params: { paymentId: change.id },
+    records: recordsByEntity,
+  });
+
+  await act(async () => {
+    await actions.saveMutation([change]);
+    await actions.syncNow();
+  });
+
+  expect(screen.getByText('Not accepted')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Share PDF' })).toBeNull();
 });
