@@ -140,3 +140,16 @@ describe('a booking with a room that is edited onto another date', () => {
     expect(screen.getByRole('button', { name: 'Save booking' })).toBeDisabled();
   });
 });
+
+it('warns that a new date leaves the rooms of an inaccessible venue behind', async () => {
+  const booking = hall.buildBooking({ date });
+  const roomAssignment = [buildRoomAssignment({ bookingId: booking.id })];
+  await renderForm({
+    records: { booking: [booking], roomAssignment },
+    params: { bookingId: booking.id },
+  });
+
+  await pickDateTime('Date', '2026-12-20');
+
+  expect(screen.getByText(/^Rooms at another venue keep their dates/)).toBeOnTheScreen();
+});
