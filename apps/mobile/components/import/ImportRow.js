@@ -28,6 +28,14 @@ function selectExample(records, { code, field }, venueId) {
   return formatSlotLabels([...slots, { label: FULL_DAY }]);
 }
 
+function describeRemedy(t, records, { problem, venueId }, hasUnusedColumns) {
+  // Excel's plain CSV format saves each letter of an Indic script as a question mark.
+  if (problem.value?.includes('??')) return t('errors.file_encoding');
+  if (hasUnusedColumns && problem.code === 'missing_value') return t('import.chooseColumn');
+  const example = selectExample(records, problem, venueId);
+  return example && t('import.writeLike', { example });
+}
+
 function describeProblem(t, records, { code, field, value, conflictingId, conflictingRowNumber }) {
   const booking = records.get('booking', conflictingId);
   return t(`import.problems.${code}`, {
@@ -43,11 +51,7 @@ export function ImportRow({ row, hasUnusedColumns }) {
   const { t } = useTranslation();
   const records = useRecords();
   const { sheetName, date, venueId, slotIds = [], totalPaise, advancePaise, problem } = row;
-  const example = problem && selectExample(records, problem, venueId);
-  const hint =
-    hasUnusedColumns && problem?.code === 'missing_value'
-      ? t('import.chooseColumn')
-      : example && t('import.writeLike', { example });
+  const remedy = problem && describeRemedy(t, records, row, hasUnusedColumns);
   return (
     <ListRow
       title={joinFacts([sheetName, t('import.row', { number: row.rowNumber }), row.customerName])}
@@ -64,7 +68,7 @@ export function ImportRow({ row, hasUnusedColumns }) {
           {describeProblem(t, records, problem)}
         </Text>
       )}
-      {hint ? <Text variant="caption">{hint}</Text> : null}
+      {remedy ? <Text variant="caption">{remedy}</Text> : null}
     </ListRow>
   );
 }

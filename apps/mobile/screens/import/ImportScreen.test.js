@@ -36,6 +36,15 @@ test('names the worksheet of an unreadable date, and shows how to write it', asy
   expect(screen.getByText('Write it like 12-Feb-2027')).toBeTruthy();
 });
 
+test('explains a name that was saved as question marks', async () => {
+  const problem = { code: 'invalid_value', field: 'customerName', value: '????? ????' };
+  await renderImport({ rows: [{ ...readyRow, status: 'invalid', problem }] });
+
+  await press('Choose file');
+
+  expect(await screen.findByText(/Save it as Excel/)).toBeTruthy();
+});
+
 test('continues an import that failed part of the way', async () => {
   const { server } = await renderImport();
   const responses = [
