@@ -23,6 +23,10 @@ export function EnquirySummary({ enquiry }) {
     [t('enquiries.guests'), guests && groupDigits(guests)],
     [t('enquiries.budget'), budgetPaise && formatRupees(budgetPaise)],
     [t('enquiries.source'), t(`enquiries.sources.${source}`)],
+    [
+      t('enquiries.lostReason'),
+      enquiry.stage === 'lost' && formatLostReason(t, enquiry.lostReason),
+    ],
   ].filter(([, value]) => value);
 
   return (
@@ -33,11 +37,6 @@ export function EnquirySummary({ enquiry }) {
             {joinFacts([eventType && formatEventType(t, eventType), venue?.name])}
           </Text>
           <FollowUpLabel enquiry={enquiry} />
-          {enquiry.stage === 'lost' && (
-            <Text variant="captionStrong" color="danger">
-              {formatLostReason(t, enquiry.lostReason)}
-            </Text>
-          )}
         </Stack>
         <StagePill enquiry={enquiry} />
       </Row>

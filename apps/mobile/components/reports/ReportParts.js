@@ -29,7 +29,9 @@ export function BarList({ title, rows }) {
               <Text variant="bodyStrong" style={styles.label}>
                 {label}
               </Text>
-              <Text variant="bodyStrong">{value}</Text>
+              <Text variant="bodyStrong" style={styles.value}>
+                {value}
+              </Text>
             </Row>
             <ProgressBar progress={progress} label={label} tone={tone} />
             {caption ? <Text variant="caption">{caption}</Text> : null}
@@ -43,4 +45,5 @@ export function BarList({ title, rows }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   label: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
 });

@@ -19,7 +19,7 @@ import { CUSTOMER_WRITE_PERMISSIONS } from './customerPermissions';
 /** A customer with their dues, bookings, enquiries and payments. */
 export function CustomerDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { can, canAny } = usePermissions();
+  const { can, canAny, canSeePrices } = usePermissions();
   const records = useRecords();
   const { customerId } = route.params;
   const customer = records.get('customer', customerId);
@@ -59,18 +59,20 @@ export function CustomerDetailScreen({ navigation, route }) {
           payment: history.payments,
         }}
         header={
-          <>
-            <CustomerSummary customer={customer} history={history} />
-            <ContactTiles customer={customer}>
-              {can('enquiry.write') && (
-                <ActionTile
-                  icon="phone-plus-outline"
-                  label={t('enquiries.add')}
-                  onPress={() => openScreen('EnquiryForm')}
-                />
-              )}
-            </ContactTiles>
-          </>
+          canSeePrices && (
+            <>
+              <CustomerSummary customer={customer} history={history} />
+              <ContactTiles customer={customer}>
+                {can('enquiry.write') && (
+                  <ActionTile
+                    icon="phone-plus-outline"
+                    label={t('enquiries.add')}
+                    onPress={() => openScreen('EnquiryForm')}
+                  />
+                )}
+              </ContactTiles>
+            </>
+          )
         }
         empty={<EmptyState compact icon="history" title={t('customers.noHistory')} />}
       />

@@ -99,6 +99,7 @@ function QuotationForm({ enquiry }) {
         <Row wrap>
           <Button
             variant="secondary"
+            style={styles.save}
             label={t('common.save')}
             onPress={() => submit({ shouldShare: false })}
           />
@@ -136,4 +137,8 @@ function QuotationForm({ enquiry }) {
   );
 }
 
-const styles = StyleSheet.create({ share: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // Save grows noticeably only when the buttons wrap and it has a line to itself.
+  save: { flexGrow: 1 },
+  share: { flexGrow: 100 },
+});
