@@ -20,6 +20,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

@@ -59,8 +59,7 @@ export function createBrowserServices() {
     },
     printing: {
       createPdf: ({ html, fileName }) => writeFile(fileName, FAKE_PDF_HEADER + html),
-      print: async ({ html, uri }) =>
-        recordExternalAction({ type: 'print', html, ...filesByUri.get(uri) }),
+      print: async ({ html }) => recordExternalAction({ type: 'print', html }),
     },
     sharing: {
       sendWhatsAppFile: (message) =>

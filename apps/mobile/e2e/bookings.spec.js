@@ -1,6 +1,7 @@
 import { addDays, getToday } from '../lib/domain/dates';
 import { buildCustomer, buildLineItem } from '../test/factories';
-import { buildHall, buildRawUpdate } from '../test/hall';
+import { buildRawUpdate } from '../test/changes';
+import { buildHall } from '../test/hall';
 import { ApiClient, expect, test } from './support/fixtures';
 
 const NEXT_YEAR = Number(getToday().slice(0, 4)) + 1;

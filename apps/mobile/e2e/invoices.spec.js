@@ -1,6 +1,6 @@
 import { getToday } from '../lib/domain/dates';
 import { readDocumentText } from '../test/documentText';
-import { buildRawUpdate } from '../test/hall';
+import { buildRawUpdate } from '../test/changes';
 import { createBilledAccount, createImportedAccount, issueInvoice } from './support/billing';
 import { getFigure } from './support/figures';
 import { expect, test } from './support/fixtures';

@@ -1,7 +1,7 @@
 import { addDays, getToday } from '../lib/domain/dates';
 import { readDocumentText } from '../test/documentText';
 import { buildVenue } from '../test/factories';
-import { buildRawUpdate } from '../test/hall';
+import { buildRawUpdate } from '../test/changes';
 import { createBilledAccount, issueInvoice, recordPayment } from './support/billing';
 import { getFigure } from './support/figures';
 import { expect, test } from './support/fixtures';

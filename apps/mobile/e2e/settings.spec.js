@@ -1,6 +1,7 @@
 import { buildMenuItem } from '../test/factories';
-import { buildHall, buildRawUpdate } from '../test/hall';
-import { ApiClient, createPhone, expect, test } from './support/fixtures';
+import { buildRawUpdate } from '../test/changes';
+import { buildHall } from '../test/hall';
+import { ApiClient, createPhoneNumber, expect, test } from './support/fixtures';
 
 test('a language chosen on Sign in applies at once and after a restart', async ({ app }) => {
   await app.open('SignIn');
@@ -55,7 +56,7 @@ test('a member who cannot see prices renames a slot and leaves its rate', async 
 
 test('a lost phone is signed out from another one', async ({ app, otherApp }) => {
   const owner = await ApiClient.createAccount(buildHall().records);
-  const phone = createPhone();
+  const phone = createPhoneNumber();
   await otherApp.signIn(await owner.addMember('manager', { phone }));
   await app.signIn(await ApiClient.signIn(phone), 'Devices');
 

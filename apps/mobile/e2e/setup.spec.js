@@ -1,4 +1,4 @@
-import { ApiClient, createPhone, expect, test } from './support/fixtures';
+import { ApiClient, createPhoneNumber, expect, test } from './support/fixtures';
 
 const EMPTY_LIST_TITLES = {
   Bookings: 'No bookings yet',
@@ -30,7 +30,7 @@ async function completeSetup(app) {
 }
 
 test('Acceptance check 10: Empty start', async ({ app }) => {
-  await signInByCode(app, createPhone());
+  await signInByCode(app, createPhoneNumber());
 
   await completeSetup(app);
 
@@ -56,7 +56,7 @@ test('Acceptance check 10: Empty start', async ({ app }) => {
 });
 
 test('an e-mail link takes a new user to Setup', async ({ app }) => {
-  const email = `owner${createPhone()}@example.com`;
+  const email = `owner${createPhoneNumber()}@example.com`;
   await app.open('SignIn');
   await app.press('E-mail', 'tab');
   await app.fill('E-mail address', email);

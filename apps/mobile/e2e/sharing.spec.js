@@ -1,6 +1,6 @@
 import { getToday } from '../lib/domain/dates';
 import { readDocumentText } from '../test/documentText';
-import { buildRawUpdate } from '../test/hall';
+import { buildRawUpdate } from '../test/changes';
 import { createBilledAccount, recordPayment } from './support/billing';
 import { expect, test } from './support/fixtures';
 

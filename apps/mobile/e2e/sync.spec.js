@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from '../test/hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../test/changes';
+import { buildHall } from '../test/hall';
 import { ApiClient, expect, test } from './support/fixtures';
 import {
   damageStoredRecords,

@@ -4,7 +4,7 @@ import { calculatePaymentTaxes } from '../lib/domain/paymentTaxes';
 import { selectBill } from '../store/billing';
 import { selectInvoiceDraft } from '../store/invoices';
 import { buildPayment, buildRecords } from '../test/factories';
-import { buildRawUpdate } from '../test/hall';
+import { buildRawUpdate } from '../test/changes';
 import { createBilledAccount, issueInvoice } from './support/billing';
 
 const LINE_ITEMS = [

@@ -1,10 +1,10 @@
 import { buildMember, buildVenue } from '../test/factories';
 import { buildHall } from '../test/hall';
-import { ApiClient, createPhone, expect, test } from './support/fixtures';
+import { ApiClient, createPhoneNumber, expect, test } from './support/fixtures';
 
 test('an invited person lands on Home', async ({ app, otherApp }) => {
   const owner = await ApiClient.createAccount(buildHall().records);
-  const phone = createPhone();
+  const phone = createPhoneNumber();
   await app.signIn(owner, 'MemberForm');
   await app.fill('Name', 'Ravi');
   await app.fill('Mobile number', phone);
@@ -41,7 +41,7 @@ test("a granted permission shows its tab on the member's phone", async ({ app, o
 });
 
 test('an invitation that arrives later shows on the next visit to More', async ({ app }) => {
-  const phone = createPhone();
+  const phone = createPhoneNumber();
   const createAccount = () => ApiClient.createAccount(buildHall().records);
   const [firstOwner, secondOwner] = await Promise.all([createAccount(), createAccount()]);
   await app.signIn(await firstOwner.addMember('staff', { phone }), 'More');
@@ -54,7 +54,7 @@ test('an invitation that arrives later shows on the next visit to More', async (
 });
 
 test('a member of two accounts switches between them', async ({ app }) => {
-  const phone = createPhone();
+  const phone = createPhoneNumber();
   const inviteTo = (venue) =>
     ApiClient.createAccount({
       venue: [venue],

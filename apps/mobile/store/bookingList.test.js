@@ -1,5 +1,6 @@
 import { applyChanges, buildCustomer, buildRecords } from '../test/factories';
-import { buildHall, buildRawUpdate } from '../test/hall';
+import { buildRawUpdate } from '../test/changes';
+import { buildHall } from '../test/hall';
 import { selectBookingList } from './bookingList';
 
 const today = '2026-12-10';

@@ -25,8 +25,9 @@ function computeOpenBill({ id, parentBookingId }, records) {
   const isCancelled = isBillCancelled(bill);
   const isHeld = !isCancelled && functions.every(isTentative);
   const needsInvoice = !bill.invoice && !isHeld && bill.lineItems.length > 0;
-  if (balance.balancePaise === 0 && balance.depositHeldPaise === 0 && !needsInvoice)
+  if (balance.balancePaise === 0 && balance.depositHeldPaise === 0 && !needsInvoice) {
     return undefined;
+  }
   return {
     bookingId: id,
     venueId: booking.venueId,

@@ -1,7 +1,8 @@
 import { buildDelete, buildUpdate } from '../lib/sync/changes';
 import { OWNER_PHONE, createTestStore, startPhone } from '../test/createTestStore';
 import { createFakeClock } from '../test/fakeServices';
-import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from '../test/hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../test/changes';
+import { buildHall } from '../test/hall';
 import { waitForState } from '../test/waitForState';
 
 const hall = buildHall();

@@ -2,7 +2,8 @@ import { AxiosError } from 'axios';
 import { buildUpdate } from '../lib/sync/changes';
 import { createTestStore } from '../test/createTestStore';
 import { buildCustomer } from '../test/factories';
-import { buildCreateOf, buildHall, buildPaymentCreate } from '../test/hall';
+import { buildCreateOf, buildPaymentCreate } from '../test/changes';
+import { buildHall } from '../test/hall';
 import { waitForState } from '../test/waitForState';
 import { selectWaitingCount } from './queue';
 
@@ -69,8 +70,9 @@ describe('pushing', () => {
 
   async function saveCustomersOffline({ actions, services }, count) {
     services.network.setOnline(false);
-    for (let index = 0; index < count; index++)
+    for (let index = 0; index < count; index++) {
       await actions.saveMutation([buildCreateOf('customer', buildCustomer())]);
+    }
     services.network.setOnline(true);
   }
 

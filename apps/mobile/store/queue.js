@@ -47,8 +47,9 @@ export function createQueueActions({ getState }, accountSync) {
      */
     async saveMutation(changes) {
       const presentChanges = changes.filter(Boolean);
-      if (presentChanges.length > 0)
+      if (presentChanges.length > 0) {
         await changeQueue((replica) => replica.saveMutation(presentChanges));
+      }
     },
 
     resolveMutation: (mutationId, changes, dependantUpdates) =>

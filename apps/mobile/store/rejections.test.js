@@ -2,7 +2,8 @@ import { getSourceLineItemId } from '../lib/domain/ids';
 import { buildDelete, mergeChanges } from '../lib/sync/changes';
 import { createTestStore, restartPhone } from '../test/createTestStore';
 import { buildCustomer, buildEnquiry, buildLineItem, buildRoomAssignment } from '../test/factories';
-import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from '../test/hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../test/changes';
+import { buildHall } from '../test/hall';
 import { listSyncChanges, summarizeDiscard } from './syncChanges';
 
 const hall = buildHall();

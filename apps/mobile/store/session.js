@@ -86,15 +86,17 @@ export function createSessionActions(services, { getState, setState }, accountSy
     /** Queues `changes` before the session is stored, so the account never opens without them. */
     createAccount: serialize(async ({ id, name }, changes = []) => {
       const session = await api.accounts.createAccount({ id, name });
-      if (changes.length > 0)
+      if (changes.length > 0) {
         await (await loadReplica(services, session, () => {})).saveMutation(changes);
+      }
       await beginSession(session);
     }),
 
     /** Works offline: a token that the server could not be told about is gone from the phone. */
     signOut: serialize(async () => {
-      if (token)
+      if (token) {
         api.auth.logout().catch((error) => console.warn(`Logout request failed: ${error.code}`));
+      }
       await endSession(null);
     }),
 

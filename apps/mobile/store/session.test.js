@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MEMBER_PHONE, OWNER_PHONE, createTestStore, restartPhone } from '../test/createTestStore';
-import { buildHall, buildPaymentCreate } from '../test/hall';
+import { buildPaymentCreate } from '../test/changes';
+import { buildHall } from '../test/hall';
 import { waitForState } from '../test/waitForState';
 import { selectMember, selectPermissions } from './member';
 

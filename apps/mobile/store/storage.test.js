@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import { createTestStore, restartPhone } from '../test/createTestStore';
 import { buildCustomer } from '../test/factories';
-import { buildHall, buildPaymentCreate, buildRawUpdate } from '../test/hall';
+import { buildPaymentCreate, buildRawUpdate } from '../test/changes';
+import { buildHall } from '../test/hall';
 import { createAppStore } from './createAppStore';
 
 const hall = buildHall();

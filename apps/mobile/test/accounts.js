@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '../lib/api/createApi';
 import { buildCreate } from '../lib/sync/changes';
-import { buildMutation } from './hall';
+import { buildMutation } from './changes';
 
 /**
  * Either server.

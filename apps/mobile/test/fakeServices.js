@@ -10,8 +10,9 @@ const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 export function createFakeStorage(values = new Map()) {
   function readValue(key) {
     const value = values.get(key) ?? null;
-    if (Buffer.byteLength(value ?? '') > ANDROID_MAX_VALUE_BYTES)
+    if (Buffer.byteLength(value ?? '') > ANDROID_MAX_VALUE_BYTES) {
       throw new Error(`value of ${key} is too large`);
+    }
     return value;
   }
 
@@ -81,8 +82,9 @@ export function createFakeServices({ httpAdapter, ...overrides }) {
     network: { subscribe: network.subscribe, setOnline: network.set },
     appState: { subscribe: appState.subscribe, setActive: appState.set },
     async httpAdapter(config) {
-      if (!network.get())
+      if (!network.get()) {
         throw new AxiosError('network is offline', AxiosError.ERR_NETWORK, config);
+      }
       return httpAdapter(config);
     },
     ...overrides,

@@ -9,8 +9,9 @@ configure({ asyncUtilTimeout: 10_000 });
 
 function buildNavigationState(name, params) {
   if (!name) return undefined;
-  if (name in TAB_ICONS)
+  if (name in TAB_ICONS) {
     return { routes: [{ name: 'Tabs', state: { routes: [{ name, params }] } }] };
+  }
   const tabs = { name: 'Tabs', state: { routes: [{ name: 'More' }] } };
   return { routes: [tabs, { name, params }] };
 }

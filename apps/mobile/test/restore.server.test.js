@@ -4,7 +4,8 @@ import { addMember, createOwner } from './accounts';
 import { startStore } from './createTestStore';
 import { createFakeServices } from './fakeServices';
 import { START_TIMEOUT_MS, startGoServer } from './goServer';
-import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from './hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from './changes';
+import { buildHall } from './hall';
 import { waitForState } from './waitForState';
 
 let server;

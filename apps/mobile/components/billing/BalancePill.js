@@ -13,10 +13,12 @@ export function BalancePill({ bookingId, fallback = null }) {
   if (!balance || !can('payment.read')) return fallback;
 
   const amount = formatRupees(Math.abs(balance.balancePaise));
-  if (balance.balancePaise > 0)
+  if (balance.balancePaise > 0) {
     return <Pill tone="warning" label={t('payments.amountDue', { amount })} />;
-  if (balance.balancePaise < 0)
+  }
+  if (balance.balancePaise < 0) {
     return <Pill tone="danger" label={t('payments.refundAmountDue', { amount })} />;
+  }
   return balance.paidPaise > 0 ? (
     <Pill tone="success" label={t('payments.paidInFull')} />
   ) : (

@@ -9,8 +9,9 @@ import { Chip, ChipRow, Notice } from '../ui';
 import { VoidInvoiceSheet } from './VoidInvoiceSheet';
 
 function formatMessage(t, { isCancelled, canVoid }) {
-  if (isCancelled)
+  if (isCancelled) {
     return canVoid ? t('invoices.outdated.cancelledMessage') : t('errors.invoice_credited');
+  }
   return [t('invoices.outdated.message'), !canVoid && t('errors.invoice_credited')]
     .filter(Boolean)
     .join(' ');

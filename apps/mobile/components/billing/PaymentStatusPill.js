@@ -6,10 +6,11 @@ import { Pill } from '../ui';
 /** Marks a payment that is rejected, void or not yet numbered. */
 export function PaymentStatusPill({ payment }) {
   const { t } = useTranslation();
-  if (isRejected(payment))
+  if (isRejected(payment)) {
     return (
       <Pill tone="danger" icon="alert-circle-outline" label={t('payments.receipt.rejected')} />
     );
+  }
   if (payment.voidedAt) return <Pill tone="danger" label={t('payments.void.label')} />;
   if (payment.receiptNo || payment.isOpening) return null;
   return (

@@ -56,8 +56,9 @@ export function buildConfirmationMessage(t, statement, { status, functions, sett
 function describeRecord(t, entity, record) {
   const { number = record.receiptNo, amountPaise = record.grandTotal } = record;
   const values = { number, ...withAmount(amountPaise) };
-  if (record.voidedAt || record.status === 'void')
+  if (record.voidedAt || record.status === 'void') {
     return [t('sharing.void', { number: number || values.amount })];
+  }
   if (entity === 'invoice') return [t('sharing.invoice', values)];
   if (entity === 'creditNote') return [t('sharing.creditNote', values)];
   return [

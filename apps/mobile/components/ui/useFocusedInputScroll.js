@@ -30,8 +30,9 @@ export function useFocusedInputScroll() {
     if (!hasShrunk || layout.height < INPUT_MARGIN) return;
     inputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minOffset = Math.min(top, top + height + INPUT_MARGIN - viewport.height);
-      if (minOffset > viewport.offset)
+      if (minOffset > viewport.offset) {
         scrollRef.current?.scrollTo({ y: minOffset, animated: false });
+      }
     });
   }
 

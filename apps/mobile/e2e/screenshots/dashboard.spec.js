@@ -1,6 +1,7 @@
 import { addDays, getToday } from '../../lib/domain/dates';
 import { buildCustomer, buildLineItem, buildPayment } from '../../test/factories';
-import { buildCreateOf, buildHall } from '../../test/hall';
+import { buildCreateOf } from '../../test/changes';
+import { buildHall } from '../../test/hall';
 import { ApiClient, expect, test } from '../support/fixtures';
 import { storeMutations } from '../support/syncFaults';
 

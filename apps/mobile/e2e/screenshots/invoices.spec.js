@@ -1,4 +1,4 @@
-import { buildRawUpdate } from '../../test/hall';
+import { buildRawUpdate } from '../../test/changes';
 import {
   createBilledAccount,
   createImportedAccount,

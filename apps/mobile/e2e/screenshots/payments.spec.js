@@ -1,4 +1,4 @@
-import { buildRawUpdate } from '../../test/hall';
+import { buildRawUpdate } from '../../test/changes';
 import { createBilledAccount, recordPayment } from '../support/billing';
 import { captureWhenVisible, LINE_ITEMS, LONGEST_BILL } from '../support/billingScreenshots';
 import { ApiClient, expect, test } from '../support/fixtures';

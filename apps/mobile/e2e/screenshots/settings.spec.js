@@ -1,6 +1,7 @@
 import { buildBooking, buildMember, buildSlot, buildVenue } from '../../test/factories';
-import { buildHall, buildRawUpdate } from '../../test/hall';
-import { ApiClient, createPhone, expect, test } from '../support/fixtures';
+import { buildRawUpdate } from '../../test/changes';
+import { buildHall } from '../../test/hall';
+import { ApiClient, createPhoneNumber, expect, test } from '../support/fixtures';
 
 const LONG_NAME = 'Shri Venkateshwara Kalyana Mandapam and Convention Centre II';
 
@@ -39,7 +40,7 @@ test('team', async ({ app, capture }) => {
   const invitation = {
     role: 'staff',
     name: 'Ramesh Pawar',
-    phone: createPhone(),
+    phone: createPhoneNumber(),
     venueIds: [venue.id],
   };
   await owner.createRecords({ member: [buildMember(invitation)] });
@@ -126,7 +127,7 @@ test('account and data', async ({ app, capture }) => {
 });
 
 test('staff member of two accounts', async ({ app, capture }) => {
-  const phone = createPhone();
+  const phone = createPhoneNumber();
   const [first, second] = await Promise.all([createChain(), createChain()]);
   await first.owner.addMember('staff', { phone });
   await app.signIn(await second.owner.addMember('staff', { phone }), 'More');

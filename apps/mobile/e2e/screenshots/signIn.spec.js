@@ -1,8 +1,8 @@
-import { ApiClient, createPhone, expect, test } from '../support/fixtures';
+import { ApiClient, createPhoneNumber, expect, test } from '../support/fixtures';
 
 test('sign in by code', async ({ app, capture }) => {
   await app.open('SignIn');
-  await app.fill('Mobile number', createPhone());
+  await app.fill('Mobile number', createPhoneNumber());
   await capture('sign-in');
   await app.press('Send code');
   await app.fill('6-digit code', '000000');
@@ -13,7 +13,7 @@ test('sign in by code', async ({ app, capture }) => {
 test('sign in by e-mail', async ({ app, capture }) => {
   await app.open('SignIn');
   await app.press('E-mail', 'tab');
-  await app.fill('E-mail address', `owner${createPhone()}@example.com`);
+  await app.fill('E-mail address', `owner${createPhoneNumber()}@example.com`);
   await app.goOffline();
   await app.press('Send link');
   await capture('sign-in-unreachable');

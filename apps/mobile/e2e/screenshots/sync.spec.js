@@ -1,5 +1,6 @@
 import { buildCustomer, buildEnquiry } from '../../test/factories';
-import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from '../../test/hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../../test/changes';
+import { buildHall } from '../../test/hall';
 import { ApiClient, expect, test } from '../support/fixtures';
 import { interceptPulls, storeMutations, waitForStoredRecords } from '../support/syncFaults';
 

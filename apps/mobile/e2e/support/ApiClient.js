@@ -4,10 +4,10 @@ import axios from 'axios';
 
 import { ENTITIES } from '../../lib/domain/limits';
 import { buildMember } from '../../test/factories';
-import { buildCreateOf, buildMutation } from '../../test/hall';
+import { buildCreateOf, buildMutation } from '../../test/changes';
 
 /** Returns a mobile number that no demo user has. */
-export const createPhone = () => `8${randomInt(100_000_000, 1_000_000_000)}`;
+export const createPhoneNumber = () => `8${randomInt(100_000_000, 1_000_000_000)}`;
 
 /** Calls the Go server as one user, to arrange what a test starts from. */
 export class ApiClient {
@@ -18,7 +18,7 @@ export class ApiClient {
   }
 
   /** Signs in as any number, through the dev server's own route. */
-  static async signIn(phone = createPhone(), serverUrl = undefined) {
+  static async signIn(phone = createPhoneNumber(), serverUrl = undefined) {
     const session = await new ApiClient(null, serverUrl).call('POST', '/dev/sign-in', { phone });
     return new ApiClient(session, serverUrl);
   }
@@ -31,7 +31,7 @@ export class ApiClient {
 
   /** Creates an account of its own for a test, with factory `records` listed by entity. */
   static async createAccount(records = {}, serverUrl = undefined) {
-    const user = await ApiClient.signIn(createPhone(), serverUrl);
+    const user = await ApiClient.signIn(createPhoneNumber(), serverUrl);
     const account = { id: randomUUID(), name: 'Shubham Celebrations' };
     const owner = new ApiClient(await user.call('POST', '/accounts', account), serverUrl);
     await owner.createRecords(records);
@@ -53,8 +53,9 @@ export class ApiClient {
   /** Resolves with the response's body, and rejects on a failure status. */
   async call(method, url, body) {
     const { status, data } = await this.request(method, url, body);
-    if (status >= 400)
+    if (status >= 400) {
       throw new Error(`${method} ${url} returned ${status}: ${JSON.stringify(data)}`);
+    }
     return data;
   }
 
@@ -79,7 +80,7 @@ export class ApiClient {
   async addMember(role, overrides) {
     const member = buildMember({
       role,
-      phone: createPhone(),
+      phone: createPhoneNumber(),
       venueIds: this.venueIds,
       ...overrides,
     });

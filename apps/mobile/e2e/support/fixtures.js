@@ -3,7 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { captureScreenshots } from './screenshots';
 
-export { ApiClient, createPhone } from './ApiClient';
+export { ApiClient, createPhoneNumber } from './ApiClient';
 export { expect };
 
 async function createDriver(page) {

@@ -1,4 +1,4 @@
-import { buildRawUpdate } from '../../test/hall';
+import { buildRawUpdate } from '../../test/changes';
 
 /** Replaces the permissions of `role` in the account of the `owner` client. */
 export async function setRoleFlags(owner, role, flags) {

@@ -95,8 +95,9 @@ export async function captureScreenshots(page, name) {
       const fileName = `${name}.${language}.${variantName}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       const isScanned = language === 'en' && ['light', 'dark'].includes(variantName);
-      if (isScanned && process.env.SCREENSHOT_AXE !== 'false')
+      if (isScanned && process.env.SCREENSHOT_AXE !== 'false') {
         await scanAccessibility(page, fileName);
+      }
     }
   }
   await applyVariant(page, 'en', VARIANTS.light);

@@ -1,6 +1,6 @@
 import { createQueueStorage } from '../../lib/sync/queueStorage';
 import { createFakeStorage } from '../../test/fakeServices';
-import { buildMutation } from '../../test/hall';
+import { buildMutation } from '../../test/changes';
 
 /** Queues each list of changes as a mutation, as if it was saved before the next launch. */
 export async function storeMutations({ page }, { session }, changeLists) {

@@ -28,8 +28,9 @@ export function createPusher({ api, queue, checkRunning, onProgress }) {
       maxBatchCount = Math.min(maxBatchCount * 2, MAX_MUTATIONS_PER_PUSH);
       return result;
     } catch (error) {
-      if (OVERSIZED_PUSH_CODES.includes(error.code))
+      if (OVERSIZED_PUSH_CODES.includes(error.code)) {
         maxBatchCount = Math.ceil(mutations.length / 2);
+      }
       throw error;
     }
   }

@@ -49,8 +49,9 @@ export function createRecordView(serverRecords) {
       tables[entity].listBy(key === 'month' ? MONTH_KEYS[entity] : key, value),
     getServerRecord: serverRecords.get,
     derive(derivation) {
-      if (!derivedValues.has(derivation))
+      if (!derivedValues.has(derivation)) {
         derivedValues.set(derivation, createDerivedValues(derivation));
+      }
       return derivedValues.get(derivation).read(records);
     },
   };

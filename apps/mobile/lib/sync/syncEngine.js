@@ -92,8 +92,9 @@ export function createSyncEngine(
 
   function handleEvent({ type, accountVersion, reminder }) {
     if (type === 'reminder') onReminder(reminder);
-    if (type === 'version' && accountVersion !== replica.getCheckpoint()?.accountVersion)
+    if (type === 'version' && accountVersion !== replica.getCheckpoint()?.accountVersion) {
       requestSync();
+    }
   }
 
   /** Turns the socket and the timers on or off. Turning them on starts a sync. */

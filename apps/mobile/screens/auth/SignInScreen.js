@@ -40,8 +40,9 @@ export function SignInScreen({ route, navigation }) {
   }
 
   function renderStep() {
-    if (linkToken)
+    if (linkToken) {
       return <LinkVerification key={linkToken} token={linkToken} onRestart={restart} />;
+    }
     if (!isSent) return <RecipientStep recipient={recipient} onSent={handleSent} />;
     if (recipient.phone) return <CodeStep phone={recipient.phone} onRestart={restart} />;
     return <LinkSentStep email={recipient.email} onRestart={restart} />;

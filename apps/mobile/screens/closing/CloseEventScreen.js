@@ -85,8 +85,9 @@ function CloseEventForm({ statement }) {
 export function CloseEventScreen({ route }) {
   const { t } = useTranslation();
   const statement = useStatement(route.params?.bookingId);
-  if (statement && !isBillCancelled(statement.bill))
+  if (statement && !isBillCancelled(statement.bill)) {
     return <CloseEventForm statement={statement} />;
+  }
   return (
     <Screen title={t('invoices.closing.title')}>
       {statement ? (

@@ -129,8 +129,9 @@ export function InstalmentsScreen({ route }) {
   const { t } = useTranslation();
   const { can } = usePermissions();
   const statement = useStatement(route.params.bookingId);
-  if (statement && canEditBill(statement.bill, can))
+  if (statement && canEditBill(statement.bill, can)) {
     return <InstalmentsForm statement={statement} />;
+  }
   return (
     <Screen title={t('payments.instalments.title')}>
       {statement ? <UneditableState bill={statement.bill} /> : <NotFoundState />}

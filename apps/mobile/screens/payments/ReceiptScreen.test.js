@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBilledBooking } from '../../test/bills';
-import { buildPaymentCreate } from '../../test/hall';
+import { buildPaymentCreate } from '../../test/changes';
 import { fill, press, renderApp } from '../../test/renderApp';
 
 function renderReceipt(paymentFields) {

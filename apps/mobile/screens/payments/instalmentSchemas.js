@@ -22,10 +22,12 @@ export function buildInstalmentsSchema(totalPaise) {
     rows.slice(0, -1).forEach(({ dueOn, amountPaise }, index) => {
       const runningPaise = sumPaise(rows.slice(0, index + 1).map((row) => row.amountPaise ?? 0));
       if (!amountPaise) addIssue([index, 'amountPaise'], 'common.validation.positive');
-      else if (runningPaise > totalPaise)
+      else if (runningPaise > totalPaise) {
         addIssue([index, 'amountPaise'], 'payments.instalments.aboveTotal');
-      if (rows[index + 1].dueOn < dueOn)
+      }
+      if (rows[index + 1].dueOn < dueOn) {
         addIssue([index + 1, 'dueOn'], 'payments.instalments.outOfOrder');
+      }
     });
   });
   return z.object({ instalments });
@@ -45,8 +47,9 @@ const planStepSchema = z.object({
 /** A venue's default instalments and priced extras. */
 export const billingDefaultsSchema = z.object({
   instalmentPlan: z.array(planStepSchema).superRefine((steps, context) => {
-    if (steps.length === 0 || steps.reduce((total, { percent }) => total + percent, 0) === 100)
+    if (steps.length === 0 || steps.reduce((total, { percent }) => total + percent, 0) === 100) {
       return;
+    }
     context.addIssue({
       code: 'custom',
       path: [steps.length - 1, 'percent'],

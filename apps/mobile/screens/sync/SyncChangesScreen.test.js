@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from '../../test/hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../../test/changes';
+import { buildHall } from '../../test/hall';
 import { flushUpdates, press, renderApp } from '../../test/renderApp';
 
 const hall = buildHall();

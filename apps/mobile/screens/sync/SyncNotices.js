@@ -29,8 +29,9 @@ function UnreadableNotice({ count }) {
   const message = t('sync.unreadable.message');
   const { run: discard } = useAsyncAction(async () => {
     const labels = { confirmLabel: t('sync.discard.action'), cancelLabel: t('sync.discard.keep') };
-    if (await confirm({ title, message, ...labels, destructive: true }))
+    if (await confirm({ title, message, ...labels, destructive: true })) {
       await discardUnreadableMutations();
+    }
   });
   return (
     <Notice tone="danger" icon="alert-circle-outline" title={title} message={message}>

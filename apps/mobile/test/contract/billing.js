@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildDelete } from '../../lib/sync/changes';
-import { buildPaymentCreate } from '../hall';
+import { buildPaymentCreate } from '../changes';
 import { createScene } from './createScene';
 
 export function describeBilling(backend) {

@@ -1,6 +1,7 @@
 import { addMember, createOwner } from '../accounts';
 import { buildLineItem } from '../factories';
-import { buildCreateOf, buildHall } from '../hall';
+import { buildCreateOf } from '../changes';
+import { buildHall } from '../hall';
 
 /** Creates an account with a hall and one booking of ₹1,00,000 before tax. */
 export async function createScene(backend, bookingOverrides) {

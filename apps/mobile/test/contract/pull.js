@@ -2,7 +2,7 @@ import omit from 'lodash/omit';
 import { buildDelete } from '../../lib/sync/changes';
 import { applyChange } from '../../lib/sync/replay';
 import { buildEnquiry } from '../factories';
-import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../changes';
 import { createScene } from './createScene';
 
 export function describePull(backend) {

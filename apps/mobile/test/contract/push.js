@@ -1,7 +1,7 @@
 import { getCateringOrderId } from '../../lib/domain/ids';
 import { buildDelete } from '../../lib/sync/changes';
 import { buildCateringOrder, buildEnquiry, buildRoomAssignment, buildSlot } from '../factories';
-import { buildCreateOf, buildMutation, buildPaymentCreate, buildRawUpdate } from '../hall';
+import { buildCreateOf, buildMutation, buildPaymentCreate, buildRawUpdate } from '../changes';
 import { createScene } from './createScene';
 
 export function describePush(backend) {

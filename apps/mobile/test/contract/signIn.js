@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_ROLE_FLAGS } from '../../lib/domain/permissions';
 import { addMember, connectUser, createOwner, createPhoneNumber } from '../accounts';
-import { buildRawUpdate } from '../hall';
+import { buildRawUpdate } from '../changes';
 
 export function describeSignIn(backend) {
   async function requestCode() {

@@ -42,8 +42,9 @@ export function createAuth(getNow) {
       const invitation = database
         .list('member')
         .find((member) => !member.userId && [member.phone, member.email].includes(address));
-      if (invitation)
+      if (invitation) {
         database.runTransaction(() => database.put('member', { ...invitation, userId }));
+      }
     }
     return createSession(userId);
   }

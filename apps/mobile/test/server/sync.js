@@ -88,8 +88,9 @@ export function pushMutations(context, { mutations }) {
   });
   for (const mutation of mutations) {
     try {
-      if (!database.appliedMutationIds.has(mutation.id))
+      if (!database.appliedMutationIds.has(mutation.id)) {
         database.runTransaction(() => applyMutation(context, mutation));
+      }
     } catch (error) {
       if (!(error instanceof Failure)) throw error;
       return buildReply(error.status, { ...error.body, mutationId: mutation.id });
@@ -111,8 +112,9 @@ export function pullChanges({ database, actor, now }, cursor, versionsPerPage) {
   const records = {};
   const deletedIds = {};
   for (const { entity, record, version, isDeleted } of database.listRows()) {
-    if (version <= sinceVersion || version > accountVersion || !actor.canRead(entity, record))
+    if (version <= sinceVersion || version > accountVersion || !actor.canRead(entity, record)) {
       continue;
+    }
     if (isDeleted) (deletedIds[entity] ??= []).push(record.id);
     else (records[entity] ??= []).push(actor.hideFields(entity, record));
   }

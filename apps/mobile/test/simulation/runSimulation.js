@@ -1,6 +1,7 @@
 import { ENTITIES } from '../../lib/domain/limits';
 import { addMember, createOwner } from '../accounts';
-import { buildHall, buildRawUpdate } from '../hall';
+import { buildRawUpdate } from '../changes';
+import { buildHall } from '../hall';
 import { createRandom } from './random';
 import { startSimulatedPhone } from './simulatedPhone';
 import { USER_ACTIONS, handleRejection, syncPhone } from './userActions';
@@ -67,9 +68,9 @@ export async function runSimulation(server, seed) {
   await syncAll();
   phones.forEach((phone) => phone.setFaults(true));
   for (let step = 0; step < STEP_COUNT; step++) {
-    if (step % PERMISSION_CHANGE_INTERVAL === PERMISSION_CHANGE_INTERVAL - 1)
+    if (step % PERMISSION_CHANGE_INTERVAL === PERMISSION_CHANGE_INTERVAL - 1) {
       await changePermissions();
-    else if (random.hasChance(4)) await syncAll();
+    } else if (random.hasChance(4)) await syncAll();
     else await runAction(random.pickItem(phones), random.pickItem(USER_ACTIONS));
   }
 

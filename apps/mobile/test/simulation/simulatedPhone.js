@@ -43,8 +43,9 @@ export async function startSimulatedPhone(server, session, seed) {
   }
 
   async function sendWithFaults(config) {
-    if (isKilled() || hasFault('lostRequest'))
+    if (isKilled() || hasFault('lostRequest')) {
       throw new AxiosError('request was lost', 'ERR_NETWORK');
+    }
     if (hasFault('duplicateRequest')) await server.httpAdapter({ ...config, validateStatus: null });
     const response = await server.httpAdapter(config);
     if (hasFault('lostResponse')) throw new AxiosError('response was lost', 'ETIMEDOUT');
@@ -89,8 +90,13 @@ export async function startSimulatedPhone(server, session, seed) {
       try {
         await action(store.getState());
       } catch (error) {
-        if (!(hasFaults && error instanceof AppError && INJECTED_FAULT_CODES.includes(error.code)))
+        if (!(
+          hasFaults &&
+          error instanceof AppError &&
+          INJECTED_FAULT_CODES.includes(error.code)
+        )) {
           throw error;
+        }
       }
       if (willBeKilled) await restart();
     },

@@ -10,7 +10,7 @@ import {
   listDiscardedEntries,
 } from '../../lib/sync/rejections';
 import { buildCustomer, buildLineItem } from '../factories';
-import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../changes';
 
 const FIRST_DATE = '2040-12-01';
 const INVOICE_REFUSAL_CODES = ['forbidden', 'not_found', 'invoice_exists', 'invoice_empty'];

@@ -6,7 +6,8 @@ import { buildHoldReleaseChanges } from '../../../store/bookingChanges';
 import { createTestStore } from '../../../test/createTestStore';
 import { buildEnquiry, buildLineItem, buildRoomAssignment } from '../../../test/factories';
 import { createFakeDeviceServices } from '../../../test/fakeDeviceServices';
-import { buildCreateOf, buildHall, buildPaymentCreate, buildRawUpdate } from '../../../test/hall';
+import { buildCreateOf, buildPaymentCreate, buildRawUpdate } from '../../../test/changes';
+import { buildHall } from '../../../test/hall';
 import { flushUpdates, pickDateTime, press, renderStore } from '../../../test/renderApp';
 
 const hall = buildHall();
