@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Toran API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     Sign-in, sync and tax documents for the Toran app.
 
