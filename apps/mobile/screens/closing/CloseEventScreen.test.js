@@ -69,6 +69,27 @@ test('starts the amount to apply at the balance when that is below the deposit',
   expect(screen.getByLabelText('Amount to apply')).toHaveDisplayValue('8,000');
 });
 
+const PART_PAID_MEAL = {
+  order: { plates: 300 },
+  lineItems: [{ kind: 'food', qty: 300, unitPaise: 1_000_00, gstRatePct: 5 }],
+  payments: [{ kind: 'deposit' }, { amountPaise: 310_000_00 }],
+};
+
+test('raises the deposit to apply when more plates raise the bill', async () => {
+  await renderClosing(PART_PAID_MEAL);
+  await press('Apply to bill', 'radio');
+  await fill('Wedding plates', '310');
+  expect(screen.getByLabelText('Amount to apply')).toHaveDisplayValue('15,500');
+});
+
+test('keeps a typed deposit amount when the bill changes', async () => {
+  await renderClosing(PART_PAID_MEAL);
+  await press('Apply to bill', 'radio');
+  await fill('Amount to apply', '2000');
+  await fill('Wedding plates', '310');
+  expect(screen.getByLabelText('Amount to apply')).toHaveDisplayValue('2,000');
+});
+
 test('warns when more of the deposit is applied than is due', async () => {
   await renderClosing({ payments: [{ kind: 'deposit' }, { amountPaise: 110_000_00 }] });
   await press('Apply to bill', 'radio');

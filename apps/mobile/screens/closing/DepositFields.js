@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentModeField } from '../../components/billing/PaymentModeField';
@@ -20,6 +21,13 @@ export function DepositFields({ form, heldPaise, duePaise, values }) {
     balancePaise: duePaise,
     depositHeldPaise: heldPaise,
   });
+  // Until the user types an amount, it follows the bill, which plates and extras still change.
+  const [isAmountTyped, setIsAmountTyped] = useState(false);
+  useEffect(() => {
+    if (depositAction === 'apply' && !isAmountTyped) {
+      form.setValue('appliedPaise', expectedPaise || null);
+    }
+  }, [form, depositAction, isAmountTyped, expectedPaise]);
   const excessPaise = (appliedPaise ?? 0) - Math.max(duePaise, 0);
   const returnedPaise = { return: heldPaise, apply: heldPaise - (appliedPaise ?? 0), keep: 0 }[
     depositAction
@@ -35,13 +43,14 @@ export function DepositFields({ form, heldPaise, duePaise, values }) {
           value: action,
           label: t(`invoices.closing.depositActions.${action}`),
         }))}
-        onValueChange={() => form.setValue('appliedPaise', expectedPaise || null)}
+        onValueChange={() => setIsAmountTyped(false)}
       />
       {depositAction === 'apply' && (
         <AmountField
           control={control}
           name="appliedPaise"
           label={t('invoices.closing.appliedAmount')}
+          onValueChange={() => setIsAmountTyped(true)}
           warning={
             excessPaise > 0 && t('payments.warnings.excess', { amount: formatRupees(excessPaise) })
           }
@@ -52,9 +61,7 @@ export function DepositFields({ form, heldPaise, duePaise, values }) {
           }
         />
       )}
-      {returnedPaise > 0 && (
-        <PaymentModeField control={control} label={t('invoices.closing.returnMode')} />
-      )}
+      {returnedPaise > 0 && <PaymentModeField control={control} kind="deposit_refund" />}
     </>
   );
 }
