@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { Text, Touchable } from '../components/ui';
-import { radii, spacing, useTheme } from '../theme';
+import { radii, SNACKBAR_MARGIN, spacing, useTheme } from '../theme';
 import { useDevStore } from './devStore';
 
 const DURATION_MS = 4000;
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    bottom: 96,
+    bottom: SNACKBAR_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.input,

@@ -29,7 +29,7 @@ test('the owner deletes the account by typing its name', async ({ app }) => {
 
   await app.press('Delete account');
   await app.fill('Type “Shubham Celebrations” to confirm', 'Shubham Celebrations');
-  await app.press('Delete for ever');
+  await app.press('Delete forever');
 
   await expect(app.getControl('Send code')).toBeVisible();
   expect((await owner.request('GET', '/sync?since=')).status).toBe(401);

@@ -33,7 +33,7 @@ test("prices the owner's own muhurat at the muhurat rate", async ({ app }) => {
   const owner = await ApiClient.createAccount({ ...hall.records, slot: [evening] });
   await app.signIn(owner, 'AuspiciousDates');
 
-  await app.press('Add a date');
+  await app.press('Add date');
   await app.pickDateTime('Date', date);
   await app.fill('Name', 'Tamil muhurtham');
   await app.press('Save');

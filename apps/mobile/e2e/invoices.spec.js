@@ -59,7 +59,7 @@ test('reduces the balance by a credit note', async ({ app }) => {
 
   await app.press('More actions');
   await app.press('Issue credit note');
-  await app.fill('Amount including GST', '11800');
+  await app.fill('Amount with GST', '11800');
   await app.fill('Reason', 'Power cut');
   await app.press('Issue credit note');
 

@@ -40,3 +40,10 @@ export function selectMenuItems(records, venueId, input = '') {
 export function isCatalogRecordInUse(records, entity, id) {
   return REFERENCES[entity].some(([source, key]) => records.listBy(source, key, id).length > 0);
 }
+
+/** Lists the packages that a form offers: those not archived, and the one already chosen. */
+export function selectPackageChoices(records, venueId, chosenId) {
+  return selectPackages(records, venueId).filter(
+    ({ id, archived }) => !archived || id === chosenId,
+  );
+}

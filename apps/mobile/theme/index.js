@@ -1,5 +1,5 @@
 export { useTheme } from 'react-native-paper';
 
-export { radii, sizes, spacing } from './metrics';
+export { radii, sizes, SNACKBAR_MARGIN, spacing } from './metrics';
 export { darkTheme, lightTheme } from './themes';
 export { fontFamilies, textStyles } from './typography';

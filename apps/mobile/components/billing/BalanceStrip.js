@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { formatRupees } from '../../lib/domain/money';
 import { usePermissions } from '../../store/hooks';
@@ -21,9 +22,11 @@ export function BalanceStrip({ bookingId }) {
   const balanceColor = balancePaise > 0 ? 'warning' : 'text';
   return (
     <Stack gap="sm">
-      <Row wrap justify="space-between">
-        {total}
-        <Stat label={t('items.totals.paid')} value={formatRupees(paidPaise)} color="success" />
+      <Row wrap gap="md">
+        <View style={styles.growing}>{total}</View>
+        <View style={styles.growing}>
+          <Stat label={t('items.totals.paid')} value={formatRupees(paidPaise)} color="success" />
+        </View>
         <Stat
           label={isRefundDue ? t('items.totals.refundDue') : t('items.totals.balance')}
           value={formatRupees(Math.abs(balancePaise))}
@@ -42,3 +45,7 @@ export function BalanceStrip({ bookingId }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+});

@@ -16,7 +16,7 @@ function renderRepricedInvoice(unitPaise, creditNotes) {
 test('starts a credit note with the amount by which the items fell', async () => {
   await renderRepricedInvoice(90_000_00);
   await press('Issue credit note');
-  expect(screen.getByLabelText('Amount including GST')).toHaveDisplayValue('11,800');
+  expect(screen.getByLabelText('Amount with GST')).toHaveDisplayValue('11,800');
 });
 
 test('offers no credit note when the items rose', async () => {

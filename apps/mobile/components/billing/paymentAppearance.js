@@ -1,3 +1,5 @@
+import { isRejected } from '../../lib/domain/syncState';
+
 const APPEARANCES = {
   payment: { icon: 'receipt-text-outline', tone: 'success' },
   refund: { icon: 'cash-refund', tone: 'warning' },
@@ -11,6 +13,7 @@ const APPEARANCES = {
  * @param {import('../../lib/api/schema').components['schemas']['Payment']} payment
  * @returns {{ icon: string, tone: string }}
  */
-export function getPaymentAppearance({ kind, voidedAt }) {
-  return voidedAt ? { icon: 'cancel', tone: 'neutral' } : APPEARANCES[kind];
+export function getPaymentAppearance(payment) {
+  if (isRejected(payment)) return { icon: 'alert-circle-outline', tone: 'danger' };
+  return payment.voidedAt ? { icon: 'cancel', tone: 'neutral' } : APPEARANCES[payment.kind];
 }

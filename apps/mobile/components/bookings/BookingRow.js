@@ -6,7 +6,7 @@ import { selectFunctions } from '../../store/bookings';
 import { usePermittedVenues, useRecords, useToday } from '../../store/hooks';
 import { ListRow, Text } from '../ui';
 import { BookingStatusPill, getBookingTone } from './BookingStatusPill';
-import { describeBooking, joinFacts } from './bookingText';
+import { describeBooking, getOtherYear, joinFacts } from './bookingText';
 
 /** A booking in a list, which opens its detail. Other props go to `ListRow`. */
 export function BookingRow({ booking, ...rowProps }) {
@@ -25,7 +25,7 @@ export function BookingRow({ booking, ...rowProps }) {
       date={booking.date}
       tone={getBookingTone(booking, today)}
       title={title}
-      subtitle={joinFacts([slotLabels, size])}
+      subtitle={joinFacts([getOtherYear(booking.date, today), slotLabels, size])}
       trailing={<BookingStatusPill booking={booking} />}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
       {...rowProps}

@@ -23,7 +23,7 @@ export function NoBookingsState() {
         <Button
           compact
           variant="text"
-          icon="file-import-outline"
+          icon="file-excel-outline"
           label={t('bookings.empty.import')}
           onPress={() => navigation.navigate('Import')}
         />

@@ -1,4 +1,5 @@
 import { formatBookingTitle } from '../../lib/domain/bookings';
+import { splitDate } from '../../lib/domain/dates';
 import { NO_BREAK_SPACE, preventWrap } from '../../lib/domain/lineBreaks';
 import { groupDigits } from '../../lib/domain/money';
 import { selectBookingSlots } from '../../store/bookings';
@@ -14,6 +15,12 @@ function preventFigureWrap(fact) {
 /** Joins the facts of a caption, leaving out empty ones: "Lotus Hall · Evening". */
 export const joinFacts = (facts) =>
   facts.filter(Boolean).map(String).map(preventFigureWrap).join(`${NO_BREAK_SPACE}· `);
+
+/** Returns the year of `date` unless it is the year of `today`, since a date badge has none. */
+export function getOtherYear(date, today) {
+  const { year } = splitDate(date);
+  return year === splitDate(today).year ? undefined : year;
+}
 
 /** Formats slots as "Morning, Evening". */
 export const formatSlotLabels = (slots) => slots.map(({ label }) => label).join(', ');

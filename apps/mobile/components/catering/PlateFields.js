@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatPlateSplit } from '../../lib/documents/sheetContent';
 import { NumberField } from '../form';
@@ -34,7 +35,7 @@ export function PlateFields({ form }) {
       {isSplitValid && <Text variant="caption">{formatPlateSplit(t, { plates, vegPlates })}</Text>}
       {hasGuarantee ? (
         <>
-          <Columns minWidth={140}>
+          <Columns minWidth={180}>
             <NumberField
               control={control}
               name="guaranteedPlates"
@@ -56,8 +57,13 @@ export function PlateFields({ form }) {
           icon="plus"
           label={t('catering.addGuarantee')}
           onPress={() => setHasGuarantee(true)}
+          style={styles.link}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start' },
+});

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { buildCustomerValues } from '../../lib/domain/customers';
+import { preventWrap } from '../../lib/domain/lineBreaks';
 import { formatPhone } from '../../lib/domain/phone';
 import { selectCustomerSuggestions } from '../../store/customers';
 import { useRecords } from '../../store/hooks';
@@ -56,7 +57,9 @@ export function CustomerField({ form, venueStateCode, isLocked, autoFocus }) {
           <ListRow
             key={customer.id}
             title={customer.name}
-            subtitle={t('bookings.customer.known', { phone: formatPhone(customer.phone) })}
+            subtitle={t('bookings.customer.known', {
+              phone: preventWrap(formatPhone(customer.phone)),
+            })}
             value={t('bookings.customer.use')}
             valueColor="primary"
             onPress={() => setCustomer(customer)}

@@ -79,7 +79,7 @@ export function LineItemSheet({ item, venue, guests, allowPerGuest, onSave, onRe
         onValueChange={handleKindChange}
       />
       <TextField control={control} name="description" label={t('items.description')} />
-      <Columns>
+      <Columns minWidth={150}>
         <NumberField control={control} name="qty" label={t('items.quantity')} decimals={3} />
         <AmountField
           control={control}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { applySuggestedLines } from '../../lib/domain/suggestedLines';
 import { selectSortedSlots } from '../../store/calendar';
+import { selectPackageChoices } from '../../store/catalog';
 import { useRecords } from '../../store/hooks';
 import { selectSuggestedItems } from '../../store/quotations';
 import { DateAvailability } from '../bookings/DateAvailability';
@@ -19,6 +20,7 @@ export function QuotationChoices({ form, enquiry }) {
   const slots = selectSortedSlots(records, venueId).filter(
     ({ id, archived }) => !archived || slotIds.includes(id),
   );
+  const packages = selectPackageChoices(records, venueId, packageId);
 
   function setChoice(name, value) {
     const items = applySuggestedLines(
@@ -44,11 +46,13 @@ export function QuotationChoices({ form, enquiry }) {
       </Field>
       <Columns minWidth={140}>
         <NumberField control={form.control} name="guests" label={t('enquiries.guests')} />
-        <PackageField
-          venueId={venueId}
-          value={packageId}
-          onChange={(chosenPackage) => setChoice('packageId', chosenPackage?.id ?? null)}
-        />
+        {packages.length > 0 && (
+          <PackageField
+            packages={packages}
+            value={packageId}
+            onChange={(id) => setChoice('packageId', id)}
+          />
+        )}
       </Columns>
     </>
   );

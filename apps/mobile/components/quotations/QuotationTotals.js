@@ -19,7 +19,7 @@ export function QuotationTotals({ form, supply, venue }) {
         optional
         control={form.control}
         name="discountPaise"
-        label={t('quotations.discount')}
+        label={t('bookings.form.discount')}
       />
       <TotalsSummary
         totals={calculateInvoiceTotals(supply)}

@@ -19,7 +19,14 @@ export function CollectionsReport({ scope }) {
     useMember()?.id,
   );
   if (byKind.length === 0) {
-    return <EmptyState compact icon="cash-multiple" title={t('reports.collections.empty')} />;
+    return (
+      <EmptyState
+        compact
+        icon="cash-multiple"
+        title={t('reports.collections.empty')}
+        message={t('reports.emptyMessage')}
+      />
+    );
   }
 
   const inflowPaise = sumBy(byKind, ({ amountPaise }) => Math.max(amountPaise, 0));

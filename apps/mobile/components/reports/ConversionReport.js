@@ -17,7 +17,14 @@ export function ConversionReport({ scope }) {
     scope,
   );
   if (count === 0) {
-    return <EmptyState compact icon="phone-in-talk-outline" title={t('reports.enquiries.empty')} />;
+    return (
+      <EmptyState
+        compact
+        icon="phone-in-talk-outline"
+        title={t('reports.enquiries.empty')}
+        message={t('reports.emptyMessage')}
+      />
+    );
   }
 
   const sourceRows = bySource.map((group) => ({

@@ -39,7 +39,12 @@ export function GstReport({ scope }) {
   return (
     <>
       {invoiceCount + voidCount + creditNoteCount === 0 ? (
-        <EmptyState compact icon="file-document-outline" title={t('reports.gst.empty')} />
+        <EmptyState
+          compact
+          icon="file-document-outline"
+          title={t('reports.gst.empty')}
+          message={t('reports.emptyMessage')}
+        />
       ) : (
         <ReportHeadline
           label={t('reports.gst.total')}

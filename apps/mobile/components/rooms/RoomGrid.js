@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatShortWeekday } from '../../lib/domain/dateFormat';
+import { formatNarrowWeekday } from '../../lib/domain/dateFormat';
 import { splitDate } from '../../lib/domain/dates';
 import { useToday } from '../../store/hooks';
 import { radii, spacing, useTheme } from '../../theme';
@@ -52,7 +52,7 @@ function NightHeadings({ nights }) {
       {nights.map(({ date, freeCount }) => (
         <View key={date} accessible style={styles.night}>
           <Text variant="caption" numberOfLines={1}>
-            {formatShortWeekday(t, date)}
+            {formatNarrowWeekday(t, date)}
           </Text>
           <Text variant="bodyStrong" style={date === today && styles.today}>
             {splitDate(date).day}

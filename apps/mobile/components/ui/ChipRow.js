@@ -1,14 +1,16 @@
 import xor from 'lodash/xor';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Chip } from './Chip';
 
 /** Chips that wrap, or with `scroll` run to the screen's edges in one line. */
-export function ChipRow({ scroll, children, style }) {
+export function ChipRow({ scroll, scrollRef, children, style }) {
   if (!scroll) return <View style={[styles.wrapping, style]}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -20,16 +22,30 @@ export function ChipRow({ scroll, children, style }) {
   );
 }
 
-/** A chip for each of `options`. With `multiple`, `value` is an array. */
+/** A chip for each of `options`. With `multiple`, `value` is an array. A single choice scrolls into view. */
 export function ChipGroup({ options, value, onChange, multiple, scroll, children }) {
+  const scrollRef = useRef(null);
+  const [offsetsByValue, setOffsetsByValue] = useState({});
+  const selectedOffset = multiple ? undefined : offsetsByValue[value];
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    // Part of the previous chip stays visible, to show that the row scrolls.
+    scrollRef.current.scrollTo({ x: Math.max(selectedOffset - 2 * sizes.touchTarget, 0) });
+  }, [selectedOffset]);
+
+  function recordOffset(optionValue, { x }) {
+    if (scroll) setOffsetsByValue((offsets) => ({ ...offsets, [optionValue]: x }));
+  }
+
   return (
-    <ChipRow scroll={scroll}>
+    <ChipRow scroll={scroll} scrollRef={scrollRef}>
       {options.map(({ value: optionValue, ...chipProps }) => (
         <Chip
           key={String(optionValue)}
           {...chipProps}
           role={multiple ? 'checkbox' : 'radio'}
           selected={multiple ? value.includes(optionValue) : value === optionValue}
+          onLayout={(event) => recordOffset(optionValue, event.nativeEvent.layout)}
           onPress={() => onChange(multiple ? xor(value, [optionValue]) : optionValue)}
         />
       ))}

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { radii, spacing } from '../../theme';
@@ -59,12 +59,14 @@ function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive,
           onDismiss={() => onAnswer(false)}
           style={styles.dialog}
         >
-          <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {message ? <Text color="secondaryText">{message}</Text> : null}
-            <Stack gap="xs" style={styles.actions}>
+          <View role="alertdialog" aria-label={title} style={styles.content}>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message ? <Text color="secondaryText">{message}</Text> : null}
+            </ScrollView>
+            <Stack gap="xs">
               <Button
                 variant={destructive ? 'danger' : 'primary'}
                 label={confirmLabel ?? t('common.confirm')}
@@ -76,7 +78,7 @@ function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive,
                 onPress={() => onAnswer(false)}
               />
             </Stack>
-          </ScrollView>
+          </View>
         </Dialog>
       </ModalLayer>
     </Portal>
@@ -85,6 +87,11 @@ function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive,
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', borderRadius: radii.sheet },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  actions: { marginTop: spacing.md },
+  content: {
+    flexShrink: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  text: { gap: spacing.sm },
 });

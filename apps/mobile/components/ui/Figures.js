@@ -34,9 +34,9 @@ export function StatTile({ icon, label, value, onPress }) {
 }
 
 /** A shortcut card. Put several in a wrapping `Row`. */
-export function ActionTile({ icon, label, onPress }) {
+export function ActionTile({ icon, label, onPress, style }) {
   return (
-    <Card aria-label={label} onPress={onPress} style={[styles.tile, styles.centered]}>
+    <Card aria-label={label} onPress={onPress} style={[styles.tile, styles.centered, style]}>
       <Icon name={icon} color="primary" />
       <Text variant="captionStrong" color="primary" align="center">
         {label}

@@ -70,7 +70,14 @@ function GroupedRow({ isFirst, isLast, children }) {
   const { colors } = useTheme();
   const surface = { backgroundColor: colors.surface, borderColor: colors.outline };
   return (
-    <View style={[styles.groupedRow, surface, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[
+        styles.groupedRow,
+        surface,
+        isFirst && styles.first,
+        isLast ? styles.last : styles.overlapping,
+      ]}
+    >
       {children}
       {!isLast && <Divider />}
     </View>
@@ -81,6 +88,8 @@ const styles = StyleSheet.create({
   spaced: { paddingBottom: spacing.md },
   groupedRow: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  // FlashList may place the next row a point too low, which would show the page between them.
+  overlapping: { paddingBottom: 1, marginBottom: -1 },
   last: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,

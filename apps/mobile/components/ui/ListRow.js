@@ -29,7 +29,6 @@ export function ListRow({
   children,
   ...accessibilityProps
 }) {
-  // In a narrow window a long word needs the chevron's width.
   const isNarrow = useIsNarrow();
   const pressableProps = onPress ? { onPress, ...accessibilityProps } : accessibilityProps;
   const Container = onPress ? Touchable : View;
@@ -56,7 +55,11 @@ export function ListRow({
             </View>
           ) : null}
         </View>
-        {chevron && !isNarrow && <Icon name="chevron-right" />}
+        {chevron && (
+          <View style={isNarrow && styles.narrowChevron}>
+            <Icon name="chevron-right" />
+          </View>
+        )}
       </Container>
       {action}
     </Row>
@@ -83,5 +86,7 @@ const styles = StyleSheet.create({
   },
   // With flexShrink, Yoga would ignore the basis of the only flexible child and never wrap.
   labels: { flexGrow: 1, flexBasis: 120, maxWidth: '100%' },
+  // The icon gives its blank sides to the labels, where a long word needs them.
+  narrowChevron: { marginLeft: -spacing.lg, marginRight: -spacing.md },
   trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 });

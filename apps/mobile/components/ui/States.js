@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getErrorKey, isConnectionError } from '../../lib/api/errors';
 import { EmptyState } from './EmptyState';
 
 /** A failed load. `message` is translated text that says why. */
@@ -15,6 +16,16 @@ export function ErrorState({ onRetry, ...emptyStateProps }) {
       {...emptyStateProps}
     />
   );
+}
+
+/** A failed request for data that the phone does not store. */
+export function RequestErrorState({ error, onRetry }) {
+  const { t } = useTranslation();
+  const offlineProps = isConnectionError(error) && {
+    icon: 'cloud-off-outline',
+    title: t('common.states.offlineTitle'),
+  };
+  return <ErrorState message={t(getErrorKey(error))} onRetry={onRetry} {...offlineProps} />;
 }
 
 /** A search or filter that matches nothing. */

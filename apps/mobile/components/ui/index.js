@@ -27,7 +27,13 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
-export { ErrorState, NoResultsState, NotFoundState, NotPermittedState } from './States';
+export {
+  ErrorState,
+  NoResultsState,
+  NotFoundState,
+  NotPermittedState,
+  RequestErrorState,
+} from './States';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Touchable } from './Touchable';

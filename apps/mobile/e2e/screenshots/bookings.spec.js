@@ -43,7 +43,7 @@ test('calendar', async ({ app, capture }) => {
   await app.press('Close');
   await app.press(/^Muhurats and festivals/);
   await capture('auspicious-dates');
-  await app.press('Add a date');
+  await app.press('Add date');
   await capture('auspicious-date-sheet');
   await app.press('Close');
   await app.press(/^\w+ \d{4}$/);
@@ -54,7 +54,7 @@ test('bookings list', async ({ app, capture }) => {
   await openDemo(app);
   await app.open('Bookings');
   await capture('bookings');
-  await app.getControl('Name, phone or event', 'searchbox').fill('zzz');
+  await app.getControl('Name, mobile, event', 'searchbox').fill('zzz');
   await capture('bookings-no-results');
 });
 

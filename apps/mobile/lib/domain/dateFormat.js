@@ -13,6 +13,9 @@ export const formatWeekday = (t, date) => t(`dates.weekdays.${getWeekdayIndex(da
 /** Formats a date as "Sun". */
 export const formatShortWeekday = (t, date) => t(`dates.shortWeekdays.${getWeekdayIndex(date)}`);
 
+/** Formats a date's weekday for a column heading, which is shorter than "Sun" in some languages. */
+export const formatNarrowWeekday = (t, date) => t(`dates.narrowWeekdays.${getWeekdayIndex(date)}`);
+
 function getShortParts(t, date) {
   return { ...splitDate(date), month: formatShortMonthName(t, date) };
 }

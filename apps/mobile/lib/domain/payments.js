@@ -31,6 +31,16 @@ export function isRefundKind(kind) {
 }
 
 /**
+ * Returns the label of a payment's mode: "Paid by", or "Returned by" for a refund.
+ * @param {Function} t
+ * @param {Schemas['Payment']['kind']} kind
+ * @returns {string}
+ */
+export function formatModeLabel(t, kind) {
+  return isRefundKind(kind) ? t('payments.returnMode') : t('payments.mode');
+}
+
+/**
  * Tests whether a kind of payment is taken out of the security deposit.
  * @param {Schemas['Payment']['kind']} kind
  * @returns {boolean}

@@ -1,11 +1,9 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
-import { lightTheme } from '../../theme';
+import { lightTheme, SNACKBAR_MARGIN } from '../../theme';
 
 const DURATION_MS = 4000;
-// Clears the tab bar and a screen's footer.
-const BOTTOM_MARGIN = 96;
 
 export const snackbar = {
   /**
@@ -20,7 +18,7 @@ export const snackbar = {
       text,
       duration: DURATION_MS,
       numberOfLines: 4,
-      marginBottom: BOTTOM_MARGIN,
+      marginBottom: SNACKBAR_MARGIN,
       textColor: colors.onBanner,
       backgroundColor: colors.banner,
       action: action && {

@@ -37,7 +37,7 @@ export function MonthGrid({ venues, monthKey, selectedDate, onMonthChange, onSel
             maxFontSizeMultiplier={1.15}
             style={styles.weekday}
           >
-            {t(`dates.shortWeekdays.${index}`)}
+            {t(`dates.narrowWeekdays.${index}`)}
           </Text>
         ))}
       </View>

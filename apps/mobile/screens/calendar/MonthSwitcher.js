@@ -12,6 +12,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useIsNarrow,
 } from '../../components/ui';
 import { formatMonth, formatShortMonthName } from '../../lib/domain/dateFormat';
 import { addMonths, getMonthKey, splitDate } from '../../lib/domain/dates';
@@ -53,6 +54,7 @@ export function MonthSwitcher({ monthKey, onChange }) {
 
 function MonthPicker({ value, onChange, onClose }) {
   const { t } = useTranslation();
+  const monthWidth = useIsNarrow() ? '50%' : '33.33%';
   const currentMonthKey = getMonthKey(useToday());
   const { year: currentYear } = splitDate(currentMonthKey);
   const years = Array.from({ length: PICKER_YEAR_COUNT }, (_, index) => currentYear + index);
@@ -76,7 +78,7 @@ function MonthPicker({ value, onChange, onClose }) {
           <Text variant="label">{year}</Text>
           <View style={styles.months}>
             {Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index)).map((key) => (
-              <View key={key} style={styles.month}>
+              <View key={key} style={[styles.month, { width: monthWidth }]}>
                 <Chip
                   label={formatShortMonthName(t, key)}
                   aria-label={formatMonth(t, key)}
@@ -102,6 +104,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   months: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-  month: { flexGrow: 1, minWidth: '33%', paddingHorizontal: spacing.xs },
+  month: { paddingHorizontal: spacing.xs },
   titleText: { flexShrink: 1 },
 });

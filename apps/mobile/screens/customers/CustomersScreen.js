@@ -66,6 +66,7 @@ export function CustomersScreen({ navigation }) {
             >
               {IMPORT_PERMISSIONS.every(can) && (
                 <Button
+                  compact
                   variant="text"
                   icon="file-excel-outline"
                   label={t('import.title')}

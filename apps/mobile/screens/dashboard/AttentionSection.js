@@ -55,6 +55,7 @@ function listHoldRows(context) {
   return holds.map((booking) => ({
     ...row,
     key: booking.id,
+    tone: booking.holdUntil < today ? 'danger' : row.tone,
     title: getHoldTitle(context, booking),
     subtitle: describeEvent(context, booking),
     onPress: () => navigation.navigate('BookingDetail', { bookingId: booking.id }),

@@ -1,7 +1,7 @@
 import { NewBookingButton } from '../../components/bookings/NewBookingButton';
 import { NoBookingsState } from '../../components/bookings/NoBookingsState';
 import { NoVenueState } from '../../components/bookings/NoVenueState';
-import { Screen } from '../../components/ui';
+import { Screen, useIsNarrow } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import { selectHasBookings } from '../../store/bookingList';
 import { usePermissions, useRecords } from '../../store/hooks';
@@ -17,6 +17,8 @@ export function DashboardScreen() {
   const { can } = usePermissions();
   const { venueIds, venues } = useVenueSelection();
   const hasBookings = selectHasBookings(records, venueIds);
+  // In a narrow window the empty state's own button is below the fold.
+  const hasFloatingButton = (useIsNarrow() || hasBookings) && can('booking.write');
 
   if (venues.length === 0) {
     return (
@@ -29,7 +31,7 @@ export function DashboardScreen() {
     <Screen
       refreshable
       hero={<DashboardHero />}
-      floatingButton={hasBookings && can('booking.write') && <NewBookingButton />}
+      floatingButton={hasFloatingButton && <NewBookingButton />}
     >
       <CountTiles venueIds={venueIds} />
       {hasBookings && <TodaySection venueIds={venueIds} />}

@@ -72,13 +72,12 @@ export function EnquiryFormScreen({ navigation, route }) {
     >
       <CustomerField form={form} autoFocus={!enquiry} isLocked={Boolean(enquiry?.bookingId)} />
       <ChipsField
-        scroll
         control={control}
         name="source"
         label={t('enquiries.source')}
         options={sourceOptions}
       />
-      <Columns minWidth={150}>
+      <Columns minWidth={180}>
         {venues.length !== 1 && (
           <SelectField
             control={control}

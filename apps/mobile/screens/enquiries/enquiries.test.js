@@ -116,5 +116,5 @@ test('warns about more guests than the venue holds', async () => {
 
   await fill('Guests', '401');
 
-  expect(screen.getByText('Shubham Hall holds 400.')).toBeOnTheScreen();
+  expect(screen.getByText('Shubham Hall fits up to 400 guests.')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ function renderForm(overrides) {
 
 test('refuses more than earlier credit notes have left', async () => {
   await renderForm({ creditNotes: [{ amountPaise: 18_000_00 }] });
-  await fill('Amount including GST', '100001');
+  await fill('Amount with GST', '100001');
   await press('Issue credit note');
   expect(screen.getByText(/₹1,00,000/)).toBeVisible();
 });

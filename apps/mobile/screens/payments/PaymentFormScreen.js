@@ -90,7 +90,7 @@ function PaymentForm({ statement, kind }) {
       {kind === 'payment' && (
         <AmountShortcuts statement={statement} value={values.amountPaise} onChange={setAmount} />
       )}
-      {movesMoney && <PaymentModeField control={control} />}
+      {movesMoney && <PaymentModeField control={control} kind={kind} />}
       {warning ? <Notice tone="warning" icon="alert-outline" message={warning} /> : null}
       <DateField control={control} name="paidOn" label={t('common.date')} />
       {movesMoney && (

@@ -6,7 +6,7 @@ import { PaymentStatusPill } from '../../components/billing/PaymentStatusPill';
 import { Card, Divider, IconTile, KeyValueRow, Stack, Text } from '../../components/ui';
 import { formatDate } from '../../lib/domain/dateFormat';
 import { formatRupees } from '../../lib/domain/money';
-import { formatPaymentMode } from '../../lib/domain/payments';
+import { formatModeLabel, formatPaymentMode } from '../../lib/domain/payments';
 import { sumTaxes } from '../../lib/domain/tax';
 import { spacing } from '../../theme';
 
@@ -19,7 +19,7 @@ export function ReceiptCard({ receipt: { payment, recipient } }) {
     [t('payments.receipt.number'), payment.receiptNo],
     [t('payments.receipt.customer'), recipient.name],
     [t('common.date'), !payment.isOpening && formatDate(t, payment.paidOn)],
-    [t('payments.mode'), formatPaymentMode(t, payment)],
+    [formatModeLabel(t, payment.kind), formatPaymentMode(t, payment)],
     [t('payments.reference'), payment.reference],
     [t('payments.receipt.includedGst'), taxPaise > 0 && formatRupees(taxPaise)],
     [t('payments.reason'), payment.voidReason],

@@ -63,7 +63,10 @@ function Receipt({ receipt }) {
           message={t(getErrorKey(payment.rejection))}
         >
           <ChipRow>
-            <Chip label={t('common.view')} onPress={() => navigation.navigate('SyncChanges')} />
+            <Chip
+              label={t('more.links.SyncChanges')}
+              onPress={() => navigation.navigate('SyncChanges')}
+            />
           </ChipRow>
         </Notice>
       )}

@@ -55,7 +55,7 @@ test("drops the package of the enquiry's previous venue", async () => {
 test('refuses a discount above the items', async () => {
   await renderQuotation();
 
-  await fill('Discount', '100001');
+  await fill('Discount before GST', '100001');
   await press('Save');
 
   expect(screen.getByText('The discount is more than the items')).toBeOnTheScreen();

@@ -134,7 +134,7 @@ function RoomAssignmentForm({ params, assignment, booking }) {
         isBookingFixed={Boolean(assignment ?? booking)}
         hasChosenNight={Boolean(params.roomId)}
       />
-      <RoomOverlapNotice conflicts={chosenConflicts} />
+      <RoomOverlapNotice conflicts={chosenConflicts} advice={t('rooms.overlap.advice')} />
       <RoomChoiceField
         control={control}
         name="roomIds"

@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../components/form';
 import {
-  ErrorState,
   IconButton,
   ListCard,
   ListRow,
   Pill,
+  RequestErrorState,
   Screen,
   Skeleton,
   Text,
   useConfirm,
 } from '../../components/ui';
-import { getErrorKey } from '../../lib/api/errors';
 import { formatTimestamp } from '../../lib/domain/dateFormat';
 import { useActions } from '../../store/hooks';
 import { useServerData } from '../../store/useServerData';
@@ -25,7 +24,7 @@ export function DevicesScreen() {
   const { data: devices, error, reload } = useServerData(fetchDevices);
   return (
     <Screen title={t('settings.devices')} onRefresh={reload}>
-      {error && <ErrorState message={t(getErrorKey(error))} onRetry={reload} />}
+      {error && <RequestErrorState error={error} onRetry={reload} />}
       {!error && !devices && <Skeleton rowCount={2} />}
       {!error && devices && (
         <>

@@ -18,6 +18,7 @@ export function VenueSlotsScreen({ venue }) {
   const { t } = useTranslation();
   const slots = sortBy(selectSortedSlots(useRecords(), venue.id), 'archived');
   const [editedSlot, setEditedSlot] = useState(null);
+  const addSlot = () => setEditedSlot(NEW_SLOT);
 
   return (
     <Screen
@@ -25,7 +26,7 @@ export function VenueSlotsScreen({ venue }) {
       subtitle={venue.name}
       scroll={false}
       floatingButton={
-        <FloatingButton label={t('venues.addSlot')} onPress={() => setEditedSlot(NEW_SLOT)} />
+        slots.length > 0 && <FloatingButton label={t('venues.addSlot')} onPress={addSlot} />
       }
     >
       <List
@@ -38,6 +39,8 @@ export function VenueSlotsScreen({ venue }) {
             icon="clock-outline"
             title={t('venues.noSlotsTitle')}
             message={t('venues.noSlotsMessage')}
+            actionLabel={t('venues.addSlot')}
+            onAction={addSlot}
           />
         }
       />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/ui';
 import { formatTimeRange } from '../../lib/domain/dateFormat';
+import { preventWrap } from '../../lib/domain/lineBreaks';
 import { useRecords, useToday } from '../../store/hooks';
 import { countUpcomingBookings } from '../../store/venues';
 
@@ -25,8 +26,8 @@ export function useHoursConfirmation(slot) {
       title: t('venues.hoursChange.title', { label: slot.label }),
       message: t('venues.hoursChange.message', {
         count: bookingCount,
-        hours: formatTimeRange(t, start, end),
-        previousHours: formatTimeRange(t, slot.start, slot.end),
+        hours: preventWrap(formatTimeRange(t, start, end)),
+        previousHours: preventWrap(formatTimeRange(t, slot.start, slot.end)),
       }),
       confirmLabel: t('venues.hoursChange.action'),
     });

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useShareConfirmation } from '../../../components/billing/useShareConfirmation';
 import { useContactActions } from '../../../components/customers/useContactActions';
-import { ActionTile, Row } from '../../../components/ui';
+import { ActionTile, Row, useIsNarrow } from '../../../components/ui';
 import { getParentBookingId, isLive } from '../../../lib/domain/bookings';
 import { usePermissions, useRecords } from '../../../store/hooks';
+
+const MAX_TILES_PER_NARROW_ROW = 3;
 
 /** The shortcuts under a booking's summary that the member's role allows. */
 export function BookingShortcuts({ booking }) {
@@ -13,6 +16,7 @@ export function BookingShortcuts({ booking }) {
   const navigation = useNavigation();
   const records = useRecords();
   const { can } = usePermissions();
+  const isNarrow = useIsNarrow();
   const parentId = getParentBookingId(booking);
   const customer = records.get('customer', booking.customerId);
   const { dialNumber } = useContactActions(customer);
@@ -44,11 +48,16 @@ export function BookingShortcuts({ booking }) {
   ].filter(Boolean);
 
   if (shortcuts.length === 0) return null;
+  const hasTwoRows = isNarrow && shortcuts.length > MAX_TILES_PER_NARROW_ROW;
   return (
     <Row wrap align="stretch">
       {shortcuts.map((shortcut) => (
-        <ActionTile key={shortcut.icon} {...shortcut} />
+        <ActionTile key={shortcut.icon} {...shortcut} style={hasTwoRows && styles.half} />
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  half: { flexBasis: '40%' },
+});

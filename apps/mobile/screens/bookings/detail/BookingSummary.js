@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 import { BalanceStrip } from '../../../components/billing/BalanceStrip';
 import { AuspiciousDateNames } from '../../../components/bookings/AuspiciousDateNames';
 import { BookingStatusPill, getBookingTone } from '../../../components/bookings/BookingStatusPill';
-import { describeBooking, joinFacts } from '../../../components/bookings/bookingText';
+import { describeBooking, getOtherYear, joinFacts } from '../../../components/bookings/bookingText';
 import { Card, ListRow, Text } from '../../../components/ui';
 import { getParentBookingId } from '../../../lib/domain/bookings';
 import { formatTimeRange, formatWeekday } from '../../../lib/domain/dateFormat';
-import { splitDate } from '../../../lib/domain/dates';
 import { getSlotSpan } from '../../../lib/domain/slots';
 import { selectBookingSlots } from '../../../store/bookings';
 import { useRecords, useToday } from '../../../store/hooks';
@@ -22,7 +21,6 @@ export function BookingSummary({ booking }) {
   const { venueName, slotLabels, guests } = describeBooking(t, records, booking);
   const slots = selectBookingSlots(records, booking);
   const span = slots.length > 0 && getSlotSpan(slots);
-  const { year } = splitDate(booking.date);
 
   return (
     <Card style={styles.card}>
@@ -31,7 +29,7 @@ export function BookingSummary({ booking }) {
         tone={getBookingTone(booking, today)}
         title={joinFacts([formatWeekday(t, booking.date), slotLabels])}
         subtitle={joinFacts([
-          year !== splitDate(today).year && year,
+          getOtherYear(booking.date, today),
           span && formatTimeRange(t, span.start, span.end),
         ])}
         trailing={<BookingStatusPill booking={booking} />}

@@ -38,7 +38,7 @@ it('refuses a discount above the items', async () => {
 it('saves more guests than the capacity after a warning', async () => {
   const { store } = await renderForm();
   await fill('Guests', '800');
-  expect(screen.getByText('Shubham Hall holds 500.')).toBeOnTheScreen();
+  expect(screen.getByText('Shubham Hall fits up to 500 guests.')).toBeOnTheScreen();
 
   await press('Save booking');
 

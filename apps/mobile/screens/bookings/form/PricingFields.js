@@ -5,6 +5,7 @@ import { LineItemsField } from '../../../components/lineItems/LineItemsField';
 import { PackageField } from '../../../components/packages/PackageField';
 import { Columns } from '../../../components/ui';
 import { groupDigits } from '../../../lib/domain/money';
+import { selectPackageChoices } from '../../../store/catalog';
 import { useRecords } from '../../../store/hooks';
 
 /** The fields that decide a draft's price: guests, package, items and discount. */
@@ -13,7 +14,7 @@ export function PricingFields({ form, draft, venue, hasDiscount }) {
   const records = useRecords();
   const { control } = form;
   const items = useField({ control, name: 'items' });
-  const hasPackages = records.listBy('package', 'venueId', venue.id).some((item) => !item.archived);
+  const packages = selectPackageChoices(records, venue.id, draft.packageId);
   const capacityWarning =
     draft.guests > venue.capacity &&
     t('bookings.form.overCapacity', { venue: venue.name, capacity: groupDigits(venue.capacity) });
@@ -27,11 +28,11 @@ export function PricingFields({ form, draft, venue, hasDiscount }) {
           label={t('bookings.form.guests')}
           warning={capacityWarning}
         />
-        {hasPackages && (
+        {packages.length > 0 && (
           <PackageField
-            venueId={venue.id}
+            packages={packages}
             value={draft.packageId}
-            onChange={(item) => form.setValue('packageId', item?.id ?? null, { shouldDirty: true })}
+            onChange={(id) => form.setValue('packageId', id, { shouldDirty: true })}
           />
         )}
       </Columns>

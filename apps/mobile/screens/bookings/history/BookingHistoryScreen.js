@@ -5,15 +5,14 @@ import { StyleSheet } from 'react-native';
 import { joinFacts } from '../../../components/bookings/bookingText';
 import {
   EmptyState,
-  ErrorState,
   List,
   ListRow,
+  RequestErrorState,
   Screen,
   Skeleton,
   Stack,
   Text,
 } from '../../../components/ui';
-import { getErrorKey } from '../../../lib/api/errors';
 import { formatTimestamp } from '../../../lib/domain/dateFormat';
 import { ROLES } from '../../../lib/domain/permissions';
 import { useActions, useRecords } from '../../../store/hooks';
@@ -37,7 +36,7 @@ export function BookingHistoryScreen({ route }) {
   if (!entries) {
     return (
       <Screen title={t('bookings.history.title')}>
-        {error ? <LoadFailure error={error} onRetry={reload} /> : <Skeleton />}
+        {error ? <RequestErrorState error={error} onRetry={reload} /> : <Skeleton />}
       </Screen>
     );
   }
@@ -55,15 +54,6 @@ export function BookingHistoryScreen({ route }) {
       />
     </Screen>
   );
-}
-
-function LoadFailure({ error, onRetry }) {
-  const { t } = useTranslation();
-  const offlineProps = error.code === 'offline' && {
-    icon: 'cloud-off-outline',
-    title: t('bookings.history.offline'),
-  };
-  return <ErrorState message={t(getErrorKey(error))} onRetry={onRetry} {...offlineProps} />;
 }
 
 /** The server names a member without a name by their role, and its own jobs by an empty string. */

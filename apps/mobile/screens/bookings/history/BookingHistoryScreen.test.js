@@ -36,7 +36,7 @@ async function openHistoryOffline() {
 it('says that it needs a connection', async () => {
   await openHistoryOffline();
 
-  expect(await screen.findByText('History needs a connection')).toBeOnTheScreen();
+  expect(await screen.findByText('This needs a connection')).toBeOnTheScreen();
 });
 
 it('loads by itself when the connection returns', async () => {
