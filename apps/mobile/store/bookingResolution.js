@@ -1,3 +1,7 @@
+import minBy from 'lodash/minBy';
+import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
+
 import { countDaysBetween } from '../lib/domain/dates';
 import { applySuggestedLines } from '../lib/domain/suggestedLines';
 import { buildUpdate, mergeChanges } from '../lib/sync/changes';
@@ -35,28 +39,49 @@ export function selectResolvedDraft(records, entry, { booking, placement }) {
 }
 
 /**
- * Plans the move of a rejected booking's rooms to `date`. The server's assignments are still at the
- * booking's original date, and the queued ones at the date that it asked for.
+ * Plans the move of a rejected booking's rooms to `date`. The rooms that the rejected mutation moves
+ * are still at the booking's original date. Any other was assigned meanwhile, by this phone for the
+ * requested date or by another for the original one, and belongs to the nearer of the two.
+ * @param {object} records
+ * @param {object} entry The rejected queue entry.
+ * @param {{ booking: object, date: string }} move `booking` shows the requested date.
  * @returns {{ syncedChanges: object[], queuedChanges: object[], conflicts: object[] }}
  */
-export function planResolvedRooms(records, booking, date) {
+export function planResolvedRooms(records, { mutation }, { booking, date }) {
+  const originalDate = (records.getServerRecord('booking', booking.id) ?? booking).date;
   const isSynced = ({ id }) => Boolean(records.getServerRecord('roomAssignment', id));
-  const planShift = (fromDate, isIncluded) => {
-    const dayCount = countDaysBetween(fromDate, date);
+
+  function getEventDate({ id }) {
+    if (mutation.changes.some((change) => change.id === id)) return originalDate;
+    const { checkIn } = records.get('roomAssignment', id);
+    return minBy([booking.date, originalDate], (eventDate) =>
+      Math.abs(countDaysBetween(eventDate, checkIn)),
+    );
+  }
+
+  function planShift(eventDate) {
+    const isIncluded = (assignment) => getEventDate(assignment) === eventDate;
+    const dayCount = countDaysBetween(eventDate, date);
     const { changes, conflicts } = planRoomShift(records, [{ bookingId: booking.id, dayCount }]);
     return {
       changes: changes.filter(isIncluded),
       conflicts: conflicts.filter(({ assignment }) => isIncluded(assignment)),
     };
-  };
-  const originalDate = (records.getServerRecord('booking', booking.id) ?? booking).date;
-  const synced = planShift(originalDate, isSynced);
-  const queued = planShift(booking.date, (record) => !isSynced(record));
-  return {
-    syncedChanges: synced.changes,
-    queuedChanges: queued.changes,
-    conflicts: [...synced.conflicts, ...queued.conflicts],
-  };
+  }
+
+  const shifts = uniq([originalDate, booking.date]).map(planShift);
+  const [syncedChanges, queuedChanges] = partition(
+    shifts.flatMap(({ changes }) => changes),
+    isSynced,
+  );
+  return { syncedChanges, queuedChanges, conflicts: shifts.flatMap(({ conflicts }) => conflicts) };
+}
+
+/** Builds the changes that bring the rooms assigned for a rejected move's date to the original one. */
+export function buildRoomReturnChanges(records, entry, booking) {
+  const { date } = records.getServerRecord('booking', booking.id) ?? booking;
+  const { syncedChanges, queuedChanges } = planResolvedRooms(records, entry, { booking, date });
+  return [...syncedChanges, ...queuedChanges];
 }
 
 function listKeptChanges(records, { mutation, rejection }, booking) {
@@ -81,7 +106,7 @@ export function planResolution(records, entry, decision) {
   const move = { booking, date: placement.date };
   const requestedLines = selectRequestedDraft(records, entry, booking).items;
   const { items } = selectResolvedDraft(records, entry, decision);
-  const rooms = planResolvedRooms(records, booking, placement.date);
+  const rooms = planResolvedRooms(records, entry, move);
 
   const changes = mergeChanges(
     [...buildHoldReleaseChanges(releasedHolds), ...listKeptChanges(records, entry, booking)],

@@ -10,6 +10,7 @@ import { Button, ListCard, Screen } from '../../../components/ui';
 import { FIELD_GROUPS } from '../../../lib/sync/changes';
 import { selectDraftTotals } from '../../../store/bookingDraft';
 import {
+  buildRoomReturnChanges,
   planResolution,
   planResolvedRooms,
   selectResolvedDraft,
@@ -38,7 +39,8 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
   const slotConflicts = useSlotConflicts({ ...placement, id: booking.id });
   const parent = records.get('booking', booking.parentBookingId);
   const draft = selectResolvedDraft(records, entry, { booking, placement });
-  const roomConflicts = planResolvedRooms(records, booking, placement.date).conflicts;
+  const move = { booking, date: placement.date };
+  const roomConflicts = planResolvedRooms(records, entry, move).conflicts;
 
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
     if (!(await slotConflicts.confirmRelease())) return false;
@@ -56,7 +58,9 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
   });
 
   const undoMove = useAsyncAction(async () => {
+    const roomChanges = buildRoomReturnChanges(records, entry, booking);
     await keepOriginal(mutationId);
+    await saveMutation(roomChanges);
     navigation.goBack();
   });
 

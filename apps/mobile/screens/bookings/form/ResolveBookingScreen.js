@@ -9,7 +9,7 @@ import { ResolveBookingForm } from './ResolveBookingForm';
 export function ResolveBookingScreen({ route }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const entry = useQueueEntry(route.params?.mutationId);
+  const entry = useQueueEntry(route.params.mutationId);
   const change = entry?.rejection && findRejectedChange(entry);
   const booking = records.get('booking', change?.id);
 

@@ -129,6 +129,54 @@ describe('a rejected edit', () => {
   });
 });
 
+describe('a rejected move with a room assigned meanwhile', () => {
+  const booking = hall.buildBooking({ date: '2027-03-10' });
+  const move = buildRawUpdate('booking', booking, {
+    venueId: hall.venue.id,
+    date,
+    slotIds: booking.slotIds,
+  });
+  const buildStay = (checkIn, checkOut) =>
+    buildRoomAssignment({ bookingId: booking.id, roomId: hall.room.id, checkIn, checkOut });
+  const ownStay = buildStay(date, '2027-03-21');
+  const renderWithOwnStay = () =>
+    renderRejection({
+      records: { booking: [booking] },
+      mutations: [[move], [buildCreateOf('roomAssignment', ownStay)]],
+    });
+
+  it("takes this phone's room to the date that resolves it", async () => {
+    const { getServerRecord } = await renderWithOwnStay();
+
+    await pickDateTime('Date', '2027-03-25');
+    await pressAndSync('Save booking');
+
+    expect(getServerRecord('roomAssignment', ownStay).checkIn).toBe('2027-03-25');
+  });
+
+  it("takes this phone's room back when it stays in the original slot", async () => {
+    const { getServerRecord } = await renderWithOwnStay();
+
+    await pressAndSync('Keep the original slot');
+
+    expect(getServerRecord('roomAssignment', ownStay).checkIn).toBe('2027-03-10');
+  });
+
+  it("takes another phone's room to the date that resolves it", async () => {
+    const otherStay = buildStay('2027-03-10', '2027-03-11');
+    const { getServerRecord } = await renderRejection({
+      records: { booking: [booking] },
+      mutations: [[move]],
+      otherRecords: { booking: [otherBooking], roomAssignment: [otherStay] },
+    });
+
+    await pickDateTime('Date', '2027-03-25');
+    await pressAndSync('Save booking');
+
+    expect(getServerRecord('roomAssignment', otherStay).checkIn).toBe('2027-03-25');
+  });
+});
+
 describe('a rejected new booking', () => {
   const booking = hall.buildBooking({ date });
   const bookingCreate = buildCreateOf('booking', booking);
