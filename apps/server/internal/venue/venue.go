@@ -3,6 +3,7 @@ package venue
 
 import (
 	"slices"
+	"strings"
 
 	"toran/server/api"
 	"toran/server/internal/apperror"
@@ -45,6 +46,10 @@ func applyVenue(tx *sync.Tx, change sync.Change[model.Venue]) error {
 
 func isFillingBillingDetails(change sync.Change[model.Venue]) bool {
 	if !change.HasOnly("legalName", "address", "termsAndConditions", "gstin", "phone", "upiId") {
+		return false
+	}
+	// A GSTIN of another state implies a new stateCode, which decides the tax.
+	if gstin := change.Record.Gstin; change.Has("gstin") && gstin != nil && !strings.HasPrefix(*gstin, change.Record.StateCode) {
 		return false
 	}
 	previous, record := listBillingDetails(change.Previous), listBillingDetails(change.Record)

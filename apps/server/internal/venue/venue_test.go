@@ -139,6 +139,14 @@ func TestAccountantFillsOnlyEmptyBillingDetails(t *testing.T) {
 	assert.Equal(t, "403 forbidden", accountant.Push(account.Record.Update(fields{"gstin": nil})).GetOutcome())
 }
 
+func TestAccountantCannotFillGstinOfAnotherState(t *testing.T) {
+	account := synctest.NewAccount(t)
+
+	result := account.AddMember(api.RoleAccountant).Push(account.Record.Update(fields{"gstin": "29AAPFU0939F1ZV"}))
+
+	assert.Equal(t, "403 forbidden", result.GetOutcome())
+}
+
 func TestMemberGetsTheVenueThatTheyAdd(t *testing.T) {
 	account := synctest.NewAccount(t)
 	account.Owner.Save(account.GetRolePermission(api.RoleManager).Update(fields{"flags": []string{"settings.write"}}))
