@@ -48,9 +48,10 @@ type Entry struct {
 
 // rowReader reads one row's cells by field, and keeps the first problem.
 type rowReader struct {
-	row     spreadsheet.Row
-	fields  []api.ImportField
-	problem *api.ImportProblem
+	row         spreadsheet.Row
+	fields      []api.ImportField
+	isASCIIText bool
+	problem     *api.ImportProblem
 }
 
 // parseTable returns an entry for each booking below the header, which is the table's first row.
@@ -59,7 +60,7 @@ func parseTable(table spreadsheet.Table, fields []api.ImportField) []Entry {
 	var readers []*rowReader
 	var dateTexts []string
 	for _, row := range table.Rows[1:] {
-		reader := &rowReader{row: row, fields: fields}
+		reader := &rowReader{row: row, fields: fields, isASCIIText: table.IsASCIIText}
 		if !slices.Equal(row.Cells, header.Cells) && reader.hasBooking() {
 			readers = append(readers, reader)
 			dateTexts = append(dateTexts, reader.getText(api.ImportFieldDate))
@@ -118,7 +119,7 @@ func (r *rowReader) readEntry(dates dateParser) Entry {
 		Status:       readOptional(r, api.ImportFieldStatus, parseStatus, api.BookingStatusConfirmed),
 		TotalPaise:   readOptional(r, api.ImportFieldTotal, parseAmount, 0),
 		AdvancePaise: r.readAdvance(),
-		Note:         readOptional(r, api.ImportFieldNote, parseNote, ""),
+		Note:         r.readNote(),
 	}
 	r.applyBalance(&entry)
 	if !slices.Contains(r.fields, api.ImportFieldSlot) {
@@ -126,6 +127,13 @@ func (r *rowReader) readEntry(dates dateParser) Entry {
 	}
 	entry.Problem = r.problem
 	return entry
+}
+
+func (r *rowReader) readNote() string {
+	if r.isASCIIText {
+		return readOptional(r, api.ImportFieldNote, parseASCIINote, "")
+	}
+	return readOptional(r, api.ImportFieldNote, parseNote, "")
 }
 
 func (r *rowReader) readAdvance() int64 {
@@ -187,9 +195,14 @@ func (r *rowReader) listCells(field api.ImportField) []string {
 	isAmount := field == api.ImportFieldTotal || field == api.ImportFieldAdvance || field == api.ImportFieldBalance
 	var cells []string
 	for index, columnField := range r.fields {
-		if columnField == field && (!isAmount || !slices.Contains(r.row.MergedColumnIndexes, index)) {
-			cells = append(cells, r.row.GetCell(index))
+		if columnField != field || isAmount && slices.Contains(r.row.MergedColumnIndexes, index) {
+			continue
 		}
+		cell := r.row.GetCell(index)
+		if isAmount && r.isASCIIText {
+			cell = trimLostRupeeSign(cell)
+		}
+		cells = append(cells, cell)
 	}
 	return cells
 }

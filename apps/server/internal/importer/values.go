@@ -22,10 +22,7 @@ const (
 
 var (
 	currencyPattern = regexp.MustCompile(`^(₹|rs\.?|inr|रु\.?) ?| ?(/[-–=]|=00|only|₹|rs\.?|inr|rupees)$`)
-	// lostRupeeSignPattern matches "? 5,000": Excel's plain CSV has no ₹, and writes "?" in its place.
-	lostRupeeSignPattern = regexp.MustCompile(`^\? *([\d-])`)
-	lostWordPattern      = regexp.MustCompile(`(^|\s)\?{3,}(\s|$)`)
-	amountPattern        = regexp.MustCompile(`^([\d,. ]*\d) ?([a-z]*)$`)
+	amountPattern   = regexp.MustCompile(`^([\d,. ]*\d) ?([a-z]*)$`)
 	// groupedPattern admits Indian and international digit grouping.
 	groupedPattern    = regexp.MustCompile(`^(\d+|[1-9]\d{0,2}([, ]\d{2,3})*[, ]\d{3})(\.\d+)?$`)
 	dotGroupedPattern = regexp.MustCompile(`^[1-9]\d{0,2}\.\d{3}$`)
@@ -49,9 +46,6 @@ var (
 	// zeroDigits holds the digit zero of each Indian script.
 	zeroDigits = []rune("०০੦૦୦௦౦೦൦")
 )
-
-// errLostCharacters reports text from a legacy code page, which has "?" for each character of an Indian script.
-var errLostCharacters = newInvalidValue("has lost characters; save the file as CSV UTF-8 or .xlsx")
 
 func isBlank(text string) bool {
 	return slices.Contains(blankValues, strings.ToLower(text))
@@ -86,8 +80,7 @@ func expandExponent(text string) (string, error) {
 
 // parseAmount returns the paise of an amount in rupees, such as "₹1,00,000/-" or "1.5 lakh".
 func parseAmount(text string) (int64, error) {
-	text = lostRupeeSignPattern.ReplaceAllString(foldNumber(text), "$1")
-	text = currencyPattern.ReplaceAllString(strings.TrimSuffix(text, " only"), "")
+	text = currencyPattern.ReplaceAllString(strings.TrimSuffix(foldNumber(text), " only"), "")
 	if isBlank(text) {
 		return 0, nil
 	}
@@ -176,11 +169,7 @@ func parseName(text string) (string, error) {
 	return parseText(strings.Join(strings.Fields(text), " "), maxNameLength)
 }
 
-// parseNote accepts "confirmed??", and refuses only a whole word of question marks.
 func parseNote(text string) (string, error) {
-	if lostWordPattern.MatchString(text) {
-		return "", errLostCharacters
-	}
 	return parseText(text, maxNoteLength)
 }
 

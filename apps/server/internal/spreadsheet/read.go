@@ -48,7 +48,10 @@ type Table struct {
 	SheetName string
 	// IsDate1904 reports that date serial numbers count from 1904 instead of 1900.
 	IsDate1904 bool
-	Rows       []Row
+	// IsASCIIText reports a text file with only ASCII bytes. Excel's plain CSV is one, and has "?" in
+	// place of each character that its code page lacks.
+	IsASCIIText bool
+	Rows        []Row
 }
 
 // Row holds trimmed cell values, without trailing blank cells.

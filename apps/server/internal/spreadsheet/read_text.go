@@ -4,6 +4,7 @@ import (
 	"encoding/csv"
 	"errors"
 	"io"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -41,6 +42,7 @@ func readDelimitedText(content []byte) ([]Table, error) {
 	if parseError, ok := errors.AsType[*csv.ParseError](err); ok {
 		return nil, apperror.New(api.ErrorCodeFileUnreadable, "line %d: %v", parseError.StartLine, parseError.Err)
 	}
+	table.IsASCIIText = !slices.ContainsFunc(content, func(value byte) bool { return value > unicode.MaxASCII })
 	return []Table{table}, err
 }
 
