@@ -1,7 +1,7 @@
 import { buildMenuItem } from '../test/factories';
-import { buildRawUpdate } from '../test/changes';
 import { buildHall } from '../test/hall';
 import { ApiClient, createPhoneNumber, expect, test } from './support/fixtures';
+import { setRoleFlags } from './support/roles';
 
 test('a language chosen on Sign in applies at once and after a restart', async ({ app }) => {
   await app.open('SignIn');
@@ -36,11 +36,7 @@ test("a venue added offline reaches the server with another venue's menu", async
 test('a member who cannot see prices renames a slot and leaves its rate', async ({ app }) => {
   const { records, venue, evening } = buildHall();
   const owner = await ApiClient.createAccount(records);
-  const rolePermissions = await owner.listRecords('rolePermission');
-  const staffPermission = rolePermissions.find(({ role }) => role === 'staff');
-  await owner.push([
-    buildRawUpdate('rolePermission', staffPermission, { flags: ['settings.write'] }),
-  ]);
+  await setRoleFlags(owner, 'staff', ['settings.write']);
   await app.signIn(await owner.addMember('staff'), 'VenueSlots', { venueId: venue.id });
 
   await app.press(/Evening/);

@@ -58,7 +58,7 @@ test('a refused payment is sent on Retry once the role allows it', async ({ app 
   await app.signIn(member, 'SyncChanges');
   await storeMutations(app, member, [[buildPaymentCreate(booking)]]);
   await app.open('SyncChanges');
-  await expect(app.getText('Your role does not allow this. Ask the owner.')).toBeVisible();
+  await expect(app.getText('You do not have permission for this. Ask the owner.')).toBeVisible();
   await owner.push([
     buildRawUpdate(
       'member',

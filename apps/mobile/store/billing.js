@@ -1,10 +1,9 @@
 import { calculateBalance } from '../lib/domain/balance';
-import { getParentBookingId } from '../lib/domain/bookings';
+import { getParentBookingId, isLive } from '../lib/domain/bookings';
 import { buildSchedule } from '../lib/domain/instalments';
 
 /** @typedef {import('../lib/domain/balance').Bill} Bill */
 
-const isNotCancelled = ({ status }) => status !== 'cancelled';
 const isIssued = ({ status }) => status === 'issued';
 const compareDates = (a, b) => Number(a.date > b.date) - Number(a.date < b.date);
 
@@ -31,7 +30,7 @@ export function selectBill(records, bookingId) {
   const venue = booking && records.get('venue', booking.venueId);
   if (!venue || booking.isBlock || booking.discountPaise === undefined) return undefined;
 
-  const functions = selectBillFunctions(records, booking).filter(isNotCancelled);
+  const functions = selectBillFunctions(records, booking).filter(isLive);
   const listItems = ({ id }) => records.listBy('lineItem', 'bookingId', id);
   return {
     booking,

@@ -37,7 +37,7 @@ export function isBilledPerPlate(records, booking) {
 }
 
 /**
- * Lists the lines that appear to charge for one meal: an order's line that is not marked as an extra,
+ * Lists the lines that appear to charge for one meal: an order's line that is not acknowledged,
  * and the package's or per-plate food beside it. Two offline phones can each add one of them.
  */
 export function selectDuplicateFoodLines(records, booking) {
@@ -52,13 +52,13 @@ export function selectDuplicateFoodLines(records, booking) {
 }
 
 function buildFoodLineChanges(records, booking, order, pricing) {
-  const { plateRatePaise, isExtraCharge, addedPerPlateLineIds = [] } = pricing;
+  const { plateRatePaise, isChargeAcknowledged, addedPerPlateLineIds = [] } = pricing;
   const { orderLine, includedLines, perPlateLines } = selectFoodLines(records, booking);
   const addedLines = includedLines.filter(({ id }) => addedPerPlateLineIds.includes(id));
   const qty = countBilledPlates(order);
   const newLineFields = {
     kind: 'food',
-    description: ORDER_LINE_DESCRIPTIONS[isExtraCharge ? 'extra' : 'standard'],
+    description: ORDER_LINE_DESCRIPTIONS[isChargeAcknowledged ? 'acknowledged' : 'standard'],
     ...getTaxDefault('food', { venue: records.get('venue', booking.venueId) }),
   };
   const fields = { ...(orderLine ? {} : newLineFields), qty, unitPaise: plateRatePaise };
@@ -76,12 +76,12 @@ function buildFoodLineChanges(records, booking, order, pricing) {
  * @param {object} records
  * @param {{ booking: object, order?: object }} target `order` as the form loaded it.
  * @param {object} values The order's fields; `plateRatePaise`, where null adds no food line;
- *   `isExtraCharge`, which marks a new line as an extra; and `addedPerPlateLineIds`, the further food
+ *   `isChargeAcknowledged`, which marks a new line as intended; and `addedPerPlateLineIds`, the further food
  *   lines that take the billed plate count.
  */
 export function buildCateringChanges(records, { booking, order }, values) {
-  const { plateRatePaise, isExtraCharge, addedPerPlateLineIds, ...fields } = values;
-  const pricing = { plateRatePaise, isExtraCharge, addedPerPlateLineIds };
+  const { plateRatePaise, isChargeAcknowledged, addedPerPlateLineIds, ...fields } = values;
+  const pricing = { plateRatePaise, isChargeAcknowledged, addedPerPlateLineIds };
   const id = getCateringOrderId(booking.id);
   const savedOrder = { ...order, ...fields, id: order?.id ?? id, bookingId: booking.id };
   return [
@@ -92,11 +92,16 @@ export function buildCateringChanges(records, { booking, order }, values) {
   ].filter(Boolean);
 }
 
+/** Returns the counts of a booking without an order. Its food was agreed for each guest, at least. */
+export function getImpliedPlateCounts({ guests }) {
+  return { plates: guests, vegPlates: guests, guaranteedPlates: guests };
+}
+
 /** Builds the changes that record the plates served and bill them. A missing order is created to hold them. */
 export function buildActualPlatesChanges(records, bookingId, actualPlates) {
   const booking = records.get('booking', bookingId);
   const order = selectCateringOrder(records, bookingId);
-  const plateCounts = order ? {} : { plates: booking.guests, vegPlates: booking.guests };
+  const plateCounts = order ? {} : getImpliedPlateCounts(booking);
   const plateRatePaise = selectFoodLines(records, booking).orderLine?.unitPaise ?? null;
   return buildCateringChanges(
     records,
@@ -105,10 +110,12 @@ export function buildActualPlatesChanges(records, bookingId, actualPlates) {
   );
 }
 
-/** Builds the change that marks the line of a booking's order as an extra. */
-export function buildExtraChargeChanges(records, booking) {
+/** Builds the change that marks the line of a booking's order as intended beside its other food. */
+export function buildAcknowledgementChanges(records, booking) {
   const { orderLine } = selectFoodLines(records, booking);
-  return [buildUpdate('lineItem', orderLine, { description: ORDER_LINE_DESCRIPTIONS.extra })];
+  return [
+    buildUpdate('lineItem', orderLine, { description: ORDER_LINE_DESCRIPTIONS.acknowledged }),
+  ];
 }
 
 /** Builds the removal of a food line. Without the order's line, the per-plate lines take its count. */

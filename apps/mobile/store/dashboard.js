@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { isTakingSlots } from '../lib/domain/availability';
-import { getParentBookingId } from '../lib/domain/bookings';
+import { getParentBookingId, isLive } from '../lib/domain/bookings';
 import { addDays, getMonthKey, listDates } from '../lib/domain/dates';
 import { getPeriod } from '../lib/domain/periods';
 import { sortBookingsByStart } from './bookings';
@@ -13,8 +13,7 @@ const UPCOMING_EVENT_COUNT = 3;
 
 function filterEvents(bookings, venueIds) {
   return bookings.filter(
-    (booking) =>
-      booking.status !== 'cancelled' && !booking.isBlock && venueIds.includes(booking.venueId),
+    (booking) => isLive(booking) && !booking.isBlock && venueIds.includes(booking.venueId),
   );
 }
 

@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
 
 import { findConflictingBooking } from '../lib/domain/availability';
+import { isLive } from '../lib/domain/bookings';
 import { countDaysBetween } from '../lib/domain/dates';
 import { shiftInstalments } from '../lib/domain/instalments';
 import { buildUpdate, mergeChanges } from '../lib/sync/changes';
@@ -30,7 +31,7 @@ function buildInstalmentChange(records, moves, today) {
 export function buildOwnInstalmentChange(records, move, today) {
   const { booking } = move;
   const hasOtherFunctions = selectFunctions(records, booking).some(
-    ({ id, status }) => id !== booking.id && status !== 'cancelled',
+    (other) => other.id !== booking.id && isLive(other),
   );
   if (hasOtherFunctions || booking.parentBookingId) return null;
   return buildInstalmentChange(records, [move], today);

@@ -7,7 +7,7 @@ import { buildEditedBookingChanges } from './bookingChanges';
 import { selectExistingDraft, selectSuggestedLines } from './bookingDraft';
 import {
   buildCateringChanges,
-  buildExtraChargeChanges,
+  buildAcknowledgementChanges,
   buildFoodLineRemoval,
   selectCateringOrder,
   selectDuplicateFoodLines,
@@ -95,7 +95,7 @@ describe("an order's line beside other food", () => {
   it('is no duplicate once it is marked as an extra', () => {
     const records = mergeConcurrentEdits();
 
-    const changes = buildExtraChargeChanges(records, getBooking(records));
+    const changes = buildAcknowledgementChanges(records, getBooking(records));
 
     expect(selectLines(applyChanges(records, changes))).toEqual([]);
   });

@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
-import { getParentBookingId } from '../lib/domain/bookings';
+import { getParentBookingId, isLive } from '../lib/domain/bookings';
 import { sortSlots } from '../lib/domain/slots';
 import { buildCreate } from '../lib/sync/changes';
 
@@ -21,8 +21,6 @@ const COPIED_FIELDS = {
   menuItem: ['name', 'category', 'veg', 'pricePerPlatePaise'],
   package: ['name', 'components'],
 };
-
-const isLive = ({ status }) => status !== 'cancelled';
 
 const listActiveRecords = (records, entity, venueId) =>
   records.listBy(entity, 'venueId', venueId).filter(({ archived }) => !archived);
@@ -62,7 +60,7 @@ export function buildNewVenueChanges(records, { slots, sourceVenueId, ...venueFi
  * @param {string} today
  * @returns {{ bookingCount: number, blockCount: number }}
  */
-export function countUpcomingBookings(records, { venueId, slotId }, today) {
+export function selectUpcomingCounts(records, { venueId, slotId }, today) {
   const bookings = slotId
     ? records.listBy('booking', 'slotIds', slotId)
     : records.listBy('booking', 'venueId', venueId);

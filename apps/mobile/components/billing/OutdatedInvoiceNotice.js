@@ -8,7 +8,7 @@ import { usePermissions } from '../../store/hooks';
 import { Chip, ChipRow, Notice } from '../ui';
 import { VoidInvoiceSheet } from './VoidInvoiceSheet';
 
-function formatMessage(t, { isCancelled, canVoid }) {
+function formatOutdatedMessage(t, { isCancelled, canVoid }) {
   if (isCancelled) {
     return canVoid ? t('invoices.outdated.cancelledMessage') : t('errors.invoice_credited');
   }
@@ -36,7 +36,7 @@ export function OutdatedInvoiceNotice({ bill }) {
           tone="warning"
           icon="file-alert-outline"
           title={isCancelled ? t('invoices.outdated.cancelledTitle') : t('invoices.outdated.title')}
-          message={formatMessage(t, { isCancelled, canVoid })}
+          message={formatOutdatedMessage(t, { isCancelled, canVoid })}
         >
           {can('invoice.issue') && (canVoid || canCredit) && (
             <ChipRow>

@@ -1,7 +1,6 @@
-import { formatBookingTitle } from '../../lib/domain/bookings';
+import { formatBookingTitle, formatGuests } from '../../lib/domain/bookings';
 import { splitDate } from '../../lib/domain/dates';
 import { NO_BREAK_SPACE, preventWrap } from '../../lib/domain/lineBreaks';
-import { groupDigits } from '../../lib/domain/money';
 import { selectBookingSlots } from '../../store/bookings';
 
 const MAX_FIGURE_LENGTH = 20;
@@ -24,10 +23,6 @@ export function getOtherYear(date, today) {
 
 /** Formats slots as "Morning, Evening". */
 export const formatSlotLabels = (slots) => slots.map(({ label }) => label).join(', ');
-
-/** Formats a count as "1,200 guests". */
-export const formatGuests = (t, count) =>
-  t('bookings.guests', { count, guests: groupDigits(count) });
 
 /** Returns the texts that describe a booking: `title`, `venueName`, `slotLabels` and `guests`. */
 export function describeBooking(t, records, booking) {

@@ -7,7 +7,7 @@ import { formatRupees } from '../../lib/domain/money';
 import { calculateGrossPaise } from '../../lib/domain/tax';
 import { selectBill } from '../../store/billing';
 import {
-  buildExtraChargeChanges,
+  buildAcknowledgementChanges,
   buildFoodLineRemoval,
   selectDuplicateFoodLines,
 } from '../../store/catering';
@@ -35,7 +35,7 @@ function FunctionNotice({ booking, isNamed }) {
     t('catering.duplicate.remove', { name: formatLineDescription(t, line) });
 
   const { run: keepLines } = useAsyncAction(() =>
-    saveMutation(buildExtraChargeChanges(records, booking)),
+    saveMutation(buildAcknowledgementChanges(records, booking)),
   );
   const { run: removeLine } = useAsyncAction(async (line) => {
     const isConfirmed = await confirm({

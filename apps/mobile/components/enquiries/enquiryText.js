@@ -1,7 +1,7 @@
-import { formatEventType } from '../../lib/domain/bookings';
+import { formatEventType, formatGuests } from '../../lib/domain/bookings';
 import { formatShortDate } from '../../lib/domain/dateFormat';
 import { formatRupees } from '../../lib/domain/money';
-import { formatGuests, joinFacts } from '../bookings/bookingText';
+import { joinFacts } from '../bookings/bookingText';
 
 export const SOURCE_ICONS = {
   phone: 'phone-outline',

@@ -2,7 +2,8 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatEventGuests, listEventSections } from '../../lib/documents/sheetContent';
+import { listEventSections } from '../../lib/documents/sheetContent';
+import { formatGuests } from '../../lib/domain/bookings';
 import { spacing } from '../../theme';
 import { Card, Divider, Row, Stack, Text } from '../ui';
 import { EventHeading } from './EventHeading';
@@ -12,7 +13,7 @@ export function EventSheet({ events }) {
   const { t } = useTranslation();
   return events.map((event) => (
     <Card key={event.booking.id} style={styles.card}>
-      <EventHeading event={event} summary={formatEventGuests(t, event)} />
+      <EventHeading event={event} summary={formatGuests(t, event.booking.guests)} />
       {listEventSections(t, event).map(({ heading, rows }) => (
         <Fragment key={heading}>
           <Divider />

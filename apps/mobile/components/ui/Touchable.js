@@ -7,16 +7,19 @@ const DOUBLE_TAP_RADIUS = 24;
 let previousTap = {};
 
 /**
- * Records a tap, and reports whether it ends a double tap that began on another control. That
- * happens when the first tap opens a screen whose Save button is in the same position.
+ * Reports whether `tap` ends a double tap that began on another control. That happens when the first
+ * tap opens a screen whose Save button is in the same position.
  */
-function recordTap(touchableId, { timestamp, pageX, pageY } = {}) {
-  const isStray =
+function isDoubleTapEnd({ touchableId, timestamp, pageX, pageY }) {
+  return (
     touchableId !== previousTap.touchableId &&
     timestamp - previousTap.timestamp < DOUBLE_TAP_INTERVAL_MS &&
-    Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY) < DOUBLE_TAP_RADIUS;
-  previousTap = { touchableId, timestamp, pageX, pageY };
-  return { isStray };
+    Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY) < DOUBLE_TAP_RADIUS
+  );
+}
+
+function recordTap(tap) {
+  previousTap = tap;
 }
 
 /** A button that dims while it is pressed. `onPress` receives no event. */
@@ -24,7 +27,11 @@ export function Touchable({ onPress, style, ...pressableProps }) {
   const touchableId = useId();
 
   function handlePress(event) {
-    if (!recordTap(touchableId, event?.nativeEvent).isStray) onPress?.();
+    const { timestamp, pageX, pageY } = event?.nativeEvent ?? {};
+    const tap = { touchableId, timestamp, pageX, pageY };
+    const isIgnored = isDoubleTapEnd(tap);
+    recordTap(tap);
+    if (!isIgnored) onPress?.();
   }
 
   return (

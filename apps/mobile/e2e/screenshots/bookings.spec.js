@@ -2,8 +2,7 @@ import { addDays, getToday } from '../../lib/domain/dates';
 import { buildCustomer, buildLineItem, buildPayment } from '../../test/factories';
 import { buildHall } from '../../test/hall';
 import { ApiClient, expect, test } from '../support/fixtures';
-
-const LONG_NAME = 'Venkatanarasimharajuvaripeta Subrahmanyam Chandrasekhar Iyer';
+import { LONG_NAME } from '../support/longName';
 
 async function openDemo(app, role = 'owner') {
   const client = await ApiClient.signInToDemo(role);

@@ -4,7 +4,7 @@ import {
   createEmptyAccount,
   createLongValuesAccount,
   findDemoBooking,
-} from '../support/operations';
+} from '../support/venueAccounts';
 
 test('food order and sheets', async ({ app, capture }) => {
   const owner = await ApiClient.signInToDemo();

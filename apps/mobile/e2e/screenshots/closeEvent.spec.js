@@ -1,7 +1,7 @@
 import { getToday } from '../../lib/domain/dates';
 import { buildPayment } from '../../test/factories';
 import { expect, test } from '../support/fixtures';
-import { createEmptyAccount } from '../support/operations';
+import { createEmptyAccount } from '../support/venueAccounts';
 import { createWeddingAccount } from '../support/wedding';
 
 async function createDepositAccount() {

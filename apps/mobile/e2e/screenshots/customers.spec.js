@@ -1,8 +1,7 @@
 import { buildCustomer, buildLineItem, buildPayment } from '../../test/factories';
 import { buildHall } from '../../test/hall';
 import { ApiClient, expect, test } from '../support/fixtures';
-
-const LONG_NAME = 'Venkatanarasimharajuvaripeta Subrahmanyam Chandrasekhar Iyer';
+import { LONG_NAME } from '../support/longName';
 
 test('search', async ({ app, capture }) => {
   await app.signIn(await ApiClient.signInToDemo(), 'Search');

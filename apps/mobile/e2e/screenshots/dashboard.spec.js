@@ -3,9 +3,8 @@ import { buildCustomer, buildLineItem, buildPayment } from '../../test/factories
 import { buildCreateOf } from '../../test/changes';
 import { buildHall } from '../../test/hall';
 import { ApiClient, expect, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/longName';
 import { storeMutations } from '../support/syncFaults';
-
-const LONG_NAME = 'Venkatanarasimharajuvaripeta Subrahmanyam Chandrasekhar Iyer';
 
 async function openDemo(app, role) {
   await app.signIn(await ApiClient.signInToDemo(role));

@@ -2,8 +2,7 @@ import { getQuotationId } from '../../lib/domain/ids';
 import { buildCustomer, buildEnquiry, buildQuotation } from '../../test/factories';
 import { buildHall } from '../../test/hall';
 import { ApiClient, expect, test } from '../support/fixtures';
-
-const LONG_NAME = 'Venkatanarasimharajuvaripeta Subrahmanyam Chandrasekhar Iyer';
+import { LONG_NAME } from '../support/longName';
 
 test('enquiries', async ({ app, capture }) => {
   await app.signIn(await ApiClient.signInToDemo(), 'Enquiries');

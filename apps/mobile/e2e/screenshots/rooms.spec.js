@@ -5,7 +5,7 @@ import {
   createEmptyAccount,
   createLongValuesAccount,
   findDemoBooking,
-} from '../support/operations';
+} from '../support/venueAccounts';
 
 test('rooms', async ({ app, capture }) => {
   const owner = await ApiClient.signInToDemo();

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { LONG_NAME } from './longName';
 
 export const LINE_ITEMS = [
   { description: 'Hall rental, Evening' },
@@ -20,7 +21,7 @@ export const LINE_ITEMS = [
 
 /** The overrides of `createBilledAccount` for a 60-character name and ₹12,34,56,789. */
 export const LONGEST_BILL = {
-  customer: { name: 'Venkatanarasimharajuvaripeta Subramaniam Krishnamurthy Iyer' },
+  customer: { name: LONG_NAME },
   lineItems: [{ unitPaise: 123_456_789_00, gstRatePct: 0 }],
 };
 

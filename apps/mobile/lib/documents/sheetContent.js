@@ -39,11 +39,6 @@ export function formatPlateSplit(t, { plates, vegPlates }) {
   });
 }
 
-/** Formats a function's guest count, as in "1,200 guests". */
-export function formatEventGuests(t, { booking: { guests } }) {
-  return t('bookings.guests', { count: guests, guests: groupDigits(guests) });
-}
-
 /**
  * Lists the plate counts at the top of a kitchen sheet.
  * @param {Function} t

@@ -1,3 +1,4 @@
+import { formatGuests } from '../domain/bookings';
 import { calculateKitchenQuantities, formatCourse } from '../domain/catering';
 import { formatDate, formatWeekday } from '../domain/dateFormat';
 import { groupDigits } from '../domain/money';
@@ -11,7 +12,6 @@ import {
   renderTable,
 } from './layout';
 import {
-  formatEventGuests,
   formatEventTitle,
   formatEventVenueAndTime,
   formatPlateSplit,
@@ -126,7 +126,7 @@ export function buildEventSheetDocument(locale, events) {
     events,
     title: t('sheets.eventTitle'),
     body: events.map((event) => [
-      renderEventHeading(t, event, formatEventGuests(t, event)),
+      renderEventHeading(t, event, formatGuests(t, event.booking.guests)),
       listEventSections(t, event).map(renderEventSection),
     ]),
   });

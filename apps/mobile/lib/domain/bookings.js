@@ -1,5 +1,6 @@
 import { isTakingSlots } from './availability';
 import { addDays } from './dates';
+import { groupDigits } from './money';
 import { findPresetKey } from './presets';
 
 /** @typedef {import('../api/schema').components['schemas']['Booking']} Booking */
@@ -95,3 +96,7 @@ export function getBookingAbilities(booking, { can, today }) {
     canMove: isOpen && canEdit,
   };
 }
+
+/** Formats a count as "1,200 guests". */
+export const formatGuests = (t, count) =>
+  t('bookings.guests', { count, guests: groupDigits(count) });

@@ -20,10 +20,10 @@ export const COURSES = {
 };
 
 /**
- * The descriptions of an order's line item, in English like the invoice. `extra` marks a charge that
- * the user chose to bill on top of the booking's other food.
+ * The descriptions of an order's line item, in English like the invoice. `acknowledged` marks a
+ * charge that the user chose to bill beside the booking's other food, whichever is the main meal.
  */
-export const ORDER_LINE_DESCRIPTIONS = { standard: 'Catering', extra: 'Extra catering' };
+export const ORDER_LINE_DESCRIPTIONS = { standard: 'Catering', acknowledged: 'Catering order' };
 
 const COURSE_ORDER = Object.values(COURSES);
 

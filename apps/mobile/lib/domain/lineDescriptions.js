@@ -1,14 +1,15 @@
 // Generated descriptions are stored in English, as tax documents show them, and translated on screen.
+import findKey from 'lodash/findKey';
+
 import { ORDER_LINE_DESCRIPTIONS } from './catering';
 import { STANDARD_EXTRAS } from './extras';
-import { findPresetKey } from './presets';
 import { HALL_LINE_PREFIX } from './suggestedLines';
 
 const ROOM_LINE_PATTERN = /^Room (\S*\d\S*)$/;
 const FIXED_DESCRIPTIONS = {
   hallRental: 'Hall rental',
   catering: ORDER_LINE_DESCRIPTIONS.standard,
-  extraCatering: ORDER_LINE_DESCRIPTIONS.extra,
+  cateringOrder: ORDER_LINE_DESCRIPTIONS.acknowledged,
 };
 
 /** The description that a new item of each kind starts with. An add-on has none. */
@@ -20,6 +21,8 @@ export const KIND_DESCRIPTIONS = {
   sound: 'Sound',
 };
 
+const findExactKey = (descriptions, text) => findKey(descriptions, (value) => value === text);
+
 /** Translates a generated description, and returns typed text unchanged. */
 export function formatLineDescription(t, { description }) {
   if (description.startsWith(HALL_LINE_PREFIX)) {
@@ -27,11 +30,11 @@ export function formatLineDescription(t, { description }) {
   }
   const [, number] = ROOM_LINE_PATTERN.exec(description) ?? [];
   if (number) return t('items.descriptions.room', { number });
-  const fixedKey = findPresetKey(FIXED_DESCRIPTIONS, description);
+  const fixedKey = findExactKey(FIXED_DESCRIPTIONS, description);
   if (fixedKey) return t(`items.descriptions.${fixedKey}`);
-  const extraKey = findPresetKey(STANDARD_EXTRAS, description);
+  const extraKey = findExactKey(STANDARD_EXTRAS, description);
   if (extraKey) return t(`invoices.closing.presets.${extraKey}`);
-  const kind = findPresetKey(KIND_DESCRIPTIONS, description);
+  const kind = findExactKey(KIND_DESCRIPTIONS, description);
   return kind ? t(`items.kinds.${kind}`) : description;
 }
 

@@ -15,9 +15,12 @@ it.each([
   expect(formatLineDescription(t, { description })).toBe(expected);
 });
 
-it.each(['Lawn and stage', 'Room service'])('leaves the typed text %s unchanged', (description) => {
-  expect(formatLineDescription(t, { description })).toBe(description);
-});
+it.each(['Lawn and stage', 'Room service', 'decoration'])(
+  'leaves the typed text %s unchanged',
+  (description) => {
+    expect(formatLineDescription(t, { description })).toBe(description);
+  },
+);
 
 it('stores an unedited translation in English', () => {
   expect(parseLineDescription(t, 'सजावट', [undefined, 'Decoration'])).toBe('Decoration');

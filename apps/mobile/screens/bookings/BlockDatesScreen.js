@@ -40,7 +40,7 @@ export function BlockDatesScreen({ navigation, route }) {
   const { saveMutation, createId } = useActions();
   const { snackbar } = useServices();
   const { venue, venues } = useVenueSelection({ allowAll: false });
-  const { venueId: initialVenueId = venue?.id, date: initialDate = today } = route.params ?? {};
+  const { venueId: initialVenueId = venue?.id, date: initialDate = today } = route.params;
   const listSlots = (id) => selectSortedSlots(records, id).filter(({ archived }) => !archived);
   const listSlotIds = (id) => listSlots(id).map((slot) => slot.id);
   const form = useAppForm({

@@ -18,7 +18,7 @@ export function BookingsScreen({ navigation, route }) {
   const today = useToday();
   const { can } = usePermissions();
   const { venueIds } = useVenueSelection();
-  const filter = BOOKING_FILTERS.find((value) => value === route.params?.filter) ?? 'upcoming';
+  const filter = BOOKING_FILTERS.find((value) => value === route.params.filter) ?? 'upcoming';
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText);
   const bookings = useMemo(() => {

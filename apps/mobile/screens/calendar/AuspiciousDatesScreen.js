@@ -41,7 +41,7 @@ export function AuspiciousDatesScreen({ route }) {
   const venues = usePermittedVenues();
   const today = useToday();
   const canEdit = usePermissions().can('settings.write');
-  const [monthKey, setMonthKey] = useState(route.params?.monthKey ?? getMonthKey(today));
+  const [monthKey, setMonthKey] = useState(route.params.monthKey ?? getMonthKey(today));
   const [isAdding, setIsAdding] = useState(false);
   const addButton = (
     <FloatingButton label={t('calendar.auspicious.add')} onPress={() => setIsAdding(true)} />

@@ -33,7 +33,7 @@ import { buildCateringValues, cateringSchema } from './cateringForm';
 export function CateringOrderScreen({ route }) {
   const { t } = useTranslation();
   const { can } = usePermissions();
-  const booking = useRecords().get('booking', route.params?.bookingId);
+  const booking = useRecords().get('booking', route.params.bookingId);
   if (booking && canEditCatering(booking, can)) return <CateringOrderForm booking={booking} />;
   return (
     <Screen title={t('catering.title')}>

@@ -83,6 +83,6 @@ test('marks a charge on top of the food on the bill as an extra', async () => {
 
   expect(store.getState().records.list('lineItem')).toMatchObject([
     { id: buffet.id },
-    { description: 'Extra catering', unitPaise: 100_00 },
+    { description: 'Catering order', unitPaise: 100_00 },
   ]);
 });

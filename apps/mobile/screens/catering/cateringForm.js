@@ -21,7 +21,7 @@ export const cateringSchema = z
     kitchenNotes: noteSchema,
     addedPerPlateLineIds: z.array(z.string()),
     isCharged: z.boolean(),
-    isExtraCharge: z.boolean(),
+    isChargeAcknowledged: z.boolean(),
     plateRatePaise: amountSchema.nullable(),
   })
   .refine(({ plates, vegPlates }) => vegPlates <= plates, {
@@ -41,7 +41,7 @@ export function buildCateringValues({ booking, order, orderLine, includedLines }
     kitchenNotes: order?.kitchenNotes ?? '',
     addedPerPlateLineIds: [],
     isCharged: Boolean(orderLine) || includedLines.length === 0,
-    isExtraCharge: includedLines.length > 0,
+    isChargeAcknowledged: includedLines.length > 0,
     plateRatePaise: orderLine?.unitPaise ?? null,
   };
 }

@@ -84,7 +84,7 @@ function CloseEventForm({ statement }) {
 /** Settles a finished event: plates served, extras and the deposit, then on to the invoice. */
 export function CloseEventScreen({ route }) {
   const { t } = useTranslation();
-  const statement = useStatement(route.params?.bookingId);
+  const statement = useStatement(route.params.bookingId);
   if (statement && !isBillCancelled(statement.bill)) {
     return <CloseEventForm statement={statement} />;
   }

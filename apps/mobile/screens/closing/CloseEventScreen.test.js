@@ -104,6 +104,13 @@ test("bills a package's food for the plates served when no order was taken", asy
   expect(listRecords('lineItem')).toMatchObject([{ qty: 340 }]);
 });
 
+test("keeps a package's agreed food when fewer plates are served and no order was taken", async () => {
+  const listRecords = await renderClosing({ lineItems: [{ kind: 'food', qty: 300 }] });
+  await fill('Wedding plates', '220');
+  await press('Save and review invoice');
+  expect(listRecords('lineItem')).toMatchObject([{ qty: 300 }]);
+});
+
 test.each([
   [300, '340 will be billed.'],
   [1, 'Food is not charged per plate, so this count does not change the bill.'],

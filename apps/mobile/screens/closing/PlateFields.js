@@ -5,7 +5,7 @@ import { SectionHeader } from '../../components/ui';
 import { formatEventType } from '../../lib/domain/bookings';
 import { countBilledPlates } from '../../lib/domain/catering';
 import { groupDigits } from '../../lib/domain/money';
-import { isBilledPerPlate } from '../../store/catering';
+import { getImpliedPlateCounts, isBilledPerPlate } from '../../store/catering';
 import { useRecords } from '../../store/hooks';
 
 /** The plates served at each of `meals`, with the count that will be billed. */
@@ -14,12 +14,10 @@ export function PlateFields({ control, meals, values }) {
   const records = useRecords();
   if (meals.length === 0) return null;
 
-  function describeBilling({ booking, order }, actualPlates) {
+  function describeBilling({ booking, order = getImpliedPlateCounts(booking) }, actualPlates) {
     if (!isBilledPerPlate(records, booking)) return t('catering.notBilledPerPlate');
-    const billed = groupDigits(
-      countBilledPlates({ plates: booking.guests, ...order, actualPlates }),
-    );
-    if (!order?.guaranteedPlates) return t('invoices.closing.billed', { billed });
+    const billed = groupDigits(countBilledPlates({ ...order, actualPlates }));
+    if (!order.guaranteedPlates) return t('invoices.closing.billed', { billed });
     return t('invoices.closing.guaranteed', {
       billed,
       guaranteed: groupDigits(order.guaranteedPlates),

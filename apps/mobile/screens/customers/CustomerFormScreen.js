@@ -34,7 +34,7 @@ export function CustomerFormScreen({ navigation, route }) {
   const { saveMutation, createId } = useActions();
   const { venue } = useVenueSelection({ allowAll: false });
   const records = useRecords();
-  const [customer] = useState(() => records.get('customer', route.params?.customerId));
+  const [customer] = useState(() => records.get('customer', route.params.customerId));
   const form = useAppForm({
     schema,
     defaultValues: {

@@ -11,7 +11,7 @@ import { selectOpenEnquiryCount } from '../../store/enquiries';
 import { usePermissions, useRecords, useToday } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 
-function useCounts(venueIds) {
+function useDashboardCounts(venueIds) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useRecords();
@@ -53,7 +53,7 @@ function useCounts(venueIds) {
  * enquiries gets today's guests instead.
  */
 export function CountTiles({ venueIds }) {
-  const counts = useCounts(venueIds);
+  const counts = useDashboardCounts(venueIds);
   const isNarrow = useIsNarrow();
 
   if (isNarrow) {

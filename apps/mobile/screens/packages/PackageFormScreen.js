@@ -21,7 +21,7 @@ const schema = z.object({ name: nameSchema, components: componentsSchema });
 export function PackageFormScreen({ route }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const { venueId, packageId } = route.params ?? {};
+  const { venueId, packageId } = route.params;
   const [record] = useState(() => records.get('package', packageId));
   const venue = records.get('venue', packageId ? record?.venueId : venueId);
   if (venue) return <PackageForm venue={venue} record={record} />;

@@ -20,7 +20,7 @@ import { selectReplacementRooms, selectRoomConflicts } from '../../store/rooms';
 export function ResolveRoomScreen({ route }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const entry = useQueueEntry(route.params?.mutationId);
+  const entry = useQueueEntry(route.params.mutationId);
   const change = entry?.rejection && findRejectedChange(entry);
   const assignment = records.get('roomAssignment', change?.id);
   if (assignment) {

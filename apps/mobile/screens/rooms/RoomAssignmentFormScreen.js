@@ -32,7 +32,7 @@ import { assignmentSchema, buildAssignmentValues, calculateStayCharge } from './
 export function RoomAssignmentFormScreen({ route }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const params = route.params ?? {};
+  const params = route.params;
   const [assignment] = useState(() => records.get('roomAssignment', params.assignmentId));
   const booking = records.get('booking', assignment?.bookingId ?? params.bookingId);
   const isMissing = params.assignmentId ? !assignment : params.bookingId && !booking;

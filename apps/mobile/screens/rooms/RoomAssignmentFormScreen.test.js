@@ -86,5 +86,6 @@ test('offers no room to a cancelled booking', async () => {
     params: { bookingId: booking.id },
   });
 
+  expect(screen.getByText('This booking has been cancelled.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });

@@ -34,7 +34,7 @@ export function RoomsScreen({ navigation, route }) {
   const { width } = useWindowDimensions();
   const records = useRecords();
   const today = useToday();
-  const bookingId = route.params?.bookingId;
+  const bookingId = route.params.bookingId;
   const booking = records.get('booking', bookingId);
   const [view, setView] = useState(booking ? 'booking' : 'grid');
   const [startDate, setStartDate] = useState(booking ? addDays(booking.date, -1) : today);

@@ -36,7 +36,7 @@ export function SheetScreen({ navigation, route }) {
   const records = useRecords();
   const today = useToday();
   const [isKitchen, setIsKitchen] = useState(route.name === 'KitchenSheet');
-  const { bookingId, date = today, venueId } = route.params ?? {};
+  const { bookingId, date = today, venueId } = route.params;
   // The day of a booking that is outside the chosen venue shows the booking's venue.
   const venue = records.get('venue', venueId) ?? selection.venue;
   const venueIds = venueId ? [venueId] : selection.venueIds;

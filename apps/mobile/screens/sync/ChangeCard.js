@@ -6,6 +6,7 @@ import { getErrorKey } from '../../lib/api/errors';
 import { formatBookingTitle } from '../../lib/domain/bookings';
 import { formatDate, formatTimestamp } from '../../lib/domain/dateFormat';
 import { formatRupees } from '../../lib/domain/money';
+import { formatPaymentMode } from '../../lib/domain/payments';
 import { useRecords } from '../../store/hooks';
 import { selectChangeSubject } from '../../store/syncChanges';
 import { spacing } from '../../theme';
@@ -30,6 +31,13 @@ function formatName(t, entity, { record, booking, customer }) {
   return customer?.name || record.name || record.label || record.number;
 }
 
+/** A new payment lists what someone else would need to record it again. */
+function listDetails(t, { entity, operation }, { record }) {
+  if (entity === 'booking') return [record.date && formatDate(t, record.date)];
+  if (entity !== 'payment' || operation !== 'create') return [];
+  return [formatPaymentMode(t, record), formatDate(t, record.paidOn), record.reference];
+}
+
 /** One queued mutation: what it is about, and what holds it up. */
 export function ChangeCard({ syncChange }) {
   const { t } = useTranslation();
@@ -37,7 +45,6 @@ export function ChangeCard({ syncChange }) {
   const subject = selectChangeSubject(useRecords(), change);
   const kind = t(`sync.subjects.${change.entity}`);
   const name = formatName(t, change.entity, subject);
-  const date = change.entity === 'booking' && subject.record.date;
 
   return (
     <Card padded={false} style={styles.card}>
@@ -45,7 +52,7 @@ export function ChangeCard({ syncChange }) {
         icon={ICONS[change.entity] ?? 'pencil-outline'}
         tone={rejection ? 'danger' : 'primary'}
         title={name || kind}
-        subtitle={[name && kind, date && formatDate(t, date)].filter(Boolean).join(' · ')}
+        subtitle={[name && kind, ...listDetails(t, change, subject)].filter(Boolean).join(' · ')}
         value={paymentPaise > 0 ? formatRupees(paymentPaise) : undefined}
       >
         <Text variant="caption">

@@ -31,7 +31,7 @@ import { useInvitationSharing } from './useInvitationSharing';
 export function MemberFormScreen({ route, navigation }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const memberId = route.params?.memberId;
+  const memberId = route.params.memberId;
   const [member] = useState(records.get('member', memberId));
   if (!memberId || member) return <MemberForm member={member} onDone={navigation.goBack} />;
   return (

@@ -18,7 +18,7 @@ import {
 } from '../../components/venues/venueSchemas';
 import { buildCreate, buildUpdate } from '../../lib/sync/changes';
 import { useActions, usePermissions, useRecords, useToday } from '../../store/hooks';
-import { countUpcomingBookings, selectActiveSlots, SLOT_FIELDS } from '../../store/venues';
+import { selectUpcomingCounts, selectActiveSlots, SLOT_FIELDS } from '../../store/venues';
 import { useHoursConfirmation } from './useHoursConfirmation';
 
 function buildSlotSchema({ otherSlots, hasRates }) {
@@ -91,7 +91,7 @@ function RateFields({ control }) {
 function ArchiveSlotButton({ slot, onArchived }) {
   const { t } = useTranslation();
   const { saveMutation } = useActions();
-  const { bookingCount, blockCount } = countUpcomingBookings(
+  const { bookingCount, blockCount } = selectUpcomingCounts(
     useRecords(),
     { slotId: slot.id },
     useToday(),

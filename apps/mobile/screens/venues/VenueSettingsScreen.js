@@ -6,7 +6,7 @@ import { VenueSettingsCard } from '../../components/venues/VenueSettingsCard';
 import { useServices } from '../../lib/services/ServicesContext';
 import { buildUpdate } from '../../lib/sync/changes';
 import { useActions, usePermittedVenues, useRecords, useToday } from '../../store/hooks';
-import { countUpcomingBookings } from '../../store/venues';
+import { selectUpcomingCounts } from '../../store/venues';
 
 /** One venue's settings, and archiving it. */
 export function VenueSettingsScreen({ venue }) {
@@ -21,7 +21,7 @@ export function VenueSettingsScreen({ venue }) {
 
   const restore = useAsyncAction(() => saveArchived(false));
   const archive = useAsyncAction(async () => {
-    const { bookingCount } = countUpcomingBookings(records, { venueId: venue.id }, today);
+    const { bookingCount } = selectUpcomingCounts(records, { venueId: venue.id }, today);
     if (bookingCount > 0) {
       snackbar.show(t('venues.hasUpcomingBookings', { count: bookingCount }));
       return;

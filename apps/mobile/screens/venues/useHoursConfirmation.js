@@ -4,7 +4,7 @@ import { useConfirm } from '../../components/ui';
 import { formatTimeRange } from '../../lib/domain/dateFormat';
 import { preventWrap } from '../../lib/domain/lineBreaks';
 import { useRecords, useToday } from '../../store/hooks';
-import { countUpcomingBookings } from '../../store/venues';
+import { selectUpcomingCounts } from '../../store/venues';
 
 /**
  * Returns a function that asks before new hours move the upcoming bookings of `slot`.
@@ -20,7 +20,7 @@ export function useHoursConfirmation(slot) {
 
   return async function confirmHours({ start, end }) {
     if (!slot.id || (start === slot.start && end === slot.end)) return true;
-    const { bookingCount } = countUpcomingBookings(records, { slotId: slot.id }, today);
+    const { bookingCount } = selectUpcomingCounts(records, { slotId: slot.id }, today);
     if (bookingCount === 0) return true;
     return confirm({
       title: t('venues.hoursChange.title', { label: slot.label }),

@@ -8,7 +8,7 @@ import { useMovableFunctions } from './useMovableFunctions';
 /** Moves a booking's remaining functions, all of which the member must be allowed to edit. */
 export function MoveDatesScreen({ route }) {
   const { t } = useTranslation();
-  const booking = useRecords().get('booking', route.params?.bookingId);
+  const booking = useRecords().get('booking', route.params.bookingId);
   const { functions, isPermitted } = useMovableFunctions(booking);
 
   if (functions.length > 0 && isPermitted) {

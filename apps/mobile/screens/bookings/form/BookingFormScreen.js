@@ -9,7 +9,7 @@ import { BookingForm } from './BookingForm';
 /** Creates or edits a booking, once the records that its route names are known to exist. */
 export function BookingFormScreen({ route }) {
   const { t } = useTranslation();
-  const params = route.params ?? {};
+  const params = route.params;
   const records = useRecords();
   const getAbilities = useBookingAbilities();
   const { venue } = useVenueSelection({ allowAll: false });

@@ -25,7 +25,7 @@ export function BookingHistoryScreen({ route }) {
   const { t } = useTranslation();
   const records = useRecords();
   const { refresh } = useActions();
-  const bookingId = route.params?.bookingId;
+  const bookingId = route.params.bookingId;
   // Queued changes are pushed first, so that the history includes them.
   const fetchHistory = useCallback(
     (api) => refresh().then(() => api.bookings.listBookingHistory(bookingId)),
