@@ -80,5 +80,5 @@ test('longest name and amount in an invoice, online and offline', async ({ app, 
   await expect(app.getControl('Issue invoice')).toBeEnabled();
   await capture('invoice-long');
   await app.goOffline();
-  await captureWhenVisible({ app, capture }, /needs a connection/, 'invoice-offline');
+  await captureWhenVisible({ app, capture }, /Connect to the internet/, 'invoice-offline');
 });

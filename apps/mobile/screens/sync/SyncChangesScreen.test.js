@@ -34,6 +34,12 @@ it('opens from the offline banner and names the waiting payment', async () => {
   expect(screen.getByText('₹50,000')).toBeVisible();
 });
 
+it("lists a waiting payment's mode, date and reference", async () => {
+  await saveOffline([[buildPaymentCreate(rival, { mode: 'cheque', reference: '004512' })]]);
+
+  expect(await screen.findByText('Payment · Cheque · 1 Dec 2026 · 004512')).toBeVisible();
+});
+
 it('keeps the banner as plain text while the list is open', async () => {
   await saveOffline([[buildPaymentCreate(rival)]], 'More');
 

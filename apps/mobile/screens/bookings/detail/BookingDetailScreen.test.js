@@ -33,6 +33,15 @@ it('does not offer to delete a booking with a payment', async () => {
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
 
+it('offers the invoice of a wedding whose own function alone is cancelled', async () => {
+  const parent = hall.buildBooking({ status: 'cancelled' });
+  const reception = hall.buildBooking({ date: '2040-12-13', parentBookingId: parent.id });
+
+  await renderDetail(parent, { records: { booking: [parent, reception] } });
+
+  expect(screen.getByRole('button', { name: 'Create invoice' })).toBeOnTheScreen();
+});
+
 it('shows a past confirmed booking as completed', async () => {
   await renderDetail(hall.buildBooking({ date: '2026-11-30' }));
 

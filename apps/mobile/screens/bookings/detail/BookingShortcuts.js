@@ -6,6 +6,7 @@ import { useShareConfirmation } from '../../../components/billing/useShareConfir
 import { useContactActions } from '../../../components/customers/useContactActions';
 import { ActionTile, Row, useIsNarrow } from '../../../components/ui';
 import { getParentBookingId, isLive } from '../../../lib/domain/bookings';
+import { selectFunctions } from '../../../store/bookings';
 import { usePermissions, useRecords } from '../../../store/hooks';
 
 const MAX_TILES_PER_NARROW_ROW = 3;
@@ -22,7 +23,10 @@ export function BookingShortcuts({ booking }) {
   const { dialNumber } = useContactActions(customer);
   const shareConfirmation = useShareConfirmation(parentId);
   const isActive = isLive(booking) && !booking.rejection;
-  const isBillable = isActive && Boolean(records.get('booking', parentId));
+  const isBillable =
+    !booking.rejection &&
+    Boolean(records.get('booking', parentId)) &&
+    selectFunctions(records, booking).some(isLive);
   const hasInvoice = records
     .listBy('invoice', 'bookingId', parentId)
     .some(({ status }) => status === 'issued');

@@ -18,6 +18,7 @@ import {
 import { useActions, useRecords, useToday } from '../../../store/hooks';
 import { placementSchema } from './bookingSchema';
 import { CancelRejectedButton } from './CancelRejectedButton';
+import { OtherMovesNotice } from './OtherMovesNotice';
 import { PlacementFields } from './PlacementFields';
 import { RejectionReason } from './RejectionReason';
 import { SaveFooter } from './SaveFooter';
@@ -82,6 +83,7 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
         <BookingRow booking={booking} onPress={undefined} />
       </ListCard>
       <RejectionReason entry={entry} />
+      <OtherMovesNotice mutation={entry.mutation} booking={booking} />
       <PlacementFields form={form} booking={booking} slotConflicts={slotConflicts} />
       <MovedRoomsConflictNotice conflicts={roomConflicts} />
       {isNew ? (

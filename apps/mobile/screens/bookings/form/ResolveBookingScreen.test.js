@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
+import { buildUpdate } from '../../../lib/sync/changes';
 import { buildBlockChanges } from '../../../store/blocks';
 import { buildHoldReleaseChanges } from '../../../store/bookingChanges';
 import { createTestStore } from '../../../test/createTestStore';
@@ -330,6 +331,23 @@ describe('a rejected new booking', () => {
       expect(getServerRecord('enquiry', enquiry).bookingId).toBe(firstBooking.id);
     });
   });
+});
+
+it('names the other functions of a rejected move', async () => {
+  const wedding = hall.buildBooking({ date: '2027-03-09' });
+  const reception = hall.buildBooking({
+    date: '2027-03-10',
+    eventType: 'Reception',
+    parentBookingId: wedding.id,
+  });
+  const buildMove = (booking, nextDate) => buildUpdate('booking', booking, { date: nextDate });
+
+  await renderRejection({
+    records: { booking: [wedding, reception] },
+    mutations: [[buildMove(wedding, '2027-03-19'), buildMove(reception, date)]],
+  });
+
+  expect(screen.getByText(/^Wedding · 19 Mar 2027/)).toBeOnTheScreen();
 });
 
 it('moves a rejected block to another slot without a hall charge', async () => {
