@@ -6,13 +6,14 @@ import { usePermissions } from '../../store/hooks';
 import { Button, EmptyState } from '../ui';
 
 /** The state of a venue without bookings, which offers to add one or to import a diary. */
-export function NoBookingsState() {
+export function NoBookingsState({ compact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { can } = usePermissions();
   const canAdd = can('booking.write');
   return (
     <EmptyState
+      compact={compact}
       icon="calendar-heart"
       title={t('bookings.empty.title')}
       message={canAdd ? t('bookings.empty.message') : t('bookings.empty.readerMessage')}

@@ -1,16 +1,17 @@
 import xor from 'lodash/xor';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Chip } from './Chip';
+import { useScrollIntoView } from './useScrollIntoView';
 
 /** Chips that wrap, or with `scroll` run to the screen's edges in one line. */
-export function ChipRow({ scroll, scrollRef, children, style }) {
+export function ChipRow({ scroll, scrollProps, children, style }) {
   if (!scroll) return <View style={[styles.wrapping, style]}>{children}</View>;
   return (
     <ScrollView
-      ref={scrollRef}
+      {...scrollProps}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -24,28 +25,22 @@ export function ChipRow({ scroll, scrollRef, children, style }) {
 
 /** A chip for each of `options`. With `multiple`, `value` is an array. A single choice scrolls into view. */
 export function ChipGroup({ options, value, onChange, multiple, scroll, children }) {
-  const scrollRef = useRef(null);
-  const [offsetsByValue, setOffsetsByValue] = useState({});
-  const selectedOffset = multiple ? undefined : offsetsByValue[value];
-  useEffect(() => {
-    if (selectedOffset === undefined) return;
-    // Part of the previous chip stays visible, to show that the row scrolls.
-    scrollRef.current.scrollTo({ x: Math.max(selectedOffset - 2 * sizes.touchTarget, 0) });
-  }, [selectedOffset]);
+  const [layoutsByValue, setLayoutsByValue] = useState({});
+  const scrollProps = useScrollIntoView(multiple ? undefined : layoutsByValue[value]);
 
-  function recordOffset(optionValue, { x }) {
-    if (scroll) setOffsetsByValue((offsets) => ({ ...offsets, [optionValue]: x }));
+  function recordLayout(optionValue, layout) {
+    if (scroll) setLayoutsByValue((layouts) => ({ ...layouts, [optionValue]: layout }));
   }
 
   return (
-    <ChipRow scroll={scroll} scrollRef={scrollRef}>
+    <ChipRow scroll={scroll} scrollProps={scrollProps}>
       {options.map(({ value: optionValue, ...chipProps }) => (
         <Chip
           key={String(optionValue)}
           {...chipProps}
           role={multiple ? 'checkbox' : 'radio'}
           selected={multiple ? value.includes(optionValue) : value === optionValue}
-          onLayout={(event) => recordOffset(optionValue, event.nativeEvent.layout)}
+          onLayout={(event) => recordLayout(optionValue, event.nativeEvent.layout)}
           onPress={() => onChange(multiple ? xor(value, [optionValue]) : optionValue)}
         />
       ))}

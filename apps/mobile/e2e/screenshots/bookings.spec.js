@@ -205,3 +205,13 @@ test('blocked dates', async ({ app, capture }) => {
   await expect(app.getText(/^No connection/)).toBeVisible();
   await capture('booking-history-offline');
 });
+
+test('loading', async ({ app, capture }) => {
+  const hall = buildHall();
+  const booking = hall.buildBooking();
+  const owner = await ApiClient.createAccount({ ...hall.records, booking: [booking] });
+  await app.page.route(`**/bookings/${booking.id}/history`, () => {});
+  await app.signIn(owner, 'BookingHistory', { bookingId: booking.id });
+  await expect(app.getControl('History', 'heading')).toBeVisible();
+  await capture('booking-history-loading');
+});

@@ -17,8 +17,8 @@ export function DashboardScreen() {
   const { can } = usePermissions();
   const { venueIds, venues } = useVenueSelection();
   const hasBookings = selectHasBookings(records, venueIds);
-  // In a narrow window the empty state's own button is below the fold.
-  const hasFloatingButton = (useIsNarrow() || hasBookings) && can('booking.write');
+  // In a narrow window the counts would push the empty state's button below the fold.
+  const isNarrow = useIsNarrow();
 
   if (venues.length === 0) {
     return (
@@ -31,12 +31,14 @@ export function DashboardScreen() {
     <Screen
       refreshable
       hero={<DashboardHero />}
-      floatingButton={hasFloatingButton && <NewBookingButton />}
+      floatingButton={hasBookings && can('booking.write') && <NewBookingButton />}
     >
+      {!hasBookings && isNarrow && <NoBookingsState compact />}
       <CountTiles venueIds={venueIds} />
       {hasBookings && <TodaySection venueIds={venueIds} />}
       <AttentionSection venueIds={venueIds} />
-      {hasBookings ? <UpcomingSection venueIds={venueIds} /> : <NoBookingsState />}
+      {hasBookings && <UpcomingSection venueIds={venueIds} />}
+      {!hasBookings && !isNarrow && <NoBookingsState />}
       {hasBookings && venueIds.length > 1 && <VenueComparison venues={venues} />}
     </Screen>
   );

@@ -19,7 +19,7 @@ import {
   useDiscardGuard,
   useSubmit,
 } from '../../components/form';
-import { Button, Columns, Screen } from '../../components/ui';
+import { Button, Columns, Screen, useIsNarrow } from '../../components/ui';
 import { useVenueSelection } from '../../components/venues';
 import { ENQUIRY_SOURCES } from '../../lib/domain/enquiries';
 import { groupDigits } from '../../lib/domain/money';
@@ -30,6 +30,7 @@ import { buildEnquiryChanges, buildEnquiryValues, enquirySchema } from './enquir
 /** Records or edits an enquiry. Only the name and phone number are required. */
 export function EnquiryFormScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { snackbar } = useServices();
   const { saveMutation, createId } = useActions();
   const { venue: selectedVenue, venues } = useVenueSelection({ allowAll: false });
@@ -72,6 +73,7 @@ export function EnquiryFormScreen({ navigation, route }) {
     >
       <CustomerField form={form} autoFocus={!enquiry} isLocked={Boolean(enquiry?.bookingId)} />
       <ChipsField
+        scroll={!isNarrow}
         control={control}
         name="source"
         label={t('enquiries.source')}
