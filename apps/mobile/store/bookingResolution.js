@@ -38,6 +38,11 @@ export function selectResolvedDraft(records, entry, { booking, placement }) {
   return { ...draft, ...placement, items };
 }
 
+/** Returns 0 when the stay includes the night of `date`. */
+function countDaysFromStay({ checkIn, checkOut }, date) {
+  return Math.max(countDaysBetween(date, checkIn), countDaysBetween(checkOut, date) + 1, 0);
+}
+
 /**
  * Plans the move of a rejected booking's rooms to `date`. The rooms that the rejected mutation moves
  * are still at the booking's original date. Any other was assigned meanwhile, by this phone for the
@@ -53,10 +58,8 @@ export function planResolvedRooms(records, { mutation }, { booking, date }) {
 
   function getEventDate({ id }) {
     if (mutation.changes.some((change) => change.id === id)) return originalDate;
-    const { checkIn } = records.get('roomAssignment', id);
-    return minBy([booking.date, originalDate], (eventDate) =>
-      Math.abs(countDaysBetween(eventDate, checkIn)),
-    );
+    const stay = records.get('roomAssignment', id);
+    return minBy([originalDate, booking.date], (eventDate) => countDaysFromStay(stay, eventDate));
   }
 
   function planShift(eventDate) {
@@ -77,11 +80,23 @@ export function planResolvedRooms(records, { mutation }, { booking, date }) {
   return { syncedChanges, queuedChanges, conflicts: shifts.flatMap(({ conflicts }) => conflicts) };
 }
 
-/** Builds the changes that bring the rooms assigned for a rejected move's date to the original one. */
-export function buildRoomReturnChanges(records, entry, booking) {
-  const { date } = records.getServerRecord('booking', booking.id) ?? booking;
-  const { syncedChanges, queuedChanges } = planResolvedRooms(records, entry, { booking, date });
-  return [...syncedChanges, ...queuedChanges];
+/** Lists the saved bookings that a rejected mutation moves, each with the date that it asked for. */
+export function selectMovedBookings(records, { mutation }) {
+  return mutation.changes
+    .filter(
+      ({ entity, id, fields }) =>
+        entity === 'booking' && fields?.date && records.getServerRecord(entity, id),
+    )
+    .map(({ id, fields }) => ({ ...records.getServerRecord('booking', id), date: fields.date }));
+}
+
+/** Builds the changes that bring the rooms assigned for a rejected move's dates to the original ones. */
+export function buildRoomReturnChanges(records, entry) {
+  return selectMovedBookings(records, entry).flatMap((booking) => {
+    const { date } = records.getServerRecord('booking', booking.id);
+    const { syncedChanges, queuedChanges } = planResolvedRooms(records, entry, { booking, date });
+    return [...syncedChanges, ...queuedChanges];
+  });
 }
 
 function listKeptChanges(records, { mutation, rejection }, booking) {

@@ -92,7 +92,7 @@ describe("an order's line beside other food", () => {
     ]);
   });
 
-  it('is no duplicate once it is marked as an extra', () => {
+  it('is no duplicate once it is acknowledged', () => {
     const records = mergeConcurrentEdits();
 
     const changes = buildAcknowledgementChanges(records, getBooking(records));

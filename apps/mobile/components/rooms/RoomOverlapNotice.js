@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDateRange } from '../../lib/domain/dateFormat';
-import { preventWrap } from '../../lib/domain/lineBreaks';
 import { useRecords } from '../../store/hooks';
 import { selectStayName } from '../../store/rooms';
 import { Notice } from '../ui';
@@ -16,7 +15,7 @@ export function RoomOverlapNotice({ conflicts, advice, children }) {
     t('rooms.overlap.message', {
       number: room.number,
       name: selectStayName(records, other) ?? t('rooms.anotherGuest'),
-      dates: preventWrap(formatDateRange(t, other.checkIn, other.checkOut)),
+      dates: formatDateRange(t, other.checkIn, other.checkOut),
     }),
   );
   return (

@@ -29,7 +29,11 @@ export function formatEventVenueAndTime(t, { venue, slots, span }) {
 }
 
 /** Formats an order's split, as in "450 plates · 380 veg, 70 non-veg". */
-export function formatPlateSplit(t, { plates, vegPlates }) {
+export function formatPlateSplit(t, { plates, vegPlates, actualPlates, items }) {
+  // Close event creates such an order only to hold the count, so its split means nothing.
+  if (actualPlates && items.length === 0 && plates === vegPlates) {
+    return t('catering.platesServed', { count: actualPlates, plates: groupDigits(actualPlates) });
+  }
   const total = { count: plates, plates: groupDigits(plates) };
   if (plates === vegPlates) return t('catering.platesAllVeg', total);
   return t('catering.platesSplit', {

@@ -73,7 +73,7 @@ test('does not let the front desk edit the order of a confirmed booking', async 
   expect(screen.getByText('This is not part of your role')).toBeTruthy();
 });
 
-test('marks a charge on top of the food on the bill as an extra', async () => {
+test('marks a charge on top of the food on the bill as acknowledged', async () => {
   const buffet = buildLineItem({ bookingId: booking.id, kind: 'food', qty: 300 });
   const { store } = await renderOrder({ lineItem: [buffet] });
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildLineItem, buildPayment } from '../../../test/factories';
+import { buildCateringOrder, buildLineItem, buildPayment } from '../../../test/factories';
 import { buildHall } from '../../../test/hall';
 import { press, renderApp } from '../../../test/renderApp';
 
@@ -40,6 +40,15 @@ it('offers the invoice of a wedding whose own function alone is cancelled', asyn
   await renderDetail(parent, { records: { booking: [parent, reception] } });
 
   expect(screen.getByRole('button', { name: 'Create invoice' })).toBeOnTheScreen();
+});
+
+it('shows only the plates served of an order that closing created', async () => {
+  const booking = hall.buildBooking();
+  const order = buildCateringOrder({ bookingId: booking.id, vegPlates: 300, actualPlates: 310 });
+
+  await renderDetail(booking, { records: { cateringOrder: [order] } });
+
+  expect(screen.getByText('310 plates served')).toBeOnTheScreen();
 });
 
 it('shows a past confirmed booking as completed', async () => {

@@ -4,20 +4,16 @@ import { joinFacts } from '../../../components/bookings/bookingText';
 import { Notice } from '../../../components/ui';
 import { formatEventType } from '../../../lib/domain/bookings';
 import { formatDate } from '../../../lib/domain/dateFormat';
+import { selectMovedBookings } from '../../../store/bookingResolution';
 import { useRecords } from '../../../store/hooks';
 
 /** Names the other functions that a rejected mutation moves, which share the outcome of `booking`. */
-export function OtherMovesNotice({ mutation, booking }) {
+export function OtherMovesNotice({ entry, booking }) {
   const { t } = useTranslation();
   const records = useRecords();
-  const lines = mutation.changes.flatMap(({ entity, id, operation, fields }) => {
-    const isOtherMove =
-      entity === 'booking' && operation === 'update' && id !== booking.id && fields.date;
-    const other = isOtherMove && records.get('booking', id);
-    return other
-      ? joinFacts([formatEventType(t, other.eventType), formatDate(t, fields.date)])
-      : [];
-  });
+  const lines = selectMovedBookings(records, entry)
+    .filter(({ id }) => id !== booking.id)
+    .map(({ eventType, date }) => joinFacts([formatEventType(t, eventType), formatDate(t, date)]));
   if (lines.length === 0) return null;
   return (
     <Notice

@@ -59,7 +59,7 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
   });
 
   const undoMove = useAsyncAction(async () => {
-    const roomChanges = buildRoomReturnChanges(records, entry, booking);
+    const roomChanges = buildRoomReturnChanges(records, entry);
     await keepOriginal(mutationId);
     await saveMutation(roomChanges);
     navigation.goBack();
@@ -83,7 +83,7 @@ export function ResolveBookingForm({ entry, booking, isNew }) {
         <BookingRow booking={booking} onPress={undefined} />
       </ListCard>
       <RejectionReason entry={entry} />
-      <OtherMovesNotice mutation={entry.mutation} booking={booking} />
+      <OtherMovesNotice entry={entry} booking={booking} />
       <PlacementFields form={form} booking={booking} slotConflicts={slotConflicts} />
       <MovedRoomsConflictNotice conflicts={roomConflicts} />
       {isNew ? (
